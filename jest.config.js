@@ -1,0 +1,22 @@
+const screensOn = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/nativeMocks.ts'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/tools'],
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    },
+    screensOn('ios'),
+    screensOn('android'),
+  ],
+};

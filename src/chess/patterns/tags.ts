@@ -1,0 +1,24 @@
+/** Names follow Lichess's keys wherever Lichess has one. */
+export const NAMED_MATES = [
+  'backRankMate',
+  'smotheredMate',
+  'anastasiaMate',
+  'arabianMate',
+  'hookMate',
+  'bodenMate',
+  'doubleBishopMate',
+  'dovetailMate',
+  'epauletteMate',
+  'swallowstailMate',
+  'operaMate',
+  'damianoMate',
+  'ladderMate',
+] as const;
+
+export const MOTIFS = ['sacrifice', 'quietMove', 'discoveredCheck', 'doubleCheck', 'promotion'] as const;
+
+export const TAGS = [...NAMED_MATES, ...MOTIFS] as const;
+
+export type NamedMate = (typeof NAMED_MATES)[number];
+export type Motif = (typeof MOTIFS)[number];
+export type Tag = NamedMate | Motif;
