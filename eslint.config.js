@@ -6,7 +6,17 @@ const OFFLINE = 'Remate makes no network calls.';
 
 /** The folders of src/, lowest first: each imports only from those before it. */
 const RULE_LAYERS = ['chess', 'catalogue', 'training', 'storage'];
-const SCREEN_LAYERS = ['state', 'device', 'sound', 'theme', 'i18n', 'board', 'components', 'features', 'startup'];
+const SCREEN_LAYERS = [
+  'state',
+  'device',
+  'sound',
+  'theme',
+  'i18n',
+  'board',
+  'components',
+  'features',
+  'startup',
+];
 const LAYERS = [...RULE_LAYERS, ...SCREEN_LAYERS];
 
 const importsFrom = (folders) => `^(\\.\\./)+(${folders.join('|')})(/|$)`;
@@ -52,7 +62,10 @@ module.exports = [
     rules: {
       ...importRules(),
       'no-restricted-globals': ['error', ...NETWORK_APIS.map((name) => ({ name, message: OFFLINE }))],
-      'no-restricted-properties': ['error', ...NETWORK_APIS.map((property) => ({ property, message: OFFLINE }))],
+      'no-restricted-properties': [
+        'error',
+        ...NETWORK_APIS.map((property) => ({ property, message: OFFLINE })),
+      ],
     },
   },
   ...LAYERS.map((layer) => ({

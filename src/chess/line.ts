@@ -1,0 +1,25 @@
+import { parseFen } from './fen';
+import type { Move } from './move';
+import type { Position } from './position';
+import { parseUci } from './uci';
+
+/** One move with the positions on either side of it. */
+export interface Ply {
+  readonly before: Position;
+  readonly move: Move;
+  readonly after: Position;
+}
+
+export function makePly(before: Position, move: Move): Ply {
+  return { before, move, after: before.after(move) };
+}
+
+/** Plays UCI moves from a FEN. Throws an error that names the cause. */
+export function parseLine(fen: string, moves: readonly string[]): Ply[] {
+  let position = parseFen(fen);
+  return moves.map((uci) => {
+    const ply = makePly(position, parseUci(position, uci));
+    position = ply.after;
+    return ply;
+  });
+}
