@@ -1,0 +1,15 @@
+import { parseLine } from '../line';
+import { isCheckmate } from '../rules';
+import { motifsOf } from './motifs';
+import { namedMateOf } from './namedMates';
+import type { Tag } from './tags';
+
+/** A puzzle's named mate, if any, then its motifs. The first move is the opponent's set-up move. */
+export function tagsOf(fen: string, moves: readonly string[]): Tag[] {
+  const solverPlies = parseLine(fen, moves).filter((_, index) => index % 2 === 1);
+  if (solverPlies.length === 0) return [];
+  const end = solverPlies[solverPlies.length - 1].after;
+  const name = isCheckmate(end) ? namedMateOf(end) : undefined;
+  const motifs = motifsOf(solverPlies);
+  return name ? [name, ...motifs] : motifs;
+}
