@@ -1,0 +1,89 @@
+import { type Theme, THEMES } from '../catalogue/puzzle';
+import { type Tag, TAGS } from '../chess/patterns/tags';
+import type { Player } from './player';
+import type { Progress } from './progress';
+import type { Tenths } from './rating';
+import { recordOf } from './recordOf';
+
+/** Fewer first tries than this say too little to call a pattern weak. */
+const TRIES_FOR_EVIDENCE = 5;
+
+export interface RatingPoint {
+  readonly at: number;
+  readonly rating: Tenths;
+}
+
+/** Of first tries only. */
+export interface Accuracy {
+  readonly tried: number;
+  readonly solved: number;
+  /** From 0 to 1, and 0 when nothing was tried. */
+  readonly accuracy: number;
+}
+
+export interface ThemeStatistics extends Accuracy {
+  readonly theme: Theme;
+  /** Of the first tries that solved the puzzle. */
+  readonly medianMs: number | undefined;
+}
+
+export interface PatternStatistics extends Accuracy {
+  readonly tag: Tag;
+}
+
+export interface Statistics {
+  /** All five, in order. */
+  readonly themes: readonly ThemeStatistics[];
+  /** Those that were tried, most accurate first. */
+  readonly patterns: readonly PatternStatistics[];
+  readonly weakestPattern: Tag | undefined;
+}
+
+/** From the starting rating to the present one, evenly spaced by rated puzzle. `maxPoints` is 2 or more. */
+export function ratingSeries(
+  { profile, progress }: Pick<Player, 'profile' | 'progress'>,
+  maxPoints: number,
+): RatingPoint[] {
+  const series = [{ at: profile.createdAt, rating: profile.startRating }];
+  const steps = Math.min(maxPoints - 1, progress.rated.length);
+  for (let step = 1; step <= steps; step++) {
+    const { at, rating } = progress.rated[Math.round((step * progress.rated.length) / steps) - 1];
+    series.push({ at, rating });
+  }
+  return series;
+}
+
+function median(values: readonly number[]): number | undefined {
+  if (values.length === 0) return undefined;
+  // A typed array sorts natively, with no comparison function for the interpreter to call.
+  const sorted = new Float64Array(values).sort();
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+function accuracyOf({ tried, solved }: Omit<Accuracy, 'accuracy'>): Accuracy {
+  return { tried, solved, accuracy: tried === 0 ? 0 : solved / tried };
+}
+
+export function statisticsOf(progress: Progress): Statistics {
+  const byTheme = recordOf(THEMES, () => ({ tried: 0, times: new Array<number>() }));
+  const byTag = recordOf(TAGS, () => ({ tried: 0, solved: 0 }));
+  for (const { puzzle, solved, activeMs } of progress.rated) {
+    if (!puzzle) continue;
+    byTheme[puzzle.theme].tried++;
+    if (solved) byTheme[puzzle.theme].times.push(activeMs);
+    for (const tag of puzzle.tags ?? []) {
+      byTag[tag].tried++;
+      if (solved) byTag[tag].solved++;
+    }
+  }
+  const themes = THEMES.map((theme) => {
+    const { tried, times } = byTheme[theme];
+    return { theme, ...accuracyOf({ tried, solved: times.length }), medianMs: median(times) };
+  });
+  const patterns = TAGS.map((tag) => ({ tag, ...accuracyOf(byTag[tag]) }))
+    .filter((pattern) => pattern.tried > 0)
+    .sort((first, second) => second.accuracy - first.accuracy);
+  const weak = patterns.filter((pattern) => pattern.tried >= TRIES_FOR_EVIDENCE && pattern.accuracy < 1);
+  return { themes, patterns, weakestPattern: weak.pop()?.tag };
+}
