@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+
+import { LEVELS, THEMES } from '../catalogue/puzzle';
+import { ELO_RANGE, MAX_PROFILES } from '../training/profile';
+import { toTenths } from '../training/rating';
+import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../training/settings';
+import { TEST_SOURCES } from '../training/tests';
+
+export const FORMAT = 1;
+
+/** More than any device can hold. It keeps a damaged count from sending Repair through endless pages. */
+const MAX_PAGES = 10_000;
+
+const integerWithin = (min: number, max: number): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+
+export const NewerDevice = v.object({ format: v.pipe(v.number(), v.gtValue(FORMAT)) });
+
+export const Device = v.object({ format: v.literal(FORMAT), appearance: v.picklist(APPEARANCES) });
+
+export const ProfileRecord = v.object({
+  name: v.pipe(v.string(), v.nonEmpty()),
+  referenceElo: integerWithin(ELO_RANGE.min, ELO_RANGE.max),
+  startRating: integerWithin(toTenths(ELO_RANGE.min), toTenths(ELO_RANGE.max)),
+  level: v.picklist(LEVELS),
+  avatar: integerWithin(0, MAX_PROFILES - 1),
+  createdAt: v.number(),
+});
+
+export const SettingsRecord = v.object({
+  coordinates: v.boolean(),
+  sound: v.boolean(),
+  autoFlip: v.boolean(),
+  notation: v.picklist(NOTATIONS),
+  input: v.picklist(INPUT_MODES),
+});
+
+export const BookmarkRecord = v.object({
+  last: v.nullable(v.object({ puzzleId: v.string(), results: v.number() })),
+});
+
+export const PageCount = v.object({ pages: integerWithin(0, MAX_PAGES) });
+
+/** A tuple, since tens of thousands of them are read at launch. */
+export const AttemptRow = v.tuple([
+  v.string(), // id
+  v.string(), // puzzle id
+  v.number(), // started at
+  v.number(), // active milliseconds
+  v.picklist([0, 1, 2, 3]), // result code
+  v.nullable(v.number()), // rating change; null when unrated
+  v.optional(v.string()), // test id
+]);
+
+export const TestRow = v.union([
+  v.object({
+    id: v.string(),
+    source: v.picklist(TEST_SOURCES),
+    themes: v.array(v.picklist(THEMES)),
+    puzzleIds: v.array(v.string()),
+    createdAt: v.number(),
+  }),
+  v.object({ discarded: v.string() }),
+]);
+
+/** Undefined when the text is missing, is not JSON or has another shape. */
+export function parseStored<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  text: string | null | undefined,
+): Value | undefined {
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text, { abortEarly: true });
+  return parsed.success ? parsed.output : undefined;
+}
