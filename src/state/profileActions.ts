@@ -1,0 +1,84 @@
+import type { Level } from '../catalogue/puzzle';
+import { type Player, restorePlayer, withoutHistory } from '../training/player';
+import {
+  checkProfileForm,
+  DEFAULT_ELO,
+  newProfile,
+  type Profile,
+  type ProfileCheck,
+  type ProfileForm,
+} from '../training/profile';
+import type { Appearance, Settings } from '../training/settings';
+import { type ActionContext, findPlayer, withoutPlayer, withPlayer } from './appData';
+
+export interface ProfileActions {
+  /** What the editor starts with, for a stored profile or a new one. It changes nothing. */
+  draftProfile(profileId?: string): ProfileForm;
+  /** Creates or edits by the form's id, so saving twice makes one profile. The first becomes active. */
+  saveProfile(form: ProfileForm): ProfileCheck;
+  deleteProfile(profileId: string): void;
+  chooseProfile(profileId: string): void;
+  setLevel(level: Level): void;
+  changeSettings(change: Partial<Settings>): void;
+  setAppearance(appearance: Appearance): void;
+}
+
+export function profileActions({ get, set, store, clock, newId }: ActionContext): ProfileActions {
+  function create(profile: Profile): void {
+    const saved = withoutHistory(profile);
+    const player = restorePlayer(saved, get().catalogue);
+    store.createProfile(saved);
+    set(get().players.length === 0 ? { players: [player], player } : withPlayer(get(), player));
+  }
+
+  function edit(player: Player, change: Partial<Profile>): void {
+    const profile = { ...player.profile, ...change };
+    store.updateProfile(profile);
+    set(withPlayer(get(), { ...player, profile }));
+  }
+
+  return {
+    draftProfile(profileId) {
+      const profile = findPlayer(get().players, profileId)?.profile;
+      if (!profile) return { id: newId(), name: '', elo: String(DEFAULT_ELO) };
+      return { id: profile.id, name: profile.name, elo: String(profile.referenceElo) };
+    },
+
+    saveProfile(form) {
+      const profiles = get().players.map((player) => player.profile);
+      const check = checkProfileForm(form, profiles);
+      if (!check.ok) return check;
+      const existing = findPlayer(get().players, form.id);
+      if (existing) edit(existing, check.details);
+      else create(newProfile(check.details, profiles, clock.now()));
+      return check;
+    },
+
+    deleteProfile(profileId) {
+      if (!findPlayer(get().players, profileId)) return;
+      store.deleteProfile(profileId);
+      set(withoutPlayer(get(), profileId));
+    },
+
+    chooseProfile: (profileId) => set({ player: findPlayer(get().players, profileId) }),
+
+    setLevel(level) {
+      const { player } = get();
+      if (player && player.profile.level !== level) edit(player, { level });
+    },
+
+    changeSettings(change) {
+      const { player } = get();
+      if (!player) return;
+      const settings = { ...player.settings, ...change };
+      store.saveSettings(player.profile.id, settings);
+      set(withPlayer(get(), { ...player, settings }));
+    },
+
+    setAppearance(appearance) {
+      if (get().phase !== 'ready') return;
+      store.saveAppearance(appearance);
+      set({ appearance });
+    },
+  };
+}
