@@ -1,0 +1,149 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { shuffle } from 'simple-statistics';
+
+import type { Catalogue } from '../src/catalogue/catalogue';
+import { type Level, LEVELS, type Puzzle, type Theme } from '../src/catalogue/puzzle';
+import type { Attempt, AttemptResult } from '../src/training/attempt';
+import { type SavedPlayer, withoutHistory } from '../src/training/player';
+import { newProfile, type Profile } from '../src/training/profile';
+import { stakeFor } from '../src/training/rating';
+import { ratingChange } from '../src/training/scoring';
+import { planContents } from '../src/training/testBuilder';
+import type { TestPlan } from '../src/training/tests';
+import { randomId, seededRandom } from '../test/fakes/seeded';
+
+export interface HistoryOptions {
+  readonly name: string;
+  /** Exactly this many are stored, repeats and abandoned ones included. */
+  readonly attempts: number;
+  /** How many are listed in Mistakes at the end: at most `attempts`, and a quarter of the catalogue. */
+  readonly mistakes?: number;
+  /** Tests of ten new puzzles, as many of them as the first tries can fill. */
+  readonly finishedTests?: number;
+  readonly openTest?: boolean;
+  readonly referenceElo?: number;
+  /** The avatar, from 0 to 4, and the seed: each profile of one storage needs its own. */
+  readonly slot?: number;
+  /** The history spans this many days up to `now`. */
+  readonly days?: number;
+  readonly now?: number;
+}
+
+interface Play {
+  readonly puzzle: Puzzle;
+  readonly result: AttemptResult;
+  /** First tries stand at whole numbers, and repeats between them. */
+  readonly position: number;
+}
+
+const TEST_SIZE = 10;
+const ANSWERS_IN_OPEN_TEST = 3;
+const SHARE_OF_FIRST_TRIES = 0.85;
+const SHARE_SOLVED_LATER = 0.06;
+const SHARE_OF_REPEATS_ABANDONED = 0.15;
+/** For each puzzle of a theme, the player does this many mates in 1. */
+const RARITY: Record<Theme, number> = { M1: 1, M2: 1.8, M3: 3.2, M4: 9, M5P: 30 };
+
+/** Up each map from puzzle 1, one level after another. */
+function playingOrder(catalogue: Catalogue, firstLevel: Level): Puzzle[] {
+  const rank = ({ level }: Puzzle): number => (level === firstLevel ? -1 : LEVELS.indexOf(level));
+  const pace = (puzzle: Puzzle): number => puzzle.indexInGroup * RARITY[puzzle.theme];
+  return [...catalogue.puzzles].sort(
+    (first, second) => rank(first) - rank(second) || pace(first) - pace(second),
+  );
+}
+
+function planPlays(
+  puzzles: readonly Puzzle[],
+  total: number,
+  mistakes: number,
+  random: () => number,
+): Play[] {
+  const repeats = total - puzzles.length;
+  const solvedLater = Math.min(repeats, Math.round(puzzles.length * SHARE_SOLVED_LATER));
+  const firstTries = shuffle(Array.from(puzzles.keys()), random).map((position, drawn): Play => ({
+    puzzle: puzzles[position],
+    result: drawn < mistakes + solvedLater ? 'failed' : 'solved',
+    position,
+  }));
+  const endingSolved = firstTries.slice(mistakes);
+  const laterTries = Array.from({ length: repeats }, (_, index): Play => {
+    const abandoned =
+      endingSolved.length === 0 || (index >= solvedLater && random() < SHARE_OF_REPEATS_ABANDONED);
+    const pool = abandoned ? firstTries : endingSolved;
+    const { puzzle, position } = pool[index % pool.length];
+    const delay = Math.floor(random() * (puzzles.length - position)) + 0.5;
+    return { puzzle, result: abandoned ? 'abandoned' : 'solved', position: position + delay };
+  });
+  return [...firstTries, ...laterTries].sort((first, second) => first.position - second.position);
+}
+
+function playOut(plays: readonly Play[], profile: Profile, now: number, random: () => number): Attempt[] {
+  const interval = (now - profile.createdAt) / (plays.length + 1);
+  let rating = profile.startRating;
+  return plays.map(({ puzzle, result, position }, index) => {
+    const change = ratingChange(
+      Number.isInteger(position) ? stakeFor(rating, puzzle.difficulty) : undefined,
+      result,
+    );
+    rating += change.ratingDelta;
+    return {
+      id: randomId(random),
+      puzzleId: puzzle.id,
+      startedAt: Math.round(profile.createdAt + (index + 1) * interval),
+      activeMs: Math.round(puzzle.mateIn * (4_000 + 30_000 * random() ** 2)),
+      result,
+      hinted: false,
+      ...change,
+      testId: undefined,
+    };
+  });
+}
+
+/** Where each test begins among the first tries. An open test reaches past their end. */
+function testStarts(firstTries: number, { finishedTests = 0, openTest = false }: HistoryOptions): number[] {
+  const room = Math.max(0, firstTries - (openTest ? ANSWERS_IN_OPEN_TEST : 0));
+  const count = Math.min(finishedTests, Math.floor(room / TEST_SIZE));
+  const finished = Array.from(
+    { length: count },
+    (_, index) => Math.floor((room * (index + 1)) / count) - TEST_SIZE,
+  );
+  return openTest ? [...finished, room] : finished;
+}
+
+/** A profile whose history obeys the rules. The same options and catalogue always give the same one. */
+export function generateHistory(catalogue: Catalogue, options: HistoryOptions): SavedPlayer {
+  const { name, referenceElo = 1400, slot = 0, days = 30, now = Date.now() } = options;
+  // Negative, to stay clear of the ids that the fake services hand out.
+  const random = seededRandom(-1 - slot);
+  const profile = newProfile(
+    { id: randomId(random), name, referenceElo },
+    [],
+    now - days * millisecondsInDay,
+  );
+  const order = playingOrder(catalogue, profile.level);
+  const mistakes = Math.min(options.mistakes ?? 0, options.attempts, Math.floor(order.length / 4));
+  const firstTries = Math.max(
+    mistakes,
+    Math.ceil(Math.min(options.attempts, order.length) * SHARE_OF_FIRST_TRIES),
+  );
+  const plays = planPlays(order.slice(0, firstTries), options.attempts, mistakes, random);
+  const attempts = playOut(plays, profile, now, random);
+
+  const rated = attempts.filter((attempt) => attempt.rated);
+  const plans = testStarts(firstTries, options).map((start): TestPlan => ({
+    id: randomId(random),
+    ...planContents('new', order.slice(start, start + TEST_SIZE)),
+    createdAt: rated[start]?.startedAt ?? now,
+  }));
+  const testIds = new Map(plans.flatMap((plan) => plan.puzzleIds.map((id) => [id, plan.id] as const)));
+  const upcoming = order[firstTries + (options.openTest ? TEST_SIZE : 0)];
+  return {
+    ...withoutHistory({ ...profile, avatar: slot, level: upcoming?.level ?? profile.level }),
+    bookmark: upcoming && firstTries > 0 ? { puzzleId: upcoming.id, results: 0 } : undefined,
+    attempts: attempts.map((attempt) =>
+      attempt.rated ? { ...attempt, testId: testIds.get(attempt.puzzleId) } : attempt,
+    ),
+    testEvents: plans,
+  };
+}
