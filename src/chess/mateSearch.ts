@@ -1,10 +1,14 @@
+import * as mateInOne from './mateInOne';
 import { MateTable } from './mateTable';
 import { MAX_MOVES, type Move } from './move';
 import * as moveGeneration from './moveGeneration';
+import { Role } from './piece';
 import type { Position } from './position';
 import { checkingMoves, isCheckmate, legalMoves } from './rules';
 
-const { generateChecks, generateMoves, givesCheck, hasLegalMove } = moveGeneration;
+const { generateChecks, generateMoves, givesCheck } = moveGeneration;
+const { matesAtOnce } = mateInOne;
+const { Pawn } = Role;
 
 const LONGEST_MATE = 32;
 const OUT_OF_BUDGET = new Error('The mate search ran out of budget');
@@ -31,6 +35,7 @@ export class MateSearch {
   private readonly stack = new Int32Array(MAX_MOVES * 2 * (LONGEST_MATE + 1));
   private readonly promise = new Int32Array(this.stack.length);
   private readonly lastDefence = new Int32Array(LONGEST_MATE + 1);
+  private quietDefence: Move = 0;
 
   constructor({ checksOnly = false, tableBits = 16 }: MateSearchOptions = {}) {
     this.checksOnly = checksOnly;
@@ -92,7 +97,7 @@ export class MateSearch {
 
   private attack(position: Position, moves: number, start: number): boolean {
     if (++this.nodes > this.nodeLimit) throw OUT_OF_BUDGET;
-    if (moves === 1) return this.matesAtOnce(position, start);
+    if (moves === 1) return matesAtOnce(position);
     const { attacks, stack } = this;
     const known = attacks.verdict(attacks.entryOf(position), moves);
     if (known !== undefined) return known;
@@ -105,7 +110,10 @@ export class MateSearch {
         const move = stack[index];
         if (pass === 1 && givesCheck(position, move)) continue;
         position.play(move);
-        const mates = this.defend(position, moves - 1, end);
+        const mates =
+          pass === 1 && moves === 2
+            ? this.defendQuietMove(position, end)
+            : this.defend(position, moves - 1, end);
         position.undo();
         if (mates) return attacks.record(position, moves, true, 0);
       }
@@ -113,15 +121,21 @@ export class MateSearch {
     return attacks.record(position, moves, false, 0);
   }
 
-  private matesAtOnce(position: Position, start: number): boolean {
-    const { stack } = this;
-    for (let index = start, end = generateChecks(position, stack, start); index < end; index++) {
-      position.play(stack[index]);
-      const escapes = hasLegalMove(position);
+  /** One defence answers nearly every quiet move, so it is tried before any others are generated. */
+  private defendQuietMove(position: Position, start: number): boolean {
+    const move = this.quietDefence;
+    if (isPlayable(position, move)) {
+      const { turn } = position;
+      position.play(move);
+      const holds =
+        !position.isAttacked(position.squares[turn << 4], position.turn) && !matesAtOnce(position);
       position.undo();
-      if (!escapes) return true;
+      this.nodes++;
+      if (holds) return false;
     }
-    return false;
+    const loses = this.defend(position, 1, start);
+    this.quietDefence = this.lastDefence[1];
+    return loses;
   }
 
   /** True when every defence loses. */
@@ -189,4 +203,20 @@ export class MateSearch {
 function checkedLength(moves: number): number {
   if (moves > LONGEST_MATE) throw new Error(`The mate search goes up to ${LONGEST_MATE} moves, not ${moves}`);
   return moves;
+}
+
+/** Whether a move from another position can be made here, king safety aside. Never a special move. */
+function isPlayable(position: Position, move: Move): boolean {
+  const { board, turn } = position;
+  const from = move & 63;
+  const to = move >> 6;
+  const piece = board[from];
+  if (to > 63 || piece === 0 || piece >> 3 !== turn) return false;
+  if (board[to] !== 0)
+    return (
+      board[to] >> 3 !== turn && position.attacks(from, to) && ((piece & 7) !== Pawn || (to >= 8 && to < 56))
+    );
+  return (piece & 7) === Pawn
+    ? to === from + 8 - 16 * turn && to >= 8 && to < 56
+    : position.attacks(from, to);
 }
