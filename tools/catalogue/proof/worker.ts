@@ -1,0 +1,4 @@
+import { serve } from '../workers';
+import { flawOf } from './prove';
+
+serve(flawOf);
