@@ -68,12 +68,12 @@ export const RECIPES: Record<SoundName, Recipe> = {
   // The results start late, to follow the sound of the move that brings them.
   solved: {
     lengthMs: 900,
-    peakDecibels: -13,
+    peakDecibels: -17,
     strikes: [note(70, PITCH.C5, 0.7, 90), note(160, PITCH.E5, 0.8, 90), note(250, PITCH.G5, 1, 120)],
   },
   failed: {
     lengthMs: 750,
-    peakDecibels: -15,
+    peakDecibels: -18,
     strikes: [note(70, PITCH.A4, 0.9, 70), note(210, PITCH.F4, 1, 100)],
   },
 };

@@ -2,7 +2,7 @@ import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { WaveFile } from 'wavefile';
 
-export const SAMPLE_RATE = 24_000;
+const SAMPLE_RATE = 24_000;
 const SEED = 1851;
 const FADE_OUT_MS = 30;
 
