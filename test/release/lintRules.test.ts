@@ -1,0 +1,54 @@
+import { Linter } from 'eslint';
+
+const config: Linter.Config[] = jest.requireActual('../../eslint.config.js');
+const linter = new Linter();
+
+function restrictionsOn(filename: string, code: string) {
+  const messages = linter.verify(code, config, { filename });
+  // A file that is not parsed or not matched is reported under no rule, and would pass for a clean one.
+  expect(messages.filter(({ ruleId }) => ruleId === null)).toEqual([]);
+  return messages.filter(({ ruleId }) => ruleId?.startsWith('no-restricted-'));
+}
+
+describe.each(['index.ts', 'src/App.tsx', 'src/chess/a.ts', 'src/features/home/screens/A.tsx'])(
+  '%s',
+  (file) => {
+    test.each([
+      "fetch('/');",
+      "globalThis.fetch('/');",
+      "window['fetch']('/');",
+      'const { fetch: get } = globalThis;',
+      'new XMLHttpRequest();',
+      "new WebSocket('/');",
+      "new EventSource('/');",
+      "navigator.sendBeacon('/');",
+      "import { fetch } from 'expo/fetch';",
+    ])('may not reach the network by %s', (code) => {
+      expect(restrictionsOn(file, code)).not.toEqual([]);
+    });
+  },
+);
+
+test.each([
+  ['src/App.tsx', '../dev/a'],
+  ['src/navigation/a.ts', '../../test/fakes/a'],
+  ['src/features/home/screens/A.tsx', '../../../../tools/a'],
+  ['src/chess/a.ts', '../training/a'],
+  ['src/chess/patterns/a.ts', '../../catalogue/a'],
+  ['src/training/a.ts', 'react'],
+  ['src/storage/a.ts', '../state/a'],
+  ['src/board/A.tsx', '../chess/rules'],
+  ['src/components/A.tsx', '../features/home/a'],
+])('%s may not import %s', (file, source) => {
+  expect(restrictionsOn(file, `import '${source}';`)).not.toEqual([]);
+});
+
+test.each([
+  ['index.ts', './src/App'],
+  ['src/training/a.ts', '../chess/a'],
+  ['src/board/A.tsx', '../chess/square'],
+  ['src/features/home/screens/A.tsx', '../../tests/a'],
+  ['src/storage/a.test.ts', '../../test/fakes/a'],
+])('%s may import %s', (file, source) => {
+  expect(restrictionsOn(file, `import '${source}';`)).toEqual([]);
+});
