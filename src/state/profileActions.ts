@@ -47,7 +47,7 @@ export function profileActions({ get, set, store, clock, newId }: ActionContext)
     saveProfile(form) {
       const profiles = get().players.map((player) => player.profile);
       const check = checkProfileForm(form, profiles);
-      if (!check.ok) return check;
+      if (!check.ok || get().phase !== 'ready') return check;
       const existing = findPlayer(get().players, form.id);
       if (existing) edit(existing, check.details);
       else create(newProfile(check.details, profiles, clock.now()));

@@ -30,7 +30,7 @@ export interface SavedData {
   readonly players: readonly SavedPlayer[];
 }
 
-export interface Inspection {
+interface Inspection {
   /** All that could be read, with defaults for the rest. */
   readonly data: SavedData;
   readonly report: RepairReport;

@@ -5,6 +5,9 @@ const PROFILE_KEY = /^remate:profile:([^:]+):/;
 
 export const DEVICE_KEY = `${APP_PREFIX}device`;
 
+/** More than any device can hold. It keeps a damaged number from sending Repair through endless pages. */
+export const MAX_PAGES = 10_000;
+
 export type LogName = 'attempts' | 'tests';
 type Part = 'record' | 'spare' | 'settings' | 'bookmark' | LogName | `${LogName}:${number}`;
 
@@ -21,7 +24,7 @@ export function pageNumbers(keys: readonly string[], profileId: string, log: Log
   return keys
     .filter((key) => key.startsWith(prefix))
     .map((key) => Number(key.slice(prefix.length)))
-    .filter(Number.isInteger);
+    .filter((number) => Number.isInteger(number) && number < MAX_PAGES);
 }
 
 /** In a browser, other pages of the same origin share the storage. */

@@ -58,7 +58,7 @@ export async function appendToLog<Entry>(
   }
 }
 
-export interface LogReading<Entry> {
+interface LogReading<Entry> {
   readonly entries: readonly Entry[];
   /** Some page was damaged or missing. */
   readonly lost: boolean;

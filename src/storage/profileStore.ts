@@ -54,9 +54,11 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     });
   }
 
-  /** Goes ahead of waiting writes, because on a full disk it is what makes room for them. */
-  function deleteProfile(profileId: string): void {
-    queue.supersede(profileId, () => removeProfileKeys(storage, profileId));
+  /** Looks again when its turn comes, since a profile that was being created may be whole by then. */
+  function sweep(profileId: string): void {
+    queue.add(profileId, async () => {
+      if (!(await profileExists(storage, profileId))) await removeProfileKeys(storage, profileId);
+    });
   }
 
   async function open(): Promise<Opened> {
@@ -64,7 +66,7 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     if (isNewer(contents)) return NEWER_FORMAT;
     const { data, mends, absentIds } = inspect(contents);
     if (mends.length > 0) return CORRUPT;
-    absentIds.forEach(deleteProfile);
+    absentIds.forEach(sweep);
     return { status: 'ready', data };
   }
 
@@ -73,7 +75,7 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     if (isNewer(contents)) return NEWER_FORMAT;
     const { data, report, mends, absentIds } = inspect(contents);
     await writeInOrder(storage, mends);
-    absentIds.forEach(deleteProfile);
+    absentIds.forEach(sweep);
     return { status: 'ready', data, report };
   }
 
@@ -82,7 +84,8 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     repair: () => repair().catch(() => CORRUPT),
     createProfile: (player) => queue.add(player.profile.id, () => writeProfileKeys(storage, player)),
     updateProfile: (profile) => change(profile.id, () => writeInOrder(storage, profileWrites(profile))),
-    deleteProfile,
+    // It goes ahead of waiting writes, because on a full disk it is what makes room for them.
+    deleteProfile: (id) => queue.supersede(id, () => removeProfileKeys(storage, id)),
     saveSettings: (id, settings) => change(id, () => storage.setItem(...settingsWrite(id, settings))),
     saveBookmark: (id, bookmark) => change(id, () => storage.setItem(...bookmarkWrite(id, bookmark))),
     addAttempt: (id, attempt) => change(id, () => appendToLog(storage, id, ATTEMPT_LOG, attempt)),

@@ -5,11 +5,9 @@ import { ELO_RANGE, MAX_PROFILES } from '../training/profile';
 import { toTenths } from '../training/rating';
 import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../training/settings';
 import { TEST_SOURCES } from '../training/tests';
+import { MAX_PAGES } from './keys';
 
 export const FORMAT = 1;
-
-/** More than any device can hold. It keeps a damaged count from sending Repair through endless pages. */
-const MAX_PAGES = 10_000;
 
 const integerWithin = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));

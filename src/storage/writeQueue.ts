@@ -3,7 +3,7 @@ const RETRY_MS = 2_000;
 /** Must be safe to run again after failing at any point. */
 type Job = () => Promise<void>;
 
-export interface WriteQueue {
+interface WriteQueue {
   add(owner: string, job: Job): void;
   /** Drops the owner's waiting jobs and runs this one ahead of everyone's. */
   supersede(owner: string, job: Job): void;

@@ -38,7 +38,7 @@ export type ProfileCheck =
   | { readonly ok: true; readonly details: ProfileDetails }
   | { readonly ok: false; readonly errors: ProfileErrors };
 
-const VISIBLE_CHARACTER = /[^\s\u00ad\u200b-\u200f\u2060]/;
+const VISIBLE_CHARACTER = /[^\s\0-\x1f\u00ad\u200b-\u200f\u2060]/;
 const WHOLE_NUMBER = /^(\d+|\d[.,]\d{3})$/;
 
 const cleanName = (typed: string): string => typed.trim().normalize('NFC');

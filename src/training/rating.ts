@@ -13,7 +13,7 @@ export const toPoints = (tenths: Tenths): number => tenths / 10;
 const K_FACTOR = 20;
 export const RATING_FLOOR: Tenths = toTenths(100);
 
-export function chanceOfSolving(rating: Tenths, difficulty: number): number {
+function chanceOfSolving(rating: Tenths, difficulty: number): number {
   return 1 / (1 + 10 ** ((difficulty - toPoints(rating)) / 400));
 }
 

@@ -16,7 +16,7 @@ class FakeClock implements Clock {
   }
 }
 
-export interface FakeServices extends StoreServices {
+interface FakeServices extends StoreServices {
   readonly storage: MemoryStorage;
   readonly clock: FakeClock;
 }

@@ -1,0 +1,61 @@
+import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
+import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
+import { ratingSeries, statisticsOf } from './statistics';
+
+const catalogue = fakeCatalogue(30);
+const fresh = fakePlayer(catalogue);
+const matesInOne = catalogue.group('INT', 'M1');
+const backRank = matesInOne.filter((puzzle) => puzzle.tags?.includes('backRankMate'));
+const smothered = matesInOne.filter((puzzle) => puzzle.tags?.includes('smotheredMate'));
+
+test('with no attempts there is one point, and nothing to report', () => {
+  const { themes, ...rest } = statisticsOf(fresh.progress);
+  expect(ratingSeries(fresh, 40)).toEqual([{ at: 0, rating: 15_000 }]);
+  expect(themes[4]).toEqual({ theme: 'M5P', tried: 0, solved: 0, accuracy: 0, medianMs: undefined });
+  expect(rest).toEqual({ patterns: [], weakestPattern: undefined });
+});
+
+test.each([
+  [3, 4],
+  [9, 10],
+  [300, 10],
+])('the series of %i rated puzzles has %i points, from the start to the present', (count, points) => {
+  const player = afterPlaying(fresh, 'solved', catalogue.puzzles.slice(0, count));
+  const ratings = ratingSeries(player, 10).map((point) => point.rating);
+
+  expect(new Set(ratings).size).toBe(points);
+  expect([ratings[0], ratings.at(-1)]).toEqual([15_000, player.progress.rating]);
+});
+
+test('accuracy counts first tries, and the median those of them that solved', () => {
+  let player = afterPlaying(fresh, 'failed', [matesInOne[9]], { activeMs: 500 });
+  [9_000, 100_000, 20_000, 3_000].forEach((activeMs, index) => {
+    player = afterPlaying(player, 'solved', [matesInOne[index], matesInOne[9]], { activeMs });
+  });
+  expect(statisticsOf(player.progress).themes[0]).toEqual({
+    theme: 'M1',
+    tried: 5,
+    solved: 4,
+    accuracy: 0.8,
+    medianMs: 14_500,
+  });
+});
+
+test('the weakest pattern needs five first tries and a failure among them', () => {
+  const early = afterPlaying(
+    afterPlaying(fresh, 'solved', smothered.slice(1)),
+    'failed',
+    backRank.slice(0, 4),
+  );
+  expect(statisticsOf(early.progress).weakestPattern).toBeUndefined();
+
+  const { patterns, weakestPattern } = statisticsOf(
+    afterPlaying(early, 'failed', [backRank[4], smothered[0]]).progress,
+  );
+  expect(weakestPattern).toBe('backRankMate');
+  expect(patterns.map(({ tag, solved, tried }) => [tag, solved, tried])).toEqual([
+    ['smotheredMate', 9, 10],
+    ['sacrifice', 9, 10],
+    ['backRankMate', 0, 5],
+  ]);
+});

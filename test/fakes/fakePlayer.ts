@@ -1,0 +1,26 @@
+import type { Catalogue } from '../../src/catalogue/catalogue';
+import type { Puzzle } from '../../src/catalogue/puzzle';
+import type { AttemptResult } from '../../src/training/attempt';
+import { type Player, restorePlayer, withoutHistory } from '../../src/training/player';
+import { newProfile } from '../../src/training/profile';
+import { issueTicket, scoreAttempt } from '../../src/training/scoring';
+
+export function fakePlayer(catalogue: Catalogue, referenceElo = 1500): Player {
+  return restorePlayer(
+    withoutHistory(newProfile({ id: 'ana', name: 'Ana', referenceElo }, [], 0)),
+    catalogue,
+  );
+}
+
+/** The player after one attempt at each of the puzzles. */
+export function afterPlaying(
+  player: Player,
+  result: AttemptResult,
+  puzzles: readonly Puzzle[],
+  { startedAt = 0, activeMs = 10_000, hinted = false } = {},
+): Player {
+  return puzzles.reduce((before, puzzle) => {
+    const ticket = issueTicket(before, { id: 'attempt', puzzle, testId: undefined, startedAt });
+    return scoreAttempt(before, ticket, { result, activeMs, hinted }).player;
+  }, player);
+}

@@ -1,0 +1,61 @@
+import { generateHistory } from '../../dev/demoHistory';
+import { writeDemoProfiles } from '../../dev/demoProfiles';
+import { loadBundledCatalogue } from '../../src/catalogue/bundled';
+import { restorePlayer } from '../../src/training/player';
+import { dueReviews } from '../../src/training/progress';
+import { MemoryStorage } from '../fakes/memoryStorage';
+import { expectConsistent } from './histories';
+import { launch, type LaunchedApp } from './launch';
+
+const catalogue = loadBundledCatalogue();
+let app: LaunchedApp;
+
+beforeAll(async () => {
+  const storage = new MemoryStorage();
+  await writeDemoProfiles(storage, catalogue);
+  app = await launch(catalogue, storage);
+});
+
+test('the demo profiles open as they are described', async () => {
+  const [veteran, livedIn, nearlyNew] = app.state().players;
+
+  expect(livedIn.progress.mistakes).toHaveLength(7);
+  expect(livedIn.progress.rating).toBeGreaterThan(livedIn.profile.startRating + 500);
+  expect(livedIn.tests.history).toHaveLength(4);
+  expect(dueReviews(livedIn.progress, Date.now()).length).toBeGreaterThan(0);
+  expect(nearlyNew.progress.results).toBe(3);
+  expect(veteran.profile.name).toHaveLength(20);
+  expect(veteran.progress.mistakes).toHaveLength(Math.min(2_000, Math.floor(catalogue.puzzles.length / 4)));
+  expect(veteran.tests.open?.answers).toHaveLength(3);
+  await expectConsistent(app);
+});
+
+test('30,000 attempts fit 5 MB at two bytes a character, in few and small values', () => {
+  expect(app.storage.size * 2).toBeLessThan(5_000_000);
+  expect(app.storage.entries.size).toBeLessThan(250);
+  expect(Math.max(...[...app.storage.entries.values()].map((value) => value.length))).toBeLessThan(13_000);
+});
+
+test('saving a result after 30,000 attempts writes one page', async () => {
+  const written: string[] = [];
+  app.storage.afterWrite = (key) => written.push(key);
+  app.actions.chooseProfile(app.state().players[0].profile.id);
+  app.play(catalogue.puzzles[0], 'solved');
+  await app.store.flush();
+
+  expect(written.filter((key) => !key.endsWith(':attempts'))).toEqual([
+    expect.stringMatching(/:attempts:\d+$/),
+  ]);
+});
+
+test.each([
+  [0, 0],
+  [4, 4],
+  [20, 19],
+  [500, 60],
+])('a generated history has exactly %i attempts and %i mistakes', (attempts, mistakes) => {
+  const saved = generateHistory(catalogue, { name: 'Ana', attempts, mistakes });
+
+  expect(saved.attempts).toHaveLength(attempts);
+  expect(restorePlayer(saved, catalogue).progress.mistakes).toHaveLength(mistakes);
+});

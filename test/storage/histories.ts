@@ -1,0 +1,142 @@
+import * as fc from 'fast-check';
+
+import { writeDemoProfiles } from '../../dev/demoProfiles';
+import { LEVELS, THEMES } from '../../src/catalogue/puzzle';
+import { ownerOf } from '../../src/storage/keys';
+import { APPEARANCES, NOTATIONS } from '../../src/training/settings';
+import { TEST_SOURCES } from '../../src/training/tests';
+import { fakeCatalogue } from '../fakes/fakeCatalogue';
+import { MemoryStorage } from '../fakes/memoryStorage';
+import { launch, type LaunchedApp } from './launch';
+
+/** Small, so that random play meets the same puzzles again. */
+export const catalogue = fakeCatalogue(4);
+
+export interface Step {
+  readonly name: string;
+  readonly input: unknown;
+  run(app: LaunchedApp): void;
+}
+
+function step<Input>(
+  name: string,
+  weight: number,
+  inputs: fc.Arbitrary<Input>,
+  run: (app: LaunchedApp, input: Input) => unknown,
+) {
+  const arbitrary = inputs.map((input): Step => ({
+    name,
+    input,
+    run(app) {
+      app.clock.advance(5 * 3_600_000);
+      run(app, input);
+    },
+  }));
+  return { weight, arbitrary };
+}
+
+const puzzles = fc.constantFrom(...catalogue.puzzles.slice(0, 8), ...catalogue.puzzles.slice(-8));
+const results = fc.constantFrom('solved' as const, 'failed' as const, 'abandoned' as const);
+const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 8 });
+const elos = fc.integer({ min: 400, max: 2800 }).map(String);
+const requests = fc.record({
+  source: fc.constantFrom(...TEST_SOURCES),
+  themes: fc.subarray([...THEMES], { minLength: 1 }),
+  size: fc.constant(5 as const),
+});
+
+const profileIdAt = ({ state }: LaunchedApp, index: number) =>
+  state().players[index % state().players.length]?.profile.id;
+const openTestOf = ({ state }: LaunchedApp) => state().player?.tests.open;
+
+const steps = fc.oneof(
+  step('create', 3, fc.tuple(names, elos), (app, [name, elo]) => app.addProfile(name, elo)),
+  step('edit', 1, fc.tuple(fc.nat(4), names, elos), (app, [index, name, elo]) =>
+    app.actions.saveProfile({ ...app.actions.draftProfile(profileIdAt(app, index)), name, elo }),
+  ),
+  step('delete', 1, fc.nat(4), (app, index) => {
+    app.actions.deleteProfile(profileIdAt(app, index));
+    app.actions.chooseProfile(profileIdAt(app, 0));
+  }),
+  step('choose', 2, fc.nat(4), (app, index) => app.actions.chooseProfile(profileIdAt(app, index))),
+  step('level', 1, fc.constantFrom(...LEVELS), (app, level) => app.actions.setLevel(level)),
+  step('settings', 1, fc.constantFrom(...NOTATIONS), (app, notation) =>
+    app.actions.changeSettings({ notation }),
+  ),
+  step('appearance', 1, fc.constantFrom(...APPEARANCES), (app, look) => app.actions.setAppearance(look)),
+  step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle)),
+  step(
+    'play',
+    10,
+    fc.tuple(puzzles, results, fc.nat(90_000)),
+    (app, play) => app.player() && app.play(...play),
+  ),
+  step('start', 4, requests, (app, request) => app.actions.startTest(request)),
+  step('answer', 12, results, (app, result) => openTestOf(app) && app.answer(result)),
+  step('discard', 1, fc.constant(null), (app) => app.actions.discardTest(openTestOf(app)?.id ?? '')),
+);
+
+/** Earlier sizes lie just short of a full page, so that the steps cross into a new one. */
+export const histories = fc.record({
+  earlierAttempts: fc.array(fc.oneof(fc.nat(12), fc.integer({ min: 148, max: 158 }), fc.constant(200)), {
+    maxLength: 5,
+  }),
+  steps: fc.array(steps, { minLength: 20, maxLength: 50, size: 'max' }),
+});
+
+export async function launchAfter(earlierAttempts: readonly number[]): Promise<LaunchedApp> {
+  const storage = new MemoryStorage();
+  const profiles = earlierAttempts.map((attempts, index) => ({
+    name: `Player ${index}`,
+    attempts,
+    mistakes: 6,
+    finishedTests: 1,
+    now: Date.UTC(2026, 0, 1),
+  }));
+  await writeDemoProfiles(storage, catalogue, profiles);
+  const app = await launch(catalogue, storage);
+  app.actions.chooseProfile(profileIdAt(app, 0));
+  return app;
+}
+
+/** Checks what the app shows against the stored attempts, by sums of its own. */
+export async function expectConsistent(app: LaunchedApp): Promise<void> {
+  await app.store.flush();
+  const opened = await app.store.open();
+  if (opened.status !== 'ready') throw new Error(`The storage is ${opened.status}`);
+  const owners = new Set([...app.storage.entries.keys()].flatMap((key) => ownerOf(key) ?? []));
+  expect(owners).toEqual(new Set(app.state().players.map(({ profile }) => profile.id)));
+
+  opened.data.players.forEach(({ profile, attempts }, index) => {
+    const { progress, tests } = app.state().players[index];
+    const rated = attempts.filter((attempt) => attempt.rated);
+    const shownTests = [...tests.history, ...(tests.open ? [tests.open] : [])];
+    expect({
+      attempts: new Set(attempts.map((attempt) => attempt.id)).size,
+      rated: new Set(rated.map((attempt) => attempt.puzzleId)).size,
+      rating: progress.rating,
+      answers: shownTests.map((test) => test.answers.map((answer) => `${answer.puzzle.id} ${answer.solved}`)),
+    }).toEqual({
+      attempts: attempts.length,
+      rated: rated.length,
+      rating: attempts.reduce((sum, attempt) => sum + attempt.ratingDelta, profile.startRating),
+      answers: shownTests.map((test) =>
+        attempts
+          .filter((attempt) => attempt.testId === test.id && attempt.result !== 'abandoned')
+          .map((attempt) => `${attempt.puzzleId} ${attempt.result === 'solved'}`),
+      ),
+    });
+  });
+}
+
+/** The storage as a kill after each single write of `work` would leave it. */
+export async function killsDuring(
+  storage: MemoryStorage,
+  work: () => Promise<unknown>,
+): Promise<MemoryStorage[]> {
+  const kills: MemoryStorage[] = [];
+  storage.afterWrite = () => kills.push(new MemoryStorage(storage.entries));
+  await work();
+  storage.afterWrite = () => {};
+  return kills;
+}

@@ -1,0 +1,66 @@
+import * as fc from 'fast-check';
+
+import { catalogue, expectConsistent, histories, killsDuring, launchAfter } from './histories';
+import { launch } from './launch';
+
+beforeAll(() => jest.useFakeTimers());
+
+test('a kill after any write leaves each action whole or undone, and one write commits a result', async () => {
+  const seen = { newPage: 0, halfDeleted: 0, halfCreated: 0, finishedTest: 0 };
+  await fc.assert(
+    fc.asyncProperty(histories, async ({ earlierAttempts, steps }) => {
+      const app = await launchAfter(earlierAttempts);
+      let after = app.picture();
+      for (const { name, run } of steps) {
+        const before = after;
+        run(app);
+        after = app.picture();
+        const kills = await killsDuring(app.storage, app.store.flush);
+        if (kills.length === 0) expect(after).toEqual(before);
+
+        const committedByLastWrite = ['create', 'edit', 'level'].includes(name);
+        for (const killed of kills) {
+          const reopened = await launch(catalogue, killed);
+          expect(reopened.state().phase).toBe('ready');
+          expect(reopened.picture()).toEqual(
+            committedByLastWrite && killed !== kills.at(-1) ? before : after,
+          );
+          await expectConsistent(reopened);
+        }
+
+        if (name === 'play' && kills.length > 1 && app.player().progress.results > 100) seen.newPage++;
+        if (name === 'delete' && kills.length > 1) seen.halfDeleted++;
+        if (name === 'create' && kills.length > 1) seen.halfCreated++;
+        if (name === 'answer' && kills.length > 0 && !app.player().tests.open) seen.finishedTest++;
+      }
+    }),
+    { seed: 1, numRuns: 15 },
+  );
+  expect(Object.entries(seen).filter(([, times]) => times === 0)).toEqual([]);
+});
+
+test('while writes fail play goes on, and afterwards everything lands once and in order', async () => {
+  const faults = fc.array(fc.constantFrom('refused' as const, 'unconfirmed' as const, undefined), {
+    minLength: 1,
+  });
+  await fc.assert(
+    fc.asyncProperty(histories, faults, async ({ earlierAttempts, steps }, spells) => {
+      const app = await launchAfter(earlierAttempts);
+      for (const [index, { run }] of steps.entries()) {
+        app.storage.writeFault = spells[Math.floor((index * spells.length) / steps.length)];
+        run(app);
+        const landed = await app.store.flush();
+        expect(app.state().savesFailing).toBe(!landed);
+      }
+
+      app.storage.writeFault = undefined;
+      await jest.runAllTimersAsync();
+
+      expect(app.state().savesFailing).toBe(false);
+      const reopened = await launch(catalogue, app.storage);
+      expect(reopened.picture()).toEqual(app.picture());
+      await expectConsistent(reopened);
+    }),
+    { seed: 2, numRuns: 60 },
+  );
+});
