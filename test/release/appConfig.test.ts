@@ -84,6 +84,10 @@ describe('the release, which is the default', () => {
     });
   });
 
+  test('adopts the scene life cycle, without which an Xcode 27 build stops at launch', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   test('is tied to no account or update server', () => {
     expect(config.owner).toBeUndefined();
     expect(config.extra?.eas).toBeUndefined();
