@@ -1,0 +1,17 @@
+import type { Ply } from '../line';
+import { makeProvers } from './prover';
+import { MOST_SLICES, type Sliced, withinSlices } from './slices';
+
+export type WhatIf =
+  /** `line` starts with the solver's answer to the defence and ends in mate. */
+  | { readonly kind: 'mates'; readonly line: readonly Ply[] }
+  /** Proved to stop mate in the moves left, which no defence to a puzzle's solution does. */
+  | { readonly kind: 'holds' }
+  | { readonly kind: 'outOfBudget' };
+
+/** The shortest mate after a defence, against the longest resistance. `movesLeft` counts the solver's moves. */
+export function* whatIf(defence: Ply, movesLeft: number, slices = MOST_SLICES): Sliced<WhatIf> {
+  const line = yield* withinSlices(slices, makeProvers().exact.matingLine(defence.after, movesLeft));
+  if (!line) return { kind: 'outOfBudget' };
+  return line.length > 0 ? { kind: 'mates', line } : { kind: 'holds' };
+}

@@ -1,0 +1,41 @@
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { loadBundledCatalogue } from '../../src/catalogue/bundled';
+import type { Puzzle } from '../../src/catalogue/puzzle';
+import type { Sliced } from '../../src/chess/coach/slices';
+import { makePly, parseLine, type Ply } from '../../src/chess/line';
+import { isCheckmate, legalMoves } from '../../src/chess/rules';
+
+/** A move that leaves a puzzle's solution. */
+export interface Deviation {
+  readonly ply: Ply;
+  /** The solver's moves left after it. */
+  readonly movesLeft: number;
+}
+
+type Pick = <Item>(items: readonly Item[]) => Item;
+
+export function seededPick(seed: number): Pick {
+  const random = xoroshiro128plus(seed);
+  return (items) => items[uniformInt(random, 0, items.length - 1)];
+}
+
+export function puzzlesWhere(isWanted: (puzzle: Puzzle) => boolean): Puzzle[] {
+  return loadBundledCatalogue().puzzles.filter(isWanted);
+}
+
+/** Every move but the listed one at an index of `puzzle.moves`, checkmates aside. */
+export function deviationsAt(puzzle: Puzzle, index: number): Deviation[] {
+  const { before, move: listed } = parseLine(puzzle.fen, puzzle.moves)[index];
+  const movesLeft = Math.floor((puzzle.moves.length - index) / 2);
+  return legalMoves(before)
+    .map((move) => ({ ply: makePly(before, move), movesLeft }))
+    .filter(({ ply }) => ply.move !== listed && !isCheckmate(ply.after));
+}
+
+export function finish<Result>(work: Sliced<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
