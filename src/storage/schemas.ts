@@ -39,16 +39,28 @@ export const BookmarkRecord = v.object({
 
 export const PageCount = v.object({ pages: integerWithin(0, MAX_PAGES) });
 
-/** A tuple, since tens of thousands of them are read at launch. */
-export const AttemptRow = v.tuple([
-  v.string(), // id
-  v.string(), // puzzle id
-  v.number(), // started at
-  v.number(), // active milliseconds
-  v.picklist([0, 1, 2, 3]), // result code
-  v.nullable(v.number()), // rating change; null when unrated
-  v.optional(v.string()), // test id
-]);
+type AttemptFields = readonly [
+  id: string,
+  puzzleId: string,
+  startedAt: number,
+  activeMs: number,
+  resultCode: 0 | 1 | 2 | 3,
+  ratingDelta: number | null,
+  testId?: string,
+];
+
+/** One check for the whole row: a launch reads tens of thousands, and `v.tuple` allocates for every field. */
+export const AttemptRow = v.custom<AttemptFields>(
+  (row) =>
+    Array.isArray(row) &&
+    typeof row[0] === 'string' &&
+    typeof row[1] === 'string' &&
+    typeof row[2] === 'number' &&
+    typeof row[3] === 'number' &&
+    (row[4] === 0 || row[4] === 1 || row[4] === 2 || row[4] === 3) &&
+    (row[5] === null || typeof row[5] === 'number') &&
+    (row.length === 6 || typeof row[6] === 'string'),
+);
 
 export const TestRow = v.union([
   v.object({
