@@ -1,7 +1,15 @@
 const expo = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
-const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'WebTransport', 'navigator'];
+const NETWORK_APIS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'EventSource',
+  'WebTransport',
+  'RTCPeerConnection',
+  'navigator',
+];
 const OFFLINE = 'Remate makes no network calls.';
 
 /** The folders of src/, lowest first: each imports only from those before it. */
@@ -24,12 +32,19 @@ const importsFrom = (folders) => `^(\\.\\./)+(${folders.join('|')})(/|$)`;
 function importRules(layer) {
   const above = LAYERS.includes(layer) ? LAYERS.slice(LAYERS.indexOf(layer) + 1) : [];
   const patterns = [
-    { regex: importsFrom(['dev', 'test', 'tools', 'e2e', 'bench']), message: 'The app ships without it.' },
-    { regex: '^expo/fetch$', message: OFFLINE },
+    {
+      regex: '^((\\.\\.?/)+(dev|test|tools|e2e|bench)|chess\\.js|chessops)(/|$)',
+      message: 'The app ships without it.',
+    },
+    { regex: '^expo(/fetch|-file-system)', message: OFFLINE },
+    { regex: '^react-native$', importNames: ['Linking'], message: OFFLINE },
   ];
   if (above.length > 0) patterns.push({ regex: importsFrom(above), message: `It lies above ${layer}/.` });
   if (RULE_LAYERS.includes(layer)) {
-    patterns.push({ regex: '^(react|expo|zustand)|/navigation/', message: 'Rules hold no React.' });
+    patterns.push({
+      regex: '^(react|@?expo|zustand|@react-navigation)|/navigation/',
+      message: 'Rules hold no React.',
+    });
   }
   if (layer === 'board') {
     patterns.push({
@@ -61,6 +76,10 @@ module.exports = [
     ignores: TESTS,
     rules: {
       ...importRules(),
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'ImportExpression', message: 'Only static imports are checked.' },
+      ],
       'no-restricted-globals': ['error', ...NETWORK_APIS.map((name) => ({ name, message: OFFLINE }))],
       'no-restricted-properties': [
         'error',

@@ -1,4 +1,5 @@
 import type { Tag } from '../chess/patterns/tags';
+import type { ColorName } from '../chess/piece';
 
 export const THEMES = ['M1', 'M2', 'M3', 'M4', 'M5P'] as const;
 export const LEVELS = ['INT', 'ADV', 'HIGH'] as const;
@@ -44,4 +45,9 @@ export function themeFor(length: number): Theme {
 
 export function mateLength(puzzle: Pick<Puzzle, 'moves'>): number {
   return puzzle.moves.length / 2;
+}
+
+/** The side that is not to move in the FEN, since the opponent moves first. */
+export function solverOf(puzzle: Pick<Puzzle, 'fen'>): ColorName {
+  return puzzle.fen.includes(' w ') ? 'black' : 'white';
 }

@@ -6,7 +6,7 @@ import type { Actions, AppState, AppStore } from './appStore';
 
 export const AppStoreContext = createContext<AppStore | undefined>(undefined);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const store = useContext(AppStoreContext);
   if (!store) throw new Error('No AppStoreContext lies above this component');
   return store;

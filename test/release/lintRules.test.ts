@@ -23,6 +23,10 @@ describe.each(['index.ts', 'src/App.tsx', 'src/chess/a.ts', 'src/features/home/s
       "new EventSource('/');",
       "navigator.sendBeacon('/');",
       "import { fetch } from 'expo/fetch';",
+      'new RTCPeerConnection();',
+      "import { Linking } from 'react-native';",
+      "import { File } from 'expo-file-system';",
+      "void import('expo/fetch');",
     ])('may not reach the network by %s', (code) => {
       expect(restrictionsOn(file, code)).not.toEqual([]);
     });
@@ -30,12 +34,16 @@ describe.each(['index.ts', 'src/App.tsx', 'src/chess/a.ts', 'src/features/home/s
 );
 
 test.each([
+  ['index.ts', './dev/a'],
   ['src/App.tsx', '../dev/a'],
   ['src/navigation/a.ts', '../../test/fakes/a'],
   ['src/features/home/screens/A.tsx', '../../../../tools/a'],
   ['src/chess/a.ts', '../training/a'],
   ['src/chess/patterns/a.ts', '../../catalogue/a'],
+  ['src/chess/a.ts', 'chess.js'],
+  ['src/chess/a.ts', 'chessops/fen'],
   ['src/training/a.ts', 'react'],
+  ['src/training/a.ts', '@react-navigation/native'],
   ['src/storage/a.ts', '../state/a'],
   ['src/board/A.tsx', '../chess/rules'],
   ['src/components/A.tsx', '../features/home/a'],

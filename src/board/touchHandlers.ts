@@ -1,0 +1,59 @@
+import { BackHandler, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import type { Square } from '../chess/square';
+import type { BoardGesture } from './gesture';
+import type { Point } from './layout';
+
+const BACK_SWIPE_MS = 1500;
+
+/** Android takes over a drag that starts near the screen's edge and ends it as Back, which nobody meant. */
+function ignoreBackSwipe(): void {
+  if (Platform.OS !== 'android') return;
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener.remove();
+    return true;
+  });
+  setTimeout(() => listener.remove(), BACK_SWIPE_MS);
+}
+
+/** Feeds the gesture from React Native's touch, keyboard and screen reader events on one square. */
+export function touchHandlers(gesture: BoardGesture, square: Square, corner: Point): ViewProps {
+  let first = { identifier: '', pageX: 0, pageY: 0 };
+  const travelOf = ({ nativeEvent }: GestureResponderEvent): Point | undefined => {
+    const touch = nativeEvent.changedTouches.find(({ identifier }) => identifier === first.identifier);
+    return touch && { x: touch.pageX - first.pageX, y: touch.pageY - first.pageY };
+  };
+  const activate = (): void => gesture.activate(square);
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant({ nativeEvent }) {
+      const { identifier, pageX, pageY, locationX, locationY } = nativeEvent.changedTouches[0];
+      const byMouse = 'type' in nativeEvent && nativeEvent.type === 'mousedown';
+      first = { identifier, pageX, pageY };
+      gesture.press(square, { x: corner.x + locationX, y: corner.y + locationY, lifted: !byMouse });
+    },
+    onResponderStart(event) {
+      const isSecondFinger = !travelOf(event);
+      if (isSecondFinger) gesture.interrupt();
+    },
+    onResponderMove(event) {
+      const travel = travelOf(event);
+      if (travel) gesture.move(travel);
+    },
+    onResponderRelease(event) {
+      const travel = travelOf(event);
+      if (travel) gesture.release(travel);
+      else gesture.interrupt();
+    },
+    onResponderTerminate() {
+      gesture.interrupt();
+      ignoreBackSwipe();
+    },
+    ...Platform.select<object>({
+      ios: { onAccessibilityTap: activate },
+      android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate },
+      // A browser reports Enter, Space and a screen reader's press as a click that counts no mouse clicks.
+      web: { onClick: ({ detail }: { detail: number }) => detail === 0 && activate() },
+    }),
+  };
+}

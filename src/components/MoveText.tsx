@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PieceIcon } from '../board/PieceIcon';
+import { type Role, ROLE_NAMES } from '../chess/piece';
+import { sanParts } from '../i18n/notation';
+import { usePalette } from '../theme/palette';
+import { figurineColors, size } from '../theme/tokens';
+import type { Notation } from '../training/settings';
+import { AppText } from './AppText';
+
+function Figurine({ role, black }: { readonly role: Role; readonly black: boolean }): ReactNode {
+  const onDark = usePalette().scheme === 'dark';
+  if (!black) return <PieceIcon role={role} paint={onDark ? 'onDark' : 'white'} size={size.figurine} />;
+  return (
+    <View style={onDark && styles.tile}>
+      <PieceIcon role={role} paint="black" size={size.figurine} />
+    </View>
+  );
+}
+
+interface Props {
+  /** With English letters. */
+  readonly san: string;
+  readonly notation: Notation;
+  readonly color?: string;
+}
+
+/** A move as the player likes to read it. Whatever holds it gives screen readers the move in words. */
+export function MoveText({ san, notation, color }: Props): ReactNode {
+  const { t } = useTranslation();
+  const parts = sanParts(san);
+  const shown =
+    notation === 'letters'
+      ? [parts.map((part) => (typeof part === 'string' ? part : t(`letters.${ROLE_NAMES[part]}`))).join('')]
+      : parts;
+  return (
+    <View style={styles.move} aria-hidden>
+      {shown.map((part, index) =>
+        typeof part === 'string' ? (
+          <AppText key={index} variant="figure" color={color} maxFontSizeMultiplier={1.5}>
+            {part}
+          </AppText>
+        ) : (
+          <Figurine key={index} role={part} black={notation === 'figBlack'} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  move: { flexDirection: 'row', alignItems: 'center' },
+  tile: { marginHorizontal: 2, borderRadius: 4, backgroundColor: figurineColors.blackOnDarkTile },
+});

@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Diagram } from '../board/Diagram';
+import type { Puzzle } from '../catalogue/puzzle';
+import { parseLine } from '../chess/line';
+import { Color } from '../chess/piece';
+import { usePlayer } from '../state/useApp';
+import { radius } from '../theme/tokens';
+import { marksOfPly } from './plyMarks';
+
+/** The position that the player will face. */
+export const PuzzleThumbnail = memo(function PuzzleThumbnail({
+  puzzle,
+  size,
+}: {
+  readonly puzzle: Puzzle;
+  readonly size: number;
+}): ReactNode {
+  const autoFlip = usePlayer((player) => player.settings.autoFlip);
+  const [setup] = parseLine(puzzle.fen, puzzle.moves.slice(0, 1));
+  return (
+    <View style={styles.frame}>
+      <Diagram
+        pieces={setup.after.board}
+        marks={marksOfPly(setup)}
+        bottom={autoFlip ? setup.after.turn : Color.White}
+        size={size}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.cell, overflow: 'hidden' },
+});

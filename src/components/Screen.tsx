@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { paletteStyles } from '../theme/palette';
+import { size, space } from '../theme/tokens';
+import { layout } from './layout';
+
+interface Props {
+  readonly top?: ReactNode;
+  /** Stays in view under the content. */
+  readonly footer?: ReactNode;
+  readonly backdrop?: ReactNode;
+  /** The content scrolls by itself, as a virtualised list does. */
+  readonly selfScrolling?: boolean;
+  readonly children: ReactNode;
+}
+
+export function Screen({ top, footer, backdrop, selfScrolling, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.screen, safeArea]}>
+      {backdrop}
+      {top && <View style={layout.column}>{top}</View>}
+      {selfScrolling ? (
+        children
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={styles.footer}>
+          <View style={[layout.column, layout.stack]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.canvas },
+  content: { flexGrow: 1, gap: 18, paddingTop: space.hair, paddingBottom: space.gutter },
+  footer: { paddingVertical: space.base, borderTopWidth: size.border, borderColor: palette.line },
+}));

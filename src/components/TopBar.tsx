@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { layout } from './layout';
+
+export const TOP_BAR_HEIGHT = 64;
+
+/** Bars keep their height, so their text grows less than the rest. */
+export const BAR_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
+
+interface Props {
+  readonly eyebrow: string;
+  readonly title: string;
+  /** Stands where the back button would. */
+  readonly leading?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={[layout.roomyRow, styles.bar]}>
+      {leading ?? (
+        <IconButton
+          icon="chevron-back"
+          label={t('back')}
+          testID="back"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      )}
+      <View style={layout.fill}>
+        <AppText variant="label" tone="inkQuiet" {...BAR_TEXT}>
+          {eyebrow}
+        </AppText>
+        <AppText variant="title" role="heading" {...BAR_TEXT}>
+          {title}
+        </AppText>
+      </View>
+      {children && <View style={layout.row}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: TOP_BAR_HEIGHT },
+});

@@ -1,0 +1,41 @@
+import { type ReactNode, useId } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+  readonly onPress: () => void;
+}
+
+let lastPressed: string | undefined;
+
+/** Browsers change screens with no transition, so a double click's second half can land on a new control. */
+function isStrayClick(control: string, event: GestureResponderEvent | undefined): boolean {
+  const isRepeat = event !== undefined && 'detail' in event && Number(event.detail) > 1;
+  if (!isRepeat) lastPressed = control;
+  return lastPressed !== control;
+}
+
+export function Touchable({ style, onPress, ...pressable }: TouchableProps): ReactNode {
+  const id = useId();
+  return (
+    <Pressable
+      role="button"
+      {...pressable}
+      onPress={(event) => isStrayClick(id, event) || onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useFormats } from '../i18n/formats';
+import { usePalette } from '../theme/palette';
+import type { Tenths } from '../training/rating';
+import { Pill } from './Pill';
+
+export function TrendPill({ change }: { readonly change: Tenths }): ReactNode {
+  const { cardAccent } = usePalette();
+  const label = useFormats().ratingChange(change);
+  return (
+    <Pill
+      label={label}
+      icon={change < 0 ? 'trending-down' : 'trending-up'}
+      accent={change < 0 ? cardAccent.mistakes : cardAccent.progress}
+    />
+  );
+}

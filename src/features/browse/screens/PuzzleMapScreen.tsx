@@ -1,0 +1,104 @@
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Puzzle } from '../../../catalogue/puzzle';
+import { AppText } from '../../../components/AppText';
+import { Button, IconButton } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { inItsGroup, type ScreenProps } from '../../../navigation/routes';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { space } from '../../../theme/tokens';
+import { continueInGroup } from '../../../training/continue';
+import { nearestUnsolved } from '../../../training/nearest';
+import { MapGrid, type MapGridHandle } from '../components/MapGrid';
+import { MapLegend } from '../components/MapLegend';
+import { RANGE_SIZE, RangeChips } from '../components/RangeChips';
+
+const rangeOf = (number: number): number => Math.max(0, Math.floor((number - 1) / RANGE_SIZE));
+
+export function PuzzleMapScreen({
+  navigation,
+  route: { params: group },
+}: ScreenProps<'PuzzleMap'>): ReactNode {
+  const { t } = useTranslation(['browse', 'common']);
+  const player = useShownPlayer();
+  const { progress } = player;
+  const puzzles = progress.catalogue.group(group.level, group.theme);
+  const [jumpedTo, setJumpedTo] = useState<Puzzle>();
+  const current = jumpedTo ?? continueInGroup(player, group);
+  const [range, setRange] = useState(rangeOf(current?.indexInGroup ?? 1));
+  const grid = useRef<MapGridHandle>(null);
+  useEffect(() => {
+    if (current) grid.current?.reveal(current.indexInGroup);
+  }, [current]);
+
+  const open = useCallback(
+    (number: number) => {
+      navigation.navigate('Practice', inItsGroup(puzzles[number - 1]));
+    },
+    [navigation, puzzles],
+  );
+  useEffect(() => navigation.addListener('focus', () => setJumpedTo(undefined)), [navigation]);
+  const jumpToRating = (): void => {
+    const nearest = nearestUnsolved(progress, group);
+    setJumpedTo(nearest);
+    if (nearest) grid.current?.reveal(nearest.indexInGroup);
+  };
+
+  return (
+    <Screen
+      selfScrolling
+      top={
+        <TopBar
+          eyebrow={`${t(`common:levels.${group.level}`)} · ${t('common:puzzles', { count: puzzles.length })}`}
+          title={t(`common:themes.${group.theme}`)}
+        >
+          <IconButton
+            icon="locate"
+            label={t('atMyRating.jump')}
+            testID="map-my-rating"
+            disabled={!current}
+            onPress={jumpToRating}
+          />
+        </TopBar>
+      }
+      footer={
+        current ? (
+          <Button
+            label={t('continueWith', { number: current.indexInGroup })}
+            icon="play"
+            testID="map-continue"
+            onPress={() => open(current.indexInGroup)}
+          />
+        ) : (
+          <AppText variant="strong" centred>
+            {t('groupComplete')}
+          </AppText>
+        )
+      }
+    >
+      <View style={[layout.column, styles.guides]}>
+        <RangeChips
+          total={puzzles.length}
+          range={range}
+          onChoose={(chosen) => grid.current?.scrollToTop(chosen * RANGE_SIZE + 1)}
+        />
+        <MapLegend />
+      </View>
+      <MapGrid
+        ref={grid}
+        puzzles={puzzles}
+        progress={progress}
+        current={current}
+        onOpen={open}
+        onScrolledTo={(number) => setRange(rangeOf(number))}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  guides: { gap: 12, paddingBottom: space.tight },
+});

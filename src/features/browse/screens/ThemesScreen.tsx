@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LEVELS, themesAt } from '../../../catalogue/puzzle';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Segmented } from '../../../components/Segmented';
+import { IconTile } from '../../../components/Tile';
+import { TopBar } from '../../../components/TopBar';
+import { useFormats } from '../../../i18n/formats';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useOpenPlace } from '../../../navigation/useOpenPlace';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { useActions } from '../../../state/useApp';
+import { usePalette } from '../../../theme/palette';
+import { continuePuzzle } from '../../../training/continue';
+import { countsOf } from '../../../training/progress';
+import { toPoints } from '../../../training/rating';
+import { bandOf, LevelSection } from '../components/LevelSection';
+import { ThemeCard } from '../components/ThemeCard';
+
+export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
+  const { t } = useTranslation(['browse', 'common']);
+  const palette = usePalette();
+  const formats = useFormats();
+  const { setLevel } = useActions();
+  const player = useShownPlayer();
+  const openPlace = useOpenPlace(player);
+  const {
+    profile: { name, level },
+    progress,
+  } = player;
+  const next = continuePuzzle(player);
+  return (
+    <Screen top={<TopBar eyebrow={`${name} · ${formats.rating(progress.rating)}`} title={t('themes')} />}>
+      <LevelSection rating={progress.rating}>
+        <Segmented label={t('level')} testID="level" options={LEVELS} value={level} onChange={setLevel}>
+          {(option, tone) => (
+            <>
+              <AppText variant="control" tone={tone}>
+                {t(`common:levels.${option}`)}
+              </AppText>
+              <AppText variant="figureSmall" tone={option === level ? 'actionInk' : tone}>
+                {bandOf(option)}
+              </AppText>
+            </>
+          )}
+        </Segmented>
+        <Row
+          leading={<IconTile icon="locate" accent={palette.actionInk} />}
+          title={t('atMyRating.title')}
+          caption={t('atMyRating.caption', { rating: Math.round(toPoints(progress.rating)) })}
+          testID="at-my-rating"
+          onPress={() => openPlace({ kind: 'atMyRating' })}
+        />
+      </LevelSection>
+      <Section label={t(`common:levels.${level}`)} note={t('solvedOf', { ...countsOf(progress, level) })}>
+        {themesAt(level).map((theme) => (
+          <ThemeCard
+            key={theme}
+            theme={theme}
+            counts={countsOf(progress, level, theme)}
+            nextNumber={next?.theme === theme ? next.indexInGroup : undefined}
+            onPress={() => navigation.navigate('PuzzleMap', { level, theme })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

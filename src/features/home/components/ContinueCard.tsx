@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { mateLength, type Puzzle, solverOf } from '../../../catalogue/puzzle';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { layout } from '../../../components/layout';
+import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
+import { inItsGroup } from '../../../navigation/routes';
+import { paletteStyles } from '../../../theme/palette';
+import { LARGE_TEXT, radius, space, tinted } from '../../../theme/tokens';
+
+export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const sideBySide = fontScale <= LARGE_TEXT;
+  return (
+    <Card style={[styles.card, sideBySide && styles.across]}>
+      <View style={layout.centre}>
+        <PuzzleThumbnail puzzle={puzzle} size={Math.min(200, Math.floor(width / 19) * 8)} />
+      </View>
+      <View style={[styles.details, sideBySide && layout.fill]}>
+        <View style={styles.words}>
+          <AppText variant="label" tone="inkQuiet">
+            {t('common:puzzleNumber', { number: puzzle.indexInGroup })}
+          </AppText>
+          <AppText variant="headline">{t('common:mateIn', { length: mateLength(puzzle) })}</AppText>
+          <AppText variant="caption" tone="inkSoft">
+            {t(`common:toMove.${solverOf(puzzle)}`)}
+          </AppText>
+        </View>
+        <Button
+          label={t('continue')}
+          icon="play"
+          testID="home-continue"
+          onPress={() => navigation.navigate('Practice', inItsGroup(puzzle))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  card: {
+    gap: space.base,
+    borderRadius: radius.card,
+    borderColor: tinted(palette.cardAccent.themes).borderColor,
+    backgroundColor: palette.raised,
+  },
+  across: { flexDirection: 'row' },
+  details: { justifyContent: 'space-between', gap: space.tight },
+  words: { gap: space.hair },
+}));

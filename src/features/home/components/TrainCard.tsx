@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { TouchableCard } from '../../../components/Card';
+import { Glow } from '../../../components/Glow';
+import { layout } from '../../../components/layout';
+import { paletteStyles, usePalette } from '../../../theme/palette';
+import { radius, space, withOpacity } from '../../../theme/tokens';
+import { CardArt, type CardName } from './CardArt';
+
+interface Props {
+  readonly name: CardName;
+  readonly caption: string;
+  readonly badge?: number;
+  readonly onPress: () => void;
+}
+
+export function TrainCard({ name, caption, badge = 0, onPress }: Props): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const styles = useStyles();
+  const accent = usePalette().cardAccent[name];
+  return (
+    <TouchableCard testID={`home-${name}`} onPress={onPress} style={styles.card}>
+      <View style={{ backgroundColor: withOpacity(accent, 0.08) }} aria-hidden>
+        <Glow color={accent} />
+        <View style={layout.centre}>
+          <CardArt name={name} />
+        </View>
+        {badge > 0 && (
+          <View style={[layout.centre, styles.badge, { backgroundColor: accent }]}>
+            <AppText variant="figure" tone="canvas" allowFontScaling={false}>
+              {t('common:number', { value: badge })}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        <AppText variant="title" maxFontSizeMultiplier={1.5}>
+          {t(`cards.${name}`)}
+        </AppText>
+        <AppText variant="caption" tone="inkSoft">
+          {caption}
+        </AppText>
+      </View>
+    </TouchableCard>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  card: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    padding: 0,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: palette.raised,
+  },
+  badge: {
+    position: 'absolute',
+    top: 10,
+    right: 10,
+    minWidth: 26,
+    height: 26,
+    paddingHorizontal: 7,
+    borderRadius: radius.pill,
+  },
+  words: { paddingVertical: 11, paddingLeft: space.base, paddingRight: space.hair },
+}));

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { TopBar } from '../../../components/TopBar';
+import { useFormats } from '../../../i18n/formats';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { useApp } from '../../../state/useApp';
+import { usePalette } from '../../../theme/palette';
+import { space } from '../../../theme/tokens';
+import { mistakesNeeded } from '../../../training/testBuilder';
+import { MISTAKE_CARD_HEIGHT, MistakeCard } from '../components/MistakeCard';
+
+export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNode {
+  const { t } = useTranslation(['mistakes', 'common']);
+  const palette = usePalette();
+  const formats = useFormats();
+  const { height } = useWindowDimensions();
+  const clock = useApp((state) => state.clock);
+  const { progress } = useShownPlayer();
+  const { mistakes } = progress;
+  const needed = mistakesNeeded(progress);
+  return (
+    <Screen
+      selfScrolling={mistakes.length > 0}
+      top={<TopBar eyebrow={t('common:counts.toRetry', { count: mistakes.length })} title={t('title')} />}
+      footer={
+        <>
+          {needed > 0 && (
+            <AppText variant="caption" tone="inkSoft" centred>
+              {t('needed', { count: needed })}
+            </AppText>
+          )}
+          <Button
+            label={t('buildTest')}
+            icon="clipboard-outline"
+            testID="mistakes-test"
+            disabled={needed > 0}
+            onPress={() => navigation.navigate('TestBuilder', { source: 'mistakes' })}
+          />
+        </>
+      }
+    >
+      {mistakes.length === 0 ? (
+        <Notice
+          icon="checkmark-done"
+          accent={palette.status.solved.ink}
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      ) : (
+        <FlatList
+          data={mistakes}
+          keyExtractor={({ puzzle }) => puzzle.id}
+          renderItem={({ item }) => (
+            <MistakeCard puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, clock.now())} />
+          )}
+          ListHeaderComponent={<Section label={t('newestFirst')} note={t('clearHint')} />}
+          ListHeaderComponentStyle={styles.header}
+          initialNumToRender={Math.floor(height / MISTAKE_CARD_HEIGHT)}
+          maxToRenderPerBatch={3}
+          windowSize={5}
+          contentContainerStyle={layout.column}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.tight },
+});

@@ -1,0 +1,82 @@
+import { useFocusEffect, useNavigationState } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Glow } from '../../../components/Glow';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { showToast } from '../../../components/Toast';
+import { TopBar } from '../../../components/TopBar';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useApp } from '../../../state/useApp';
+import { usePalette } from '../../../theme/palette';
+import { space } from '../../../theme/tokens';
+import { MAX_PROFILES } from '../../../training/profile';
+import { Emblem } from '../components/Emblem';
+import { FirstProfileCard } from '../components/FirstProfileCard';
+import { ProfileRow } from '../components/ProfileRow';
+
+export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
+  const { t } = useTranslation(['profiles', 'common']);
+  const palette = usePalette();
+  const { height } = useWindowDimensions();
+  const players = useApp((state) => state.players);
+  const puzzleCount = useApp((state) => state.catalogue.puzzles.length);
+  const isOverHome = useNavigationState((state) => state.routes[0].name === 'Home');
+  const homeIsDeleted = useApp((state) => !state.player) && isOverHome;
+  useFocusEffect(
+    useCallback(() => {
+      if (homeIsDeleted) navigation.reset({ routes: [{ name: 'Profiles' }] });
+    }, [homeIsDeleted, navigation]),
+  );
+
+  const isFull = players.length >= MAX_PROFILES;
+  const addButton = (
+    <Button
+      label={t('add')}
+      icon="add"
+      kind={isFull ? 'muted' : 'primary'}
+      testID="profile-add"
+      onPress={() =>
+        isFull ? showToast(t('errors.tooManyProfiles')) : navigation.navigate('ProfileEditor', {})
+      }
+    />
+  );
+  return (
+    <Screen
+      backdrop={!isOverHome && <Glow color={palette.action} y={45} strength={0.42} height={height * 0.55} />}
+      top={isOverHome && <TopBar eyebrow={t('common:appName')} title={t('whoPlays')} />}
+      footer={players.length > 0 && addButton}
+    >
+      {!isOverHome && (
+        <View style={[layout.centre, styles.hero]}>
+          <Emblem height={height > 760 && players.length < 4 ? 158 : 84} />
+          <AppText variant="hero" role="heading" style={styles.name}>
+            {t('common:appName')}
+          </AppText>
+          <AppText tone="inkSoft" centred>
+            {t('tagline', { value: puzzleCount })}
+          </AppText>
+        </View>
+      )}
+      <Section label={t('profiles')} note={t('common:outOf', { part: players.length, whole: MAX_PROFILES })}>
+        {players.length === 0 && <FirstProfileCard>{addButton}</FirstProfileCard>}
+        {players.map((player) => (
+          <ProfileRow key={player.profile.id} player={player} />
+        ))}
+      </Section>
+      <AppText variant="caption" tone="inkSoft" centred>
+        <Icon name="lock-closed-outline" size={14} tone="inkSoft" /> {t('offline')}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, gap: space.hair, paddingTop: space.gutter },
+  name: { marginTop: space.base },
+});

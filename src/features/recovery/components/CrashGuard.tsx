@@ -1,0 +1,42 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { usePalette } from '../../../theme/palette';
+
+function WayBack({ onPress }: { readonly onPress: () => void }): ReactNode {
+  const { t } = useTranslation('recovery');
+  const palette = usePalette();
+  return (
+    <Screen footer={<Button label={t('crash.back')} icon="home-outline" onPress={onPress} />}>
+      <Notice
+        icon="alert-circle-outline"
+        accent={palette.status.failed.ink}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
+    </Screen>
+  );
+}
+
+interface State {
+  readonly crashed: boolean;
+}
+
+/** Catches a rendering error. The store lies above it, so starting the screens again loses nothing. */
+export class CrashGuard extends Component<{ readonly children: ReactNode }, State> {
+  override state: State = { crashed: false };
+
+  static getDerivedStateFromError(): State {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? (
+      <WayBack onPress={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

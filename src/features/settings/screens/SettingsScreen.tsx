@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Toggle } from '../../../components/Choice';
+import { MoveText } from '../../../components/MoveText';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Segmented } from '../../../components/Segmented';
+import { IconTile } from '../../../components/Tile';
+import { TopBar } from '../../../components/TopBar';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { useActions, useApp } from '../../../state/useApp';
+import { usePalette } from '../../../theme/palette';
+import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../../../training/settings';
+import { ChoiceSection } from '../components/ChoiceSection';
+
+const SWITCHES = [
+  { setting: 'coordinates', icon: 'grid-outline', tint: 'M2' },
+  { setting: 'sound', icon: 'volume-medium-outline', tint: 'M4' },
+  { setting: 'autoFlip', icon: 'swap-vertical', tint: 'M1' },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation('settings');
+  const palette = usePalette();
+  const { changeSettings, setAppearance } = useActions();
+  const appearance = useApp((state) => state.appearance);
+  const { profile, settings } = useShownPlayer();
+  return (
+    <Screen top={<TopBar eyebrow={t('eyebrow', { name: profile.name })} title={t('title')} />}>
+      <Section label={t('board')}>
+        {SWITCHES.map(({ setting, icon, tint }) => (
+          <Row
+            key={setting}
+            role="switch"
+            aria-checked={settings[setting]}
+            testID={`setting-${setting}`}
+            leading={<IconTile icon={icon} accent={palette.themeAccent[tint]} />}
+            title={t(`${setting}.title`)}
+            caption={t(`${setting}.caption`)}
+            onPress={() => changeSettings({ [setting]: !settings[setting] })}
+          >
+            <Toggle on={settings[setting]} />
+          </Row>
+        ))}
+      </Section>
+      <Section label={t('notation.label')}>
+        <Segmented
+          label={t('notation.label')}
+          testID="notation"
+          options={NOTATIONS}
+          value={settings.notation}
+          onChange={(notation) => changeSettings({ notation })}
+        >
+          {(notation, tone) => (
+            <>
+              <MoveText san="Nf3" notation={notation} />
+              <AppText variant="micro" tone={tone} centred>
+                {t(`notation.${notation}`)}
+              </AppText>
+            </>
+          )}
+        </Segmented>
+      </Section>
+      <ChoiceSection
+        label={t('input.label')}
+        testID="input"
+        options={INPUT_MODES}
+        icons={{ drag: 'move-outline', tap: 'radio-button-on', both: 'hand-left-outline' }}
+        nameOf={(input) => t(`input.${input}`)}
+        value={settings.input}
+        onChange={(input) => changeSettings({ input })}
+      />
+      <ChoiceSection
+        label={t('appearance.label')}
+        note={t('appearance.note')}
+        testID="appearance"
+        options={APPEARANCES}
+        icons={{ system: 'phone-portrait-outline', light: 'sunny-outline', dark: 'moon-outline' }}
+        nameOf={(option) => t(`appearance.${option}`)}
+        value={appearance}
+        onChange={setAppearance}
+      />
+      <Row
+        leading={<IconTile icon="lock-closed-outline" accent={palette.status.solved.ink} />}
+        title={t('about.title')}
+        caption={t('about.caption')}
+        testID="settings-about"
+        onPress={() => navigation.navigate('About')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import type { Action } from './RoundAction';
+
+/** Where the player can go after the result. */
+export interface Exits {
+  readonly primary: Action;
+  readonly others: readonly Action[];
+}
+
+export function ExitButtons({
+  exits: { primary, others },
+  isShort,
+}: {
+  readonly exits: Exits;
+  readonly isShort: boolean;
+}): ReactNode {
+  return (
+    <>
+      {!isShort && <Button {...primary} />}
+      <View style={layout.equalRow}>
+        {others.map((action) =>
+          isShort ? (
+            <IconButton key={action.label} {...action} />
+          ) : (
+            <Button key={action.label} {...action} kind="secondary" style={layout.fill} />
+          ),
+        )}
+        {isShort && <Button {...primary} style={layout.fill} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText } from '../../../components/AppText';
+import { BAR_TEXT } from '../../../components/TopBar';
+import { useFormats } from '../../../i18n/formats';
+import { usePalette } from '../../../theme/palette';
+import { MOTION_MS } from '../../../theme/tokens';
+import type { Outcome } from '../../../training/scoring';
+
+const COUNT_STEPS = 6;
+
+export function RatingChange({
+  outcome,
+  result,
+}: {
+  readonly outcome: Outcome;
+  readonly result: 'solved' | 'failed';
+}): ReactNode {
+  const { t } = useTranslation('solve');
+  const formats = useFormats();
+  const color = usePalette().status[result].ink;
+  const [stepsLeft, setStepsLeft] = useState(useReducedMotion() || !outcome.rated ? 0 : COUNT_STEPS);
+  useEffect(() => {
+    if (stepsLeft === 0) return;
+    const timer = setTimeout(() => setStepsLeft(stepsLeft - 1), MOTION_MS / COUNT_STEPS);
+    return () => clearTimeout(timer);
+  }, [stepsLeft]);
+  const counted = Math.round(outcome.rating - (outcome.ratingDelta * stepsLeft) / COUNT_STEPS);
+  return (
+    <View style={styles.change}>
+      <AppText
+        variant={outcome.rated ? 'figureLarge' : 'strong'}
+        color={outcome.rated ? color : undefined}
+        testID="solve-change"
+        {...BAR_TEXT}
+      >
+        {outcome.rated
+          ? formats.ratingChange(outcome.ratingDelta, result === 'failed')
+          : t('result.practice')}
+      </AppText>
+      <AppText variant="caption" tone="inkSoft" testID="solve-rating" {...BAR_TEXT}>
+        {t('result.rating', { rating: formats.rating(counted) })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import type { ButtonProps } from '../../../components/Button';
+import { Icon, type IconName } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import { paletteStyles } from '../../../theme/palette';
+import { radius, size, space, tinted } from '../../../theme/tokens';
+
+export type Action = Pick<ButtonProps, 'label' | 'testID' | 'onPress' | 'disabled'> & {
+  readonly icon: IconName;
+};
+
+export function RoundAction({ label, icon, ...touchable }: Action): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...touchable} style={styles.action}>
+      <View style={[layout.centre, styles.raised, styles.disc]}>
+        <Icon name={icon} size={26} tone="actionInk" />
+      </View>
+      <View style={[styles.raised, styles.caption]}>
+        <AppText variant="micro" tone="inkSoft" maxFontSizeMultiplier={1.3}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  action: { minWidth: 100, alignItems: 'center', gap: 10, paddingBottom: space.tight },
+  raised: {
+    borderRadius: radius.pill,
+    borderWidth: size.border,
+    borderColor: palette.line,
+    backgroundColor: palette.raised,
+  },
+  disc: {
+    width: size.roundAction,
+    height: size.roundAction,
+    borderColor: palette.actionInk,
+    boxShadow: `0 4px 0 ${tinted(palette.actionInk).borderColor}`,
+  },
+  caption: { paddingHorizontal: 10, paddingVertical: 2 },
+}));

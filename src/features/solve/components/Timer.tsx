@@ -1,0 +1,48 @@
+import { memo, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { BAR_TEXT } from '../../../components/TopBar';
+import { formatDuration } from '../../../i18n/formats';
+import { paletteStyles } from '../../../theme/palette';
+import { radius, size } from '../../../theme/tokens';
+import type { Session } from '../session';
+
+const TICK_MS = 200;
+
+/** Ticks by itself, so that the passing time renders nothing else. */
+export const Timer = memo(function Timer({ session }: { readonly session: Session }): ReactNode {
+  const { t } = useTranslation('solve');
+  const styles = useStyles();
+  const [, setSeconds] = useState(0);
+  useEffect(() => {
+    const tick = (): void => setSeconds(Math.floor(session.activeMs() / 1000));
+    const ticker = setInterval(tick, TICK_MS);
+    const unsubscribe = session.store.subscribe(tick);
+    return () => {
+      clearInterval(ticker);
+      unsubscribe();
+    };
+  }, [session]);
+  const time = formatDuration(session.activeMs());
+  return (
+    <View accessible role="timer" aria-label={t('time', { time })} style={[layout.tightRow, styles.timer]}>
+      <Icon name="stopwatch-outline" size={16} tone="inkSoft" />
+      <AppText variant="figure" testID="timer" {...BAR_TEXT}>
+        {time}
+      </AppText>
+    </View>
+  );
+});
+
+const useStyles = paletteStyles((palette) => ({
+  timer: {
+    height: size.touch,
+    paddingHorizontal: 12,
+    borderRadius: radius.control,
+    borderWidth: size.border,
+    borderColor: palette.line,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/Toast';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useApp, useAppStore } from '../../../state/useApp';
+import { nextPuzzle } from '../../../training/next';
+import { SolveView } from '../components/SolveView';
+import { useSession } from '../useSession';
+
+const SCREEN_OF_PLACE = {
+  mistakes: 'Mistakes',
+  review: 'Home',
+  atMyRating: 'Themes',
+  pattern: 'Progress',
+} as const;
+
+export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): ReactNode {
+  const { t } = useTranslation(['solve', 'common']);
+  const { puzzleId, place } = route.params;
+  const store = useAppStore();
+  const firstPuzzle = useApp((state) => state.catalogue.find(puzzleId));
+  const [session, open] = useSession(firstPuzzle, { kind: 'practice' });
+  const { puzzle } = session;
+
+  const openNext = (): void => {
+    const { player, clock } = store.getState();
+    const next = player && nextPuzzle(player, place, clock.now(), puzzle);
+    if (next) open(next);
+    else showToast(t(`common:noneLeft.${place.kind}`));
+  };
+  const returnToPlace = (): void => {
+    if (place.kind === 'group') navigation.popTo('PuzzleMap', { level: place.level, theme: place.theme });
+    else navigation.popTo(SCREEN_OF_PLACE[place.kind]);
+  };
+
+  return (
+    <SolveView
+      session={session}
+      context={t(`common:levels.${puzzle.level}`)}
+      title={t('common:puzzleNumber', { number: puzzle.indexInGroup })}
+      exits={{
+        primary: { label: t('next'), icon: 'arrow-forward', testID: 'solve-next', onPress: openNext },
+        others: [
+          { label: t('retry'), icon: 'refresh', testID: 'solve-retry', onPress: () => open(puzzle) },
+          {
+            label: t(`backTo.${place.kind}`),
+            icon: 'grid-outline',
+            testID: 'solve-back',
+            onPress: returnToPlace,
+          },
+        ],
+      }}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { themesAt } from '../../../catalogue/puzzle';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ask } from '../../../components/Dialog';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Segmented } from '../../../components/Segmented';
+import { TopBar } from '../../../components/TopBar';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { useActions } from '../../../state/useApp';
+import { size } from '../../../theme/tokens';
+import { mistakesNeeded, previewTest, TEST_SIZES, type TestRequest } from '../../../training/testBuilder';
+import type { Test } from '../../../training/tests';
+import { ResumeTestRow } from '../components/ResumeTestRow';
+import { SourceChoice } from '../components/SourceChoice';
+import { ThemeChoice } from '../components/ThemeChoice';
+
+export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilder'>): ReactNode {
+  const { t } = useTranslation(['tests', 'mistakes']);
+  const { startTest, discardTest } = useActions();
+  const player = useShownPlayer();
+  const [request, setRequest] = useState<TestRequest>({
+    source: route.params.source,
+    themes: themesAt(player.profile.level),
+    size: 10,
+  });
+  const preview = previewTest(player, request);
+  const { open } = player.tests;
+
+  const run = (test: Test | undefined): void =>
+    test && navigation.navigate('TestRunner', { testId: test.id });
+  const start = (): void => {
+    // The first half of a double tap has already started a test.
+    if (!navigation.isFocused()) return;
+    if (!open) return run(startTest(request));
+    const replaceOpenTest = (): void => {
+      discardTest(open.id);
+      run(startTest(request));
+    };
+    ask({
+      title: t('open.title'),
+      message: t('open.message'),
+      answers: [
+        { label: t('resume'), icon: 'play', onPress: () => run(open) },
+        { label: t('open.discard'), kind: 'danger', testID: 'test-discard', onPress: replaceOpenTest },
+      ],
+    });
+  };
+  const outlook = (): string => {
+    if (preview.problem === 'tooFewMistakes')
+      return t('mistakes:needed', { count: mistakesNeeded(player.progress) });
+    if (preview.problem) return t(`problem.${preview.problem}`);
+    const plan = t(`plan.${request.source}`, { count: preview.size });
+    return preview.size < request.size ? `${t('fewer', { size: request.size })}\n${plan}` : plan;
+  };
+
+  return (
+    <Screen
+      top={
+        <TopBar eyebrow={t('tests')} title={t('build')}>
+          <Button
+            kind="secondary"
+            icon="time-outline"
+            label={t('history.action')}
+            testID="test-history"
+            style={styles.history}
+            onPress={() => navigation.navigate('TestHistory')}
+          />
+        </TopBar>
+      }
+      footer={
+        <>
+          <AppText variant="control" testID="test-outlook" aria-live="polite" centred>
+            {outlook()}
+          </AppText>
+          <Button
+            label={t('start')}
+            icon="play"
+            testID="test-start"
+            disabled={preview.problem !== undefined}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      {open && <ResumeTestRow test={open} />}
+      <SourceChoice
+        player={player}
+        value={request.source}
+        onChange={(source) => setRequest({ ...request, source })}
+      />
+      {request.source === 'new' && (
+        <ThemeChoice
+          player={player}
+          value={request.themes}
+          onChange={(themes) => setRequest({ ...request, themes })}
+        />
+      )}
+      <Section label={t('size')}>
+        <Segmented
+          label={t('size')}
+          testID="size"
+          options={TEST_SIZES}
+          value={request.size}
+          onChange={(chosen) => setRequest({ ...request, size: chosen })}
+        >
+          {(option, tone) => (
+            <AppText variant="figure" tone={tone}>
+              {option}
+            </AppText>
+          )}
+        </Segmented>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  history: { minHeight: size.touch, paddingHorizontal: 12 },
+});

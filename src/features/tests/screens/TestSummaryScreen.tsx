@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { mateLength } from '../../../catalogue/puzzle';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Glow } from '../../../components/Glow';
+import { layout } from '../../../components/layout';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { STATUS_ICONS } from '../../../components/statusIcons';
+import { IconTile } from '../../../components/Tile';
+import { TopBar } from '../../../components/TopBar';
+import { TrendPill } from '../../../components/TrendPill';
+import { formatDuration, useFormats } from '../../../i18n/formats';
+import type { ScreenProps } from '../../../navigation/routes';
+import { usePalette } from '../../../theme/palette';
+import { radius, space } from '../../../theme/tokens';
+import { TestProgressBar } from '../components/TestProgressBar';
+import { useTest } from '../useTest';
+
+export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummary'>): ReactNode {
+  const { t } = useTranslation(['tests', 'common', 'solve']);
+  const palette = usePalette();
+  const formats = useFormats();
+  const test = useTest(route.params.testId);
+  const totalMs = test.answers.reduce((sum, { activeMs }) => sum + activeMs, 0);
+  return (
+    <Screen
+      top={<TopBar eyebrow={formats.dateAndTime(test.createdAt)} title={t('summary.title')} />}
+      footer={
+        <Button
+          label={t('summary.done')}
+          icon="checkmark"
+          testID="summary-done"
+          onPress={() => navigation.popTo('Home')}
+        />
+      }
+    >
+      <Card style={styles.score}>
+        <Glow color={palette.cardAccent.tests} y={0} strength={0.2} />
+        <View style={layout.centre}>
+          <AppText variant="label" tone="inkSoft">
+            {t('summary.score')}
+          </AppText>
+          <AppText variant="hero" testID="test-score">
+            {t('common:outOf', { part: test.correct, whole: test.puzzles.length })}
+          </AppText>
+        </View>
+        <TestProgressBar test={test} />
+        <View style={[layout.wrap, layout.centre]}>
+          <Pill
+            icon="stopwatch-outline"
+            label={t('solve:time', { time: formatDuration(totalMs) })}
+            accent={palette.inkSoft}
+          />
+          {test.answers.some(({ rated }) => rated) && <TrendPill change={test.ratingDelta} />}
+        </View>
+      </Card>
+      <Section label={t(`source.${test.source}`)} note={t('summary.reviewHint')}>
+        {test.answers.map(({ puzzle, solved, activeMs, rated, ratingDelta }) => {
+          const status = solved ? 'solved' : 'failed';
+          const facts = [t(`common:status.${status}`), formatDuration(activeMs)];
+          if (rated) facts.push(formats.ratingChange(ratingDelta, !solved));
+          return (
+            <Row
+              key={puzzle.id}
+              leading={<IconTile icon={STATUS_ICONS[status]} accent={palette.status[status].ink} />}
+              title={`${t('common:mateIn', { length: mateLength(puzzle) })} · ${t('common:puzzleNumber', { number: puzzle.indexInGroup })}`}
+              caption={facts.join(' · ')}
+              testID="test-answer"
+              onPress={() =>
+                navigation.navigate('TestReview', { testId: test.id, index: test.puzzles.indexOf(puzzle) })
+              }
+            />
+          );
+        })}
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { gap: space.tight, padding: space.gutter, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,5 @@
+export type Language = 'en' | 'es';
+
+export function languageFor(locale: string): Language {
+  return locale.toLowerCase().startsWith('es') ? 'es' : 'en';
+}

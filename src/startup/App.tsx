@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DeviceContext, type DeviceServices } from '../features/solve/deviceServices';
+import { createTranslator } from '../i18n/translator';
+import { createAppStore } from '../state/appStore';
+import type { StoreServices } from '../state/services';
+import { AppStoreContext } from '../state/useApp';
+import { Shell } from './Shell';
+
+/** All that the app takes from the world outside it. */
+export type Services = StoreServices & DeviceServices;
+
+export function App({ services }: { readonly services: Services }): ReactNode {
+  const [store] = useState(() => createAppStore(services));
+  const [translator] = useState(() => createTranslator(services.device.locale));
+  return (
+    <AppStoreContext value={store}>
+      <DeviceContext value={services}>
+        <I18nextProvider i18n={translator}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <Shell />
+          </SafeAreaProvider>
+        </I18nextProvider>
+      </DeviceContext>
+    </AppStoreContext>
+  );
+}

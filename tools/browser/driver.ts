@@ -1,0 +1,165 @@
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
+import { writeDemoProfiles } from '../../dev/demoProfiles';
+import type { HistoryOptions } from '../../dev/demoHistory';
+import { loadBundledCatalogue } from '../../src/catalogue/bundled';
+import type { Puzzle } from '../../src/catalogue/puzzle';
+import { parseLine } from '../../src/chess/line';
+import { MoveFlag } from '../../src/chess/move';
+import { checkingMoves, isCheckmate, legalMoves } from '../../src/chess/rules';
+import { squareName, SQUARES } from '../../src/chess/square';
+import { formatUci } from '../../src/chess/uci';
+import { MemoryStorage } from '../../test/fakes/memoryStorage';
+
+export const catalogue = loadBundledCatalogue();
+
+export type Gesture = 'tap' | 'mouse drag' | 'touch drag';
+
+interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+let byOccupiedSquares: Map<string, Puzzle> | undefined;
+
+function occupiedSquares(puzzle: Puzzle): string {
+  const { board } = parseLine(puzzle.fen, puzzle.moves.slice(0, 1))[0].after;
+  return SQUARES.filter((square) => board[square] !== 0)
+    .map(squareName)
+    .sort()
+    .join();
+}
+
+export function findPuzzle(fits: (puzzle: Puzzle) => boolean): Puzzle {
+  const puzzle = catalogue.puzzles.find(fits);
+  if (!puzzle) throw new Error(`No bundled puzzle fits ${String(fits)}`);
+  return puzzle;
+}
+
+/** A first move that fails, a check if there is one. */
+export function wrongMoveIn(puzzle: Puzzle): string {
+  const { before, move: right } = parseLine(puzzle.fen, puzzle.moves)[1];
+  const fails = (move: number): boolean =>
+    move !== right && !(move & MoveFlag.Promotion) && !isCheckmate(before.after(move));
+  return formatUci([...checkingMoves(before), ...legalMoves(before)].filter(fails)[0]);
+}
+
+/** Uses the web build as a player does. The browser tests, the benchmarks and the screenshots share it. */
+export class Driver {
+  private devTools: CDPSession | undefined;
+
+  constructor(readonly page: Page) {}
+
+  /** Screens under the top one stay in the page, hidden. */
+  get(testId: string | RegExp): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async tap(...testIds: string[]): Promise<void> {
+    for (const testId of testIds) await this.get(testId).first().click();
+  }
+
+  /** Launches the app on a storage that holds these generated profiles. */
+  async launchWith(...profiles: HistoryOptions[]): Promise<void> {
+    const storage = new MemoryStorage();
+    await writeDemoProfiles(storage, catalogue, profiles);
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+      [...storage.entries],
+    );
+    await this.page.goto('/');
+  }
+
+  async createProfile(name: string, elo = '1500'): Promise<void> {
+    await this.tap('profile-add');
+    await this.get('profile-name').fill(name);
+    await this.get('profile-elo').fill(elo);
+    await this.tap('profile-save');
+  }
+
+  /** From Home. */
+  async openMap({ level, theme }: Pick<Puzzle, 'level' | 'theme'>): Promise<void> {
+    await this.tap('home-themes', `level-${level}`, `theme-${theme}`);
+  }
+
+  /** From Home, by way of its map. */
+  async openPuzzle(puzzle: Puzzle): Promise<void> {
+    await this.openMap(puzzle);
+    const cell = this.get(`cell-${puzzle.indexInGroup}`);
+    await this.tap(`range-${Math.floor((puzzle.indexInGroup - 1) / 100)}`);
+    if ((puzzle.indexInGroup - 1) % 100 >= 50) await this.get('map').evaluate((map) => map.scrollBy(0, 540));
+    await cell.click();
+    await this.myTurn();
+  }
+
+  async myTurn(): Promise<void> {
+    await this.get('board').locator('[tabindex="0"]').first().waitFor();
+  }
+
+  /** Tells the puzzle from the board, before the first move. */
+  async puzzleOnBoard(): Promise<Puzzle> {
+    await this.myTurn();
+    byOccupiedSquares ??= new Map(catalogue.puzzles.map((puzzle) => [occupiedSquares(puzzle), puzzle]));
+    const readOut = (await this.get('position').getAttribute('aria-label')) ?? '';
+    const puzzle = byOccupiedSquares.get(String(readOut.match(/[a-h][1-8]/g)?.sort()));
+    if (!puzzle) throw new Error(`No puzzle starts with: ${readOut}`);
+    return puzzle;
+  }
+
+  async centreOf(square: string): Promise<Point> {
+    const box = await this.get(`square-${square}`).boundingBox();
+    if (!box) throw new Error(`${square} is not on the screen`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+
+  /** Sends one event with all the fingers that are down after it. */
+  async touch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    ...fingers: Point[]
+  ): Promise<void> {
+    this.devTools ??= await this.page.context().newCDPSession(this.page);
+    await this.devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
+    });
+  }
+
+  async move(uci: string, gesture: Gesture = 'tap'): Promise<void> {
+    await this.myTurn();
+    const [from, to] = [await this.centreOf(uci.slice(0, 2)), await this.centreOf(uci.slice(2, 4))];
+    const { mouse } = this.page;
+    if (gesture === 'tap') {
+      await mouse.click(from.x, from.y);
+      await mouse.click(to.x, to.y);
+    } else if (gesture === 'mouse drag') {
+      await mouse.move(from.x, from.y);
+      await mouse.down();
+      await mouse.move(to.x, to.y, { steps: 5 });
+      await mouse.up();
+    } else {
+      await this.touch('touchStart', from);
+      await this.touch('touchMove', { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+      await this.touch('touchMove', to);
+      await this.touch('touchEnd');
+    }
+    if (uci.length > 4) await this.tap(`promote-${uci[4]}`);
+  }
+
+  async solve(gesture: Gesture = 'tap'): Promise<Puzzle> {
+    const puzzle = await this.puzzleOnBoard();
+    for (const uci of puzzle.moves.filter((_, index) => index % 2 === 1)) await this.move(uci, gesture);
+    await expect(this.get('why-mate')).toBeVisible();
+    return puzzle;
+  }
+
+  async fail(): Promise<Puzzle> {
+    const puzzle = await this.puzzleOnBoard();
+    await this.move(wrongMoveIn(puzzle));
+    await expect(this.get('solve-solution')).toBeVisible();
+    return puzzle;
+  }
+}
