@@ -1,33 +1,20 @@
 import { Geometry } from './geometry';
-import { MAX_MOVES, type Move, MoveFlag } from './move';
+import { type Move, MoveFlag } from './move';
 import * as moveGeneration from './moveGeneration';
+import { type Piece, Role } from './piece';
 import type { Position } from './position';
-import type { Square } from './square';
+import { type Square, SQUARES } from './square';
 
-const { generateChecks, hasLegalMove } = moveGeneration;
+const { hasLegalMove } = moveGeneration;
 const { KING_STEPS, REACHED_BY, STEP } = Geometry;
+const { Pawn } = Role;
 const SPECIAL = MoveFlag.Promotion | MoveFlag.EnPassant | MoveFlag.Castle;
 
-const checks = new Int32Array(MAX_MOVES);
+/** `[king][piece << 6 | from]`, filled as needed. */
+const checkSquares: (Square[] | undefined)[][] = [];
 
-/** By a piece that shares no line with its king, and so cannot be pinned. */
-function isPlainlyTaken(position: Position, king: Square, target: Square): boolean {
-  const { board, squares } = position;
-  const defender = position.turn ^ 1;
-  for (let slot = (defender << 4) + 1, end = position.slotEnds[defender]; slot < end; slot++) {
-    const from = squares[slot];
-    if ((REACHED_BY[(from << 6) | target] & (1 << board[from])) === 0) continue;
-    if (position.isClear(from, target) && STEP[(from << 6) | king] === 0) return true;
-  }
-  return false;
-}
-
-/** Sees most answers to a check without playing it. False proves nothing. */
-function isPlainlyAnswered(position: Position, check: Move): boolean {
+function kingPlainlyEscapes(position: Position, king: Square, from: Square, to: Square): boolean {
   const { board, turn } = position;
-  const from = check & 63;
-  const to = (check >> 6) & 63;
-  const king = position.squares[(turn ^ 1) << 4];
   const checker = board[from];
   const kingPiece = board[king];
   const flights = KING_STEPS[king];
@@ -41,19 +28,85 @@ function isPlainlyAnswered(position: Position, check: Move): boolean {
   }
   board[from] = checker;
   board[king] = kingPiece;
-  // Off the king's lines, the move cannot be a double check.
-  return escapes || (STEP[(from << 6) | king] === 0 && isPlainlyTaken(position, king, to));
+  return escapes;
 }
 
-/** Whether the side to move has a mate in one. Every search spends most of its time here. */
-export function matesAtOnce(position: Position): boolean {
-  for (let index = 0, end = generateChecks(position, checks, 0); index < end; index++) {
-    const check = checks[index];
-    if ((check & SPECIAL) === 0 && isPlainlyAnswered(position, check)) continue;
-    position.play(check);
-    const escapes = hasLegalMove(position);
-    position.undo();
-    if (!escapes) return true;
+/** Taken or blocked by a piece that shares no line with its king, and so cannot be pinned. */
+function isPlainlyIntercepted(position: Position, king: Square, checker: Square): boolean {
+  const { board, squares } = position;
+  const defender = position.turn ^ 1;
+  const step = STEP[(checker << 6) | king] || king - checker;
+  for (let slot = (defender << 4) + 1, end = position.slotEnds[defender]; slot < end; slot++) {
+    const from = squares[slot];
+    if (STEP[(from << 6) | king] !== 0) continue;
+    const piece = board[from];
+    for (let to = checker; to !== king; to += step) {
+      if (REACHED_BY[(from << 6) | to] & (1 << piece) && position.isClear(from, to)) return true;
+      if ((piece & 7) === Pawn) break;
+    }
+  }
+  return false;
+}
+
+/** Whether a checking move mates. Most are seen not to without being played. */
+export function checkMates(position: Position, check: Move): boolean {
+  if ((check & SPECIAL) === 0) {
+    const from = check & 63;
+    const to = check >> 6;
+    const king = position.squares[(position.turn ^ 1) << 4];
+    if (kingPlainlyEscapes(position, king, from, to)) return false;
+    // From off the king's lines, the move cannot be a double check.
+    if (STEP[(from << 6) | king] === 0 && isPlainlyIntercepted(position, king, to)) return false;
+  }
+  position.play(check);
+  const mates = !hasLegalMove(position);
+  position.undo();
+  return mates;
+}
+
+/** Includes every square to which a piece could move with check on an empty board. */
+function findCheckSquares(piece: Piece, from: Square, king: Square): Square[] {
+  const pieceBit = 1 << piece;
+  const push = piece >> 3 === 0 ? 8 : -8;
+  const isPush = (to: Square): boolean =>
+    (piece & 7) === Pawn && (to === from + push || to === from + 2 * push);
+  return SQUARES.filter(
+    (to) =>
+      REACHED_BY[(to << 6) | king] & pieceBit && (REACHED_BY[(from << 6) | to] & pieceBit || isPush(to)),
+  );
+}
+
+function isScreenedByOwnPiece(position: Position, slider: Square, king: Square): boolean {
+  const { board } = position;
+  const step = STEP[(slider << 6) | king];
+  let screen = slider + step;
+  while (board[screen] === 0) screen += step;
+  return board[screen] >> 3 === position.turn && position.isClear(screen, king);
+}
+
+/** False proves that there is no mate in one, without generating moves. A search asks this most of all. */
+export function mayMateAtOnce(position: Position): boolean {
+  const { board, squares, turn } = position;
+  if (position.enPassant >= 0 || (position.castling >> (turn * 2)) & 3) return true;
+  const king = squares[(turn ^ 1) << 4];
+  const known = (checkSquares[king] ??= new Array(16 * 64).fill(undefined));
+  for (let slot = (turn << 4) + 1, end = position.slotEnds[turn]; slot < end; slot++) {
+    const from = squares[slot];
+    const piece = board[from];
+    const isPawn = (piece & 7) === Pawn;
+    if (isPawn && from >> 3 === 6 - turn * 5) return true;
+    if (REACHED_BY[(from << 6) | king] & (1 << piece) && isScreenedByOwnPiece(position, from, king))
+      return true;
+    const targets = (known[(piece << 6) | from] ??= findCheckSquares(piece, from, king));
+    for (let index = targets.length - 1; index >= 0; index--) {
+      const to = targets[index];
+      const victim = board[to];
+      if (victim !== 0 && victim >> 3 === turn) continue;
+      if (isPawn && (victim === 0) !== ((from & 7) === (to & 7))) continue;
+      if (!position.isClear(to, king) || !position.isClear(from, to)) continue;
+      if (!kingPlainlyEscapes(position, king, from, to) && !isPlainlyIntercepted(position, king, to))
+        return true;
+    }
   }
   return false;
 }

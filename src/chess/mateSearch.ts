@@ -1,14 +1,13 @@
+import { DefenceOrder } from './defenceOrder';
 import * as mateInOne from './mateInOne';
 import { MateTable } from './mateTable';
 import { MAX_MOVES, type Move } from './move';
 import * as moveGeneration from './moveGeneration';
-import { Role } from './piece';
 import type { Position } from './position';
 import { checkingMoves, isCheckmate, legalMoves } from './rules';
 
 const { generateChecks, generateMoves, givesCheck } = moveGeneration;
-const { matesAtOnce } = mateInOne;
-const { Pawn } = Role;
+const { checkMates, mayMateAtOnce } = mateInOne;
 
 const LONGEST_MATE = 32;
 const OUT_OF_BUDGET = new Error('The mate search ran out of budget');
@@ -33,14 +32,13 @@ export class MateSearch {
   private readonly attacks: MateTable;
   private readonly defences: MateTable;
   private readonly stack = new Int32Array(MAX_MOVES * 2 * (LONGEST_MATE + 1));
-  private readonly promise = new Int32Array(this.stack.length);
-  private readonly lastDefence = new Int32Array(LONGEST_MATE + 1);
-  private quietDefence: Move = 0;
+  private readonly order: DefenceOrder;
 
   constructor({ checksOnly = false, tableBits = 16 }: MateSearchOptions = {}) {
     this.checksOnly = checksOnly;
     this.attacks = new MateTable(tableBits);
     this.defences = new MateTable(tableBits);
+    this.order = new DefenceOrder(this.stack, LONGEST_MATE, checksOnly);
   }
 
   /** The answer to `question`, or undefined if it needs more than `nodes`; `position` is then put back. */
@@ -95,128 +93,88 @@ export class MateSearch {
     return found;
   }
 
-  private attack(position: Position, moves: number, start: number): boolean {
+  /**
+   * A shallow pass is given `checksEnd`, where the position's checks end on the stack. It leaves quiet
+   * mates in 2 to the deep pass, since they are rare and slow to rule out.
+   */
+  private attack(position: Position, moves: number, start: number, checksEnd?: number): boolean {
     if (++this.nodes > this.nodeLimit) throw OUT_OF_BUDGET;
-    if (moves === 1) return matesAtOnce(position);
     const { attacks, stack } = this;
-    const known = attacks.verdict(attacks.entryOf(position), moves);
+    const known = moves === 1 ? undefined : attacks.verdict(attacks.entryOf(position), moves);
     if (known !== undefined) return known;
-    // Most defences lose quickly, and the shallow pass leaves the best ones in the table for the deep pass.
-    if (this.attack(position, moves - 1, start)) return true;
-
-    for (let pass = 0; pass < (this.checksOnly ? 1 : 2); pass++) {
-      const end = (pass === 0 ? generateChecks : generateMoves)(position, stack, start);
-      for (let index = start; index < end; index++) {
-        const move = stack[index];
-        if (pass === 1 && givesCheck(position, move)) continue;
-        position.play(move);
-        const mates =
-          pass === 1 && moves === 2
-            ? this.defendQuietMove(position, end)
-            : this.defend(position, moves - 1, end);
-        position.undo();
-        if (mates) return attacks.record(position, moves, true, 0);
-      }
+    if (moves === 1 && checksEnd === undefined && !mayMateAtOnce(position)) return false;
+    const end = checksEnd ?? generateChecks(position, stack, start);
+    if (moves === 1) {
+      for (let index = start; index < end; index++) if (checkMates(position, stack[index])) return true;
+      return false;
     }
-    return attacks.record(position, moves, false, 0);
+    // Most defences lose quickly, and the shallow pass leaves the best ones in the table for the deep pass.
+    if (this.attack(position, moves - 1, start, end)) return true;
+
+    let mates = false;
+    for (let index = start; index < end && !mates; index++) {
+      position.play(stack[index]);
+      mates = this.defend(position, moves - 1, end);
+      position.undo();
+    }
+    if (mates || this.checksOnly) return attacks.record(position, moves, mates, 0);
+    if (moves === 2 && checksEnd !== undefined) return false;
+    return attacks.record(position, moves, this.attackQuietly(position, moves, end), 0);
   }
 
-  /** One defence answers nearly every quiet move, so it is tried before any others are generated. */
-  private defendQuietMove(position: Position, start: number): boolean {
-    const move = this.quietDefence;
-    if (isPlayable(position, move)) {
-      const { turn } = position;
-      position.play(move);
-      const holds =
-        !position.isAttacked(position.squares[turn << 4], position.turn) && !matesAtOnce(position);
+  private attackQuietly(position: Position, moves: number, start: number): boolean {
+    const { stack } = this;
+    let mates = false;
+    for (let index = start, end = generateMoves(position, stack, start); index < end && !mates; index++) {
+      if (givesCheck(position, stack[index])) continue;
+      position.play(stack[index]);
+      mates = !this.holdsAgain(position, moves - 1, end) && this.defend(position, moves - 1, end);
       position.undo();
-      this.nodes++;
-      if (holds) return false;
     }
-    const loses = this.defend(position, 1, start);
-    this.quietDefence = this.lastDefence[1];
-    return loses;
+    return mates;
+  }
+
+  /** Near the end one defence answers almost every quiet move, so it is tried before any is generated. */
+  private holdsAgain(position: Position, moves: number, start: number): boolean {
+    const move = moves <= 2 && this.order.repeatable(position, moves);
+    if (!move || (moves === 2 && !givesCheck(position, move))) return false;
+    const { turn } = position;
+    position.play(move);
+    const holds =
+      !position.isAttacked(position.squares[turn << 4], position.turn) &&
+      !this.attack(position, moves, start);
+    position.undo();
+    return holds;
   }
 
   /** True when every defence loses. */
   private defend(position: Position, moves: number, start: number): boolean {
     this.nodes++;
-    const { defences, stack } = this;
+    const { defences, order, stack } = this;
     const entry = defences.entryOf(position);
     const known = defences.verdict(entry, moves);
     if (known !== undefined) return known;
-    const hint = defences.bestMove(entry) || (moves === 1 ? this.lastDefence[1] : 0);
+    const hint = defences.bestMove(entry) || (moves === 1 ? order.latestAt(1) : 0);
     const end = generateMoves(position, stack, start);
     if (end === start) return position.isCheck();
 
-    const unranked = moves === 1 && this.bringForward(hint, start, end) ? start + 1 : start;
+    const unranked = moves === 1 && order.take(hint, start, end) ? start + 1 : start;
     for (let index = start; index < end; index++) {
-      if (index === unranked) this.rankDefences(position, moves, hint, index, end);
-      const move = index < unranked ? hint : this.takeMostPromising(index, end);
+      if (index === unranked) order.rank(position, moves, hint, index, end);
+      const move = index < unranked ? hint : order.takeMostPromising(index, end);
       position.play(move);
       const loses = this.attack(position, moves, end);
       position.undo();
       if (!loses) {
-        this.lastDefence[moves] = move;
+        order.noteHeld(position, moves, move);
         return defences.record(position, moves, false, move);
       }
     }
     return defences.record(position, moves, true, 0);
-  }
-
-  private bringForward(move: Move, start: number, end: number): boolean {
-    const { stack } = this;
-    for (let index = start; index < end; index++) {
-      if (stack[index] !== move) continue;
-      stack[index] = stack[start];
-      return true;
-    }
-    return false;
-  }
-
-  /** Checks and captures leave the attacker the fewest moves to try. */
-  private rankDefences(position: Position, moves: number, hint: Move, start: number, end: number): void {
-    const { stack, promise } = this;
-    const recent = this.lastDefence[moves];
-    for (let index = start; index < end; index++) {
-      const move = stack[index];
-      const victim = position.board[(move >> 6) & 63] & 7;
-      promise[index] =
-        (givesCheck(position, move) ? 16 : 0) +
-        victim * 3 +
-        (move === recent ? 7 : 0) +
-        (move === hint ? 4 : 0);
-    }
-  }
-
-  private takeMostPromising(start: number, end: number): Move {
-    const { stack, promise } = this;
-    let best = start;
-    for (let index = start + 1; index < end; index++) if (promise[index] > promise[best]) best = index;
-    const move = stack[best];
-    stack[best] = stack[start];
-    promise[best] = promise[start];
-    return move;
   }
 }
 
 function checkedLength(moves: number): number {
   if (moves > LONGEST_MATE) throw new Error(`The mate search goes up to ${LONGEST_MATE} moves, not ${moves}`);
   return moves;
-}
-
-/** Whether a move from another position can be made here, king safety aside. Never a special move. */
-function isPlayable(position: Position, move: Move): boolean {
-  const { board, turn } = position;
-  const from = move & 63;
-  const to = move >> 6;
-  const piece = board[from];
-  if (to > 63 || piece === 0 || piece >> 3 !== turn) return false;
-  if (board[to] !== 0)
-    return (
-      board[to] >> 3 !== turn && position.attacks(from, to) && ((piece & 7) !== Pawn || (to >= 8 && to < 56))
-    );
-  return (piece & 7) === Pawn
-    ? to === from + 8 - 16 * turn && to >= 8 && to < 56
-    : position.attacks(from, to);
 }

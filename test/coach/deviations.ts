@@ -11,6 +11,8 @@ export interface Deviation {
   readonly ply: Ply;
   /** The solver's moves left after it. */
   readonly movesLeft: number;
+  /** The listed moves, from the one that it replaces. */
+  readonly solution: readonly Ply[];
 }
 
 type Pick = <Item>(items: readonly Item[]) => Item;
@@ -26,10 +28,11 @@ export function puzzlesWhere(isWanted: (puzzle: Puzzle) => boolean): Puzzle[] {
 
 /** Every move but the listed one at an index of `puzzle.moves`, checkmates aside. */
 export function deviationsAt(puzzle: Puzzle, index: number): Deviation[] {
-  const { before, move: listed } = parseLine(puzzle.fen, puzzle.moves)[index];
+  const solution = parseLine(puzzle.fen, puzzle.moves).slice(index);
+  const { before, move: listed } = solution[0];
   const movesLeft = Math.floor((puzzle.moves.length - index) / 2);
   return legalMoves(before)
-    .map((move) => ({ ply: makePly(before, move), movesLeft }))
+    .map((move) => ({ ply: makePly(before, move), movesLeft, solution }))
     .filter(({ ply }) => ply.move !== listed && !isCheckmate(ply.after));
 }
 

@@ -15,27 +15,31 @@ export function pointsTaken({ board }: Position, move: Move): number {
 }
 
 /** The points that the side to move wins by trading on an enemy piece's square, cheapest piece first. */
-export function exchangeGain(position: Position, target: Square): number {
+export function exchangeGain(position: Position, target: Square, barredSlots = 0): number {
   const { board, squares, turn } = position;
   let cheapest = -1;
   for (let slot = turn << 4, end = position.slotEnds[turn]; slot < end; slot++) {
     const from = squares[slot];
-    if ((REACHED_BY[(from << 6) | target] & (1 << board[from])) === 0) continue;
-    if ((cheapest < 0 || board[from] < board[cheapest]) && mayTake(position, from, target)) cheapest = from;
+    if ((REACHED_BY[(from << 6) | target] & (1 << board[from])) === 0 || barredSlots & (1 << slot)) continue;
+    if ((cheapest < 0 || board[from] < board[cheapest]) && position.isClear(from, target)) cheapest = from;
   }
   if (cheapest < 0) return 0;
   const points = POINTS[board[target] & 7];
   position.play(cheapest | (target << 6));
-  const gain = points - exchangeGain(position, target);
+  const isLegal = !position.isAttacked(squares[turn << 4], position.turn);
+  const gain = isLegal ? Math.max(points - exchangeGain(position, target), 0) : 0;
   position.undo();
-  return gain > 0 ? gain : 0;
+  return isLegal ? gain : exchangeGain(position, target, barredSlots | (1 << position.slots[cheapest]));
 }
 
-function mayTake(position: Position, from: Square, target: Square): boolean {
-  if (!position.isClear(from, target)) return false;
-  const { turn } = position;
-  position.play(from | (target << 6));
-  const isLegal = !position.isAttacked(position.kingOf(turn), position.turn);
-  position.undo();
-  return isLegal;
+/** The most that the side to move wins by one exchange. Loose pawns are not worth the time. */
+export function bestExchange(position: Position): number {
+  const { board, squares } = position;
+  const enemy = position.turn ^ 1;
+  let best = 0;
+  for (let slot = (enemy << 4) + 1, end = position.slotEnds[enemy]; slot < end; slot++) {
+    const target = squares[slot];
+    if (POINTS[board[target] & 7] > Math.max(best, 1)) best = Math.max(best, exchangeGain(position, target));
+  }
+  return best;
 }

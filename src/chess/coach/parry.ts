@@ -72,7 +72,7 @@ export function* tryThreat(
     const { move } = threat[index];
     if (!legalMoves(position).includes(move)) return { parry: obstacleTo(threat[index], defence), attempt };
     const attack = makePly(position, move);
-    const answer = (yield* findDefence(provers, attack.after, moves - 1 - index / 2))?.ply;
+    const answer = (yield* findDefence(provers, attack.after, moves - 1 - index / 2, []))?.ply;
     if (!answer) break;
     attempt.push(attack, answer);
     if (answer.move !== threat[index + 1]?.move)

@@ -5,32 +5,39 @@ import { givesCheck } from '../moveGeneration';
 import type { Position } from '../position';
 import { checkingMoves, legalMoves } from '../rules';
 import { pointsTaken } from './material';
-import type { Sliced } from './slices';
+import { Budget, type Sliced } from './slices';
 
-/** About 2 ms on an interpreter. A slice holds at most two steps. */
-const STEP_NODES = 120;
-const TABLE_BITS = 14;
+/** What makes a defence quick to prove. */
+const FORCE = { check: 30, answer: -1, answerEndingChecks: -4, checkInHand: 6, repeated: 3, point: 0.5 };
+
+/** The number of moves in which a line mates. */
+export function lengthOf(line: readonly Ply[]): number {
+  return (line.length + 1) / 2;
+}
 
 /** The mate search in slices. A question too big for one step is split into one for each move. */
-export class Prover {
+class Prover {
   private readonly search: MateSearch;
+  /** By moves to go. Repeating a quiet defence makes lines transpose. */
+  private readonly latestQuiet: Move[] = [];
 
   constructor(
+    private readonly budget: Budget,
     private readonly checksOnly: boolean,
-    private readonly slice: { nodes: number },
+    tableBits: number,
   ) {
-    this.search = new MateSearch({ checksOnly, tableBits: TABLE_BITS });
+    this.search = new MateSearch({ checksOnly, tableBits });
   }
 
   /** Whether the side to move forces mate in `moves` or fewer. */
   *canMate(position: Position, moves: number): Sliced<boolean> {
-    const answer = yield* this.step(position, () => this.search.canMate(position, moves));
+    const answer = yield* this.budget.step(this.search, position, () => this.search.canMate(position, moves));
     return answer ?? (yield* this.matingMove(position, moves)) !== undefined;
   }
 
   /** Whether the side to move is mated within `moves`, whatever it plays. */
   *isLost(position: Position, moves: number): Sliced<boolean> {
-    const answer = yield* this.step(position, () => this.search.isLost(position, moves));
+    const answer = yield* this.budget.step(this.search, position, () => this.search.isLost(position, moves));
     return answer ?? (yield* this.holdingMove(position, moves)) === undefined;
   }
 
@@ -58,41 +65,50 @@ export class Prover {
   }
 
   private *holdingMove(position: Position, moves: number): Sliced<Ply | undefined> {
-    for (const move of forcingFirst(position)) {
+    const ranked = legalMoves(position)
+      .map((move) => ({
+        move,
+        force: forceOf(position, move, moves) + (move === this.latestQuiet[moves] ? FORCE.repeated : 0),
+      }))
+      .sort((first, second) => second.force - first.force);
+    for (const { move } of ranked) {
       const ply = makePly(position, move);
-      if (!(yield* this.canMate(ply.after, moves))) return ply;
+      if (yield* this.canMate(ply.after, moves)) continue;
+      if (!position.isCheck() && pointsTaken(position, move) === 0) this.latestQuiet[moves] = move;
+      return ply;
     }
     return undefined;
   }
-
-  private *step(position: Position, question: () => boolean): Sliced<boolean | undefined> {
-    const { search, slice } = this;
-    if (slice.nodes >= STEP_NODES) {
-      slice.nodes = 0;
-      yield;
-    }
-    const nodesBefore = search.nodes;
-    const answer = search.within(STEP_NODES, position, question);
-    slice.nodes += search.nodes - nodesBefore + 1;
-    return answer;
-  }
 }
 
-function forcingFirst(position: Position): Move[] {
-  return legalMoves(position)
-    .map((move) => ({ move, force: pointsTaken(position, move) + (givesCheck(position, move) ? 10 : 0) }))
-    .sort((first, second) => second.force - first.force)
-    .map(({ move }) => move);
+/** Each check by the defender leaves the attacker a tenth of the moves, so checks in hand shorten a proof too. */
+function forceOf(position: Position, move: Move, moves: number): number {
+  const checks = givesCheck(position, move);
+  const force = pointsTaken(position, move) * FORCE.point + (checks ? FORCE.check : 0);
+  if (moves < 3) return force;
+  const after = position.after(move);
+  if (!checks) return force + FORCE.checkInHand * Math.sqrt(checkingMoves(after.afterPass()).length);
+  const endsChecks = (answer: Move): boolean => checkingMoves(after.after(answer)).length === 0;
+  return legalMoves(after).reduce(
+    (rest, answer) => rest + (endsChecks(answer) ? FORCE.answerEndingChecks : FORCE.answer),
+    force,
+  );
 }
 
 export interface Provers {
+  readonly budget: Budget;
   readonly exact: Prover;
   /** Sees further for the same work, but only mates in which every move checks. */
   readonly byChecks: Prover;
 }
 
-/** Fresh tables for each explanation, so that the same move always gets the same one. */
-export function makeProvers(): Provers {
-  const slice = { nodes: 0 };
-  return { exact: new Prover(false, slice), byChecks: new Prover(true, slice) };
+/** Fresh tables for each explanation, sized for a mate in so many moves. */
+export function makeProvers(moves: number): Provers {
+  const budget = new Budget();
+  const tableBits = Math.min(6 + 2 * moves, 16);
+  return {
+    budget,
+    exact: new Prover(budget, false, tableBits),
+    byChecks: new Prover(budget, true, tableBits),
+  };
 }

@@ -1,14 +1,15 @@
 import type { Ply } from '../line';
 import { toOf } from '../move';
 import type { Role } from '../piece';
+import type { Position } from '../position';
 import { isCheckmate, isStalemate } from '../rules';
-import { findDefence } from './defence';
+import { type Defence, findDefence, LOOK_AHEAD } from './defence';
 import { isKingMove, type Parry, roleTaken, tryThreat } from './parry';
-import { makeProvers, type Provers } from './prover';
-import { MOST_SLICES, type Sliced, withinSlices } from './slices';
+import { lengthOf, makeProvers, type Provers } from './prover';
+import { MOST_NODES, type Sliced } from './slices';
 
 /** Naming the threat, or ruling one out, is not worth a wait. */
-const THREAT_SLICES = 8;
+const THREAT_NODES = 1500;
 
 type Reason =
   /** The move checks. */
@@ -54,39 +55,55 @@ function answerToCheck(defence: Ply): Reason {
   return role ? { kind: 'checkerTaken', role } : { kind: 'checkBlocked' };
 }
 
+/** By checks if there is such a mate, since a player sees those first. */
+function* plainestMate({ byChecks, exact }: Provers, position: Position, moves: number): Sliced<Ply[]> {
+  const line = yield* byChecks.matingLine(position, moves);
+  return line.length > 0 ? line : yield* exact.matingLine(position, moves);
+}
+
 function* answerToQuietMove(provers: Provers, defence: Ply, moves: number): Sliced<Continued<Reason>> {
-  const freeMove = defence.before.afterPass();
-  const byChecks = yield* provers.byChecks.matingLine(freeMove, moves);
-  const line = byChecks.length > 0 ? byChecks : yield* provers.exact.matingLine(freeMove, moves);
-  if (line.length === 0) return { kind: 'noThreat' };
-  const { parry, attempt } = yield* tryThreat(provers, line, defence, moves);
+  const { budget } = provers;
+  const line = yield* budget.within(THREAT_NODES, plainestMate(provers, defence.before.afterPass(), moves));
+  if (line?.length === 0) return { kind: 'noThreat' };
+  if (defence.after.isCheck()) return { kind: 'defenderChecks' };
+  if (!line) return { kind: 'defended' };
+  const failure = yield* budget.within(THREAT_NODES, tryThreat(provers, line, defence, moves));
+  const parry = failure?.parry ?? { how: 'other' };
   return {
     kind: 'threatParried',
     threat: line[0],
-    threatLength: (line.length + 1) / 2,
+    threatLength: lengthOf(line),
     parry,
-    sequel: attempt,
+    sequel: failure?.attempt,
   };
 }
 
-function* examine({ after }: Ply, moves: number, slices: number): Sliced<Continued<Finding>> {
-  if (isStalemate(after)) return { kind: 'stalemate' };
-  const provers = makeProvers();
-  const found = yield* withinSlices(slices, findDefence(provers, after, moves));
-  if (!found) return { kind: 'unproved' };
-  const { ply: defence, laterMate } = found;
-  if (isCheckmate(defence.after)) return { kind: 'defenderMates', defence };
-  if (laterMate.length > 0) return { kind: 'tooSlow', defence, sequel: laterMate };
-  if (after.isCheck()) return { ...answerToCheck(defence), defence };
-  if (moves === 0) return { kind: 'notCheck', defence };
-  if (defence.after.isCheck()) return { kind: 'defenderChecks', defence };
-  const reason = yield* withinSlices(THREAT_SLICES, answerToQuietMove(provers, defence, moves));
-  return { ...(reason ?? { kind: 'defended' }), defence };
+function* reasonFor(
+  provers: Provers,
+  { ply, losesLater }: Defence,
+  moves: number,
+): Sliced<Continued<Reason>> {
+  if (isCheckmate(ply.after)) return { kind: 'defenderMates' };
+  if (losesLater) {
+    const mate = plainestMate(provers, ply.after, moves + LOOK_AHEAD);
+    return { kind: 'tooSlow', sequel: yield* provers.budget.within(THREAT_NODES, mate) };
+  }
+  if (ply.before.isCheck()) return answerToCheck(ply);
+  return moves === 0 ? { kind: 'notCheck' } : yield* answerToQuietMove(provers, ply, moves);
 }
 
-/** Why a wrong move fails. `movesLeft` counts the solver's moves after it: 0 when it had to mate. */
-export function* refute(played: Ply, movesLeft: number, slices = MOST_SLICES): Sliced<Refutation> {
-  const { sequel = [], ...finding } = yield* examine(played, movesLeft, slices);
+function* examine({ after }: Ply, solution: readonly Ply[], nodes: number): Sliced<Continued<Finding>> {
+  if (isStalemate(after)) return { kind: 'stalemate' };
+  const moves = lengthOf(solution) - 1;
+  const provers = makeProvers(moves);
+  const found = yield* provers.budget.within(nodes, findDefence(provers, after, moves, solution));
+  if (!found) return { kind: 'unproved' };
+  return { ...(yield* reasonFor(provers, found, moves)), defence: found.ply };
+}
+
+/** Why a wrong move fails. `solution` runs from the move that should have been played to the mate. */
+export function* refute(played: Ply, solution: readonly Ply[], nodes = MOST_NODES): Sliced<Refutation> {
+  const { sequel = [], ...finding } = yield* examine(played, solution, nodes);
   const line = finding.defence ? [played, finding.defence, ...sequel] : [played];
-  return { ...finding, played, movesLeft, line };
+  return { ...finding, played, movesLeft: lengthOf(solution) - 1, line };
 }

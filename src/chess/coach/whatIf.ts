@@ -1,6 +1,6 @@
 import type { Ply } from '../line';
 import { makeProvers } from './prover';
-import { MOST_SLICES, type Sliced, withinSlices } from './slices';
+import { MOST_NODES, type Sliced } from './slices';
 
 export type WhatIf =
   /** `line` starts with the solver's answer to the defence and ends in mate. */
@@ -10,8 +10,9 @@ export type WhatIf =
   | { readonly kind: 'outOfBudget' };
 
 /** The shortest mate after a defence, against the longest resistance. `movesLeft` counts the solver's moves. */
-export function* whatIf(defence: Ply, movesLeft: number, slices = MOST_SLICES): Sliced<WhatIf> {
-  const line = yield* withinSlices(slices, makeProvers().exact.matingLine(defence.after, movesLeft));
+export function* whatIf(defence: Ply, movesLeft: number, nodes = MOST_NODES): Sliced<WhatIf> {
+  const { budget, exact } = makeProvers(movesLeft);
+  const line = yield* budget.within(nodes, exact.matingLine(defence.after, movesLeft));
   if (!line) return { kind: 'outOfBudget' };
   return line.length > 0 ? { kind: 'mates', line } : { kind: 'holds' };
 }
