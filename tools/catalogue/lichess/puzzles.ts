@@ -22,7 +22,8 @@ export interface RatedMate extends PuzzleLine {
 function parsePuzzle([id, fen, moves]: readonly string[]): LichessPuzzle {
   if (!id) throw new Error('PuzzleId is empty');
   if (!moves) throw new Error('Moves is empty');
-  const plies = parseLine(fen, moves.split(/\s+/));
+  // Word processors turn a FEN's lone hyphens into dashes.
+  const plies = parseLine(fen.replace(/\p{Dash}/gu, '-'), moves.split(/\s+/));
   return {
     id,
     fen: formatFen(plies[0].before),

@@ -69,8 +69,7 @@ export async function* readRows<Row>(
         header = { width: record.length, indexes: findColumns(record, columns) };
         continue;
       }
-      // Older official files leave an empty last field out, so only the fields in use must be there.
-      if (record.length <= Math.max(...header.indexes) || record.slice(header.width).some(Boolean)) {
+      if (record.length !== header.width) {
         throw new Error(`The row has ${record.length} fields and the header has ${header.width}`);
       }
       yield parseRow(header.indexes.map((index) => record[index].trim()));

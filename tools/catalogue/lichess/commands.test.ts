@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+import { MATES } from '../../../test/difficulty/mates';
+import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { importCommand } from '../commands/import';
+import { rateCommand } from '../commands/rate';
+import { tagCommand } from '../commands/tag';
+import { trainCommand } from '../commands/train';
+import { loadRater } from '../difficulty/rater';
+import { readPool } from '../pool';
+
+const save = scratchFiles();
+const { promotion, rookDecoy } = MATES;
+const row = (id, { fen, moves }, ...rest) => [id, fen, moves.join(' '), ...rest].join();
+const unrated = (...rows) => save('puzzles.csv', ['PuzzleId,FEN,Moves', ...rows].join('\n'));
+const rated = (...rows) => save('puzzles.csv', ['PuzzleId,FEN,Moves,Rating', ...rows].join('\n'));
+const run = (command, ...words) => command.parseAsync(words, { from: 'user' });
+const ILLEGAL = { ...promotion, moves: ['b1c2'] };
+
+const log = jest.spyOn(console, 'log').mockImplementation();
+const warn = jest.spyOn(console, 'error').mockImplementation();
+const printed = () => log.mock.calls.flatMap(([text]) => text.split('\n'));
+beforeEach(() => jest.clearAllMocks());
+
+test('rate prints the model’s estimate, never the file’s rating', async () => {
+  await run(rateCommand, rated(row('first', promotion, 3999), row('"se,""cond"', rookDecoy, '')));
+  const rate = loadRater();
+  expect(printed()).toEqual([`first,${rate(promotion)}`, `"se,""cond",${rate(rookDecoy)}`]);
+});
+
+test('tag prints a line for each row, blank for one that is not a mate', async () => {
+  const cutShort = { ...promotion, moves: promotion.moves.slice(0, 2) };
+  await run(tagCommand, unrated(row('first', MATES.doubleCheck), row('second', cutShort)));
+  expect(printed()).toEqual(['first,sacrifice doubleCheck', 'second,']);
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('1 of 2 rows'));
+});
+
+test('a malformed row leaves no partial output', async () => {
+  await expect(run(tagCommand, unrated(row('good', promotion), row('bad', ILLEGAL)))).rejects.toThrow(
+    'line 3',
+  );
+  expect(printed()).toEqual([]);
+});
+
+describe('import', () => {
+  const importing = (file) => {
+    const [pool, bundle] = [save('pool.csv', ''), save('bundle.json', 'as it was')];
+    return { pool, bundle, done: run(importCommand, file, '--pool', pool, '--bundle', bundle) };
+  };
+
+  test('writes nothing when a row is malformed', async () => {
+    const { pool, bundle, done } = importing(rated(row('good', promotion, 1500), row('bad', ILLEGAL, 1500)));
+    await expect(done).rejects.toThrow('line 3: Illegal move b1c2');
+    expect([pool, bundle].map((path) => readFileSync(path, 'utf8'))).toEqual(['', 'as it was']);
+  });
+
+  test('adds to a pool that cannot fill a bundle yet, and leaves the bundle alone', async () => {
+    const { pool, bundle, done } = importing(rated(row('good', promotion, 1500)));
+    await expect(done).rejects.toThrow('cannot fill the bundle');
+    expect(readPool(pool)).toEqual([{ ...promotion, lichess: { id: 'good', rating: 1500 } }]);
+    expect(readFileSync(bundle, 'utf8')).toBe('as it was');
+  });
+});
+
+test('train says how to get XGBoost, and refuses too few rows', async () => {
+  const file = rated(row('only', promotion, 1500));
+  await expect(run(trainCommand, file, '--xgboost', 'no-such-trainer')).rejects.toThrow(
+    'apt install xgboost',
+  );
+  await expect(run(trainCommand, file, '--xgboost', process.execPath)).rejects.toThrow(
+    'needs 1000 mates or more',
+  );
+});
