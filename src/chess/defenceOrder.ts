@@ -6,12 +6,16 @@ import type { Position } from './position';
 const { givesCheck } = moveGeneration;
 const { Pawn } = Role;
 
+/** How many other defences in a row it takes to unseat the usual one. */
+const MOST_CREDIT = 3;
+
 /** The order in which a mate search tries defences, learnt from those that held with as many moves to go. */
 export class DefenceOrder {
   private readonly promise: Int32Array;
   private readonly latest: Int32Array;
   /** Meeting different moves with one quiet defence makes their lines transpose. */
-  private readonly latestQuiet: Int32Array;
+  private readonly usual: Int32Array;
+  private readonly credit: Int32Array;
 
   /** It orders ranges of the search's `stack` in place. */
   constructor(
@@ -21,13 +25,18 @@ export class DefenceOrder {
   ) {
     this.promise = new Int32Array(stack.length);
     this.latest = new Int32Array(longestMate + 1);
-    this.latestQuiet = new Int32Array(longestMate + 1);
+    this.usual = new Int32Array(longestMate + 1);
+    this.credit = new Int32Array(longestMate + 1);
   }
 
   noteHeld(position: Position, moves: number, move: Move): void {
     this.latest[moves] = move;
     if (this.checksOnly || moves === 1 || position.board[(move >> 6) & 63] !== 0) return;
-    if (!position.isCheck()) this.latestQuiet[moves] = move;
+    if (position.isCheck()) return;
+    const { usual, credit } = this;
+    if (usual[moves] === move) credit[moves] = Math.min(credit[moves] + 1, MOST_CREDIT);
+    else if (credit[moves] > 0) credit[moves]--;
+    else usual[moves] = move;
   }
 
   latestAt(moves: number): Move {
@@ -65,7 +74,7 @@ export class DefenceOrder {
   rank(position: Position, moves: number, hint: Move, start: number, end: number): void {
     const { stack, promise } = this;
     const latest = this.latest[moves];
-    const latestQuiet = this.latestQuiet[moves];
+    const usual = this.usual[moves];
     const checkPromise = this.checksOnly || moves === 1 ? 16 : 40;
     for (let index = start; index < end; index++) {
       const move = stack[index];
@@ -73,7 +82,7 @@ export class DefenceOrder {
       promise[index] =
         (givesCheck(position, move) ? checkPromise : 0) +
         victim * 3 +
-        (move === latestQuiet ? 14 : 0) +
+        (move === usual ? 14 : 0) +
         (move === latest ? 7 : 0) +
         (move === hint ? 4 : 0);
     }

@@ -64,7 +64,9 @@ export class MateSearch {
 
   /** Whether the side to move is mated already or, whatever it plays, within `moves`. */
   isLost(position: Position, moves: number): boolean {
-    return moves > 0 ? this.defend(position, checkedLength(moves), 0) : isCheckmate(position);
+    if (moves <= 0) return isCheckmate(position);
+    if (!this.checksOnly && this.holdsAgain(position, moves, 0)) return false;
+    return this.defend(position, checkedLength(moves), 0);
   }
 
   /** The length of the shortest mate for the side to move, or 0 if there is none within `moves`. */

@@ -1,6 +1,7 @@
 import { squaresBetween } from '../geometry';
 import { makePly, type Ply } from '../line';
 import { fromOf, type Move, toOf } from '../move';
+import { enemiesAttacking } from '../patterns/mateNet';
 import { Role, roleOf } from '../piece';
 import { capturedBy, legalMoves } from '../rules';
 import type { Square } from '../square';
@@ -29,30 +30,42 @@ export function roleTaken({ before, move }: Ply): Role | undefined {
   return roleOf(capturedBy(before, move)) || undefined;
 }
 
+function cutsLine({ move, after }: Ply, from: Square, to: Square): boolean {
+  return squaresBetween(from, to).includes(toOf(move)) && after.isClear(from, toOf(move));
+}
+
 /** How a defence keeps a piece from making its move of the threat. */
 function obstacleTo({ before, move }: Ply, defence: Ply): Parry {
   const from = fromOf(move);
   const role = roleOf(before.board[from]);
   if (defence.after.board[from] !== before.board[from]) return { how: 'other' };
-  const path = [...squaresBetween(from, toOf(move)), ...(role === Role.Pawn ? [toOf(move)] : [])];
-  if (path.includes(toOf(defence.move))) return { how: 'cutsOff', role };
+  const blocksPawn = role === Role.Pawn && toOf(defence.move) === toOf(move);
+  if (blocksPawn || cutsLine(defence, from, toOf(move))) return { how: 'cutsOff', role };
   return pinnerOf(defence.after, from) === toOf(defence.move) ? { how: 'pins', role } : { how: 'other' };
 }
 
-/** How a defence provides an answer to a move of the threat. */
-function provisionOf(answer: Ply, threatMove: Move, defence: Ply): Parry {
+/** How a defence gives the king a square that a move of the threat would have denied it. */
+function escapeProvided(square: Square, threatened: Ply, defence: Ply): Parry {
+  if (square === fromOf(defence.move) && square !== toOf(threatened.move))
+    return { how: 'makesRoom', square };
+  const cutOff = enemiesAttacking(threatened.after, square).find(
+    (piece) =>
+      defence.after.board[piece.square] === threatened.after.board[piece.square] &&
+      cutsLine(defence, piece.square, square),
+  );
+  return cutOff ? { how: 'cutsOff', role: cutOff.role } : { how: 'other' };
+}
+
+/** How a defence provides the answer to a move of the threat. */
+function answerProvided(answer: Ply, threatened: Ply, defence: Ply): Parry {
   const from = fromOf(answer.move);
   const square = toOf(answer.move);
-  if (isKingMove(answer)) {
-    return square === fromOf(defence.move) && !roleTaken(answer)
-      ? { how: 'makesRoom', square }
-      : { how: 'other' };
-  }
+  if (isKingMove(answer)) return escapeProvided(square, threatened, defence);
   const isNew =
     answer.before.board[from] === defence.after.board[from] &&
     defence.after.attacks(from, square) &&
     !defence.before.attacks(from, square);
-  if (isNew && square === toOf(threatMove)) return { how: 'guards', square };
+  if (isNew && square === toOf(threatened.move)) return { how: 'guards', square };
   return { how: isNew && answer.before.isCheck() && !roleTaken(answer) ? 'preparesBlock' : 'other' };
 }
 
@@ -76,7 +89,7 @@ export function* tryThreat(
     if (!answer) break;
     attempt.push(attack, answer);
     if (answer.move !== threat[index + 1]?.move)
-      return { parry: provisionOf(answer, move, defence), attempt };
+      return { parry: answerProvided(answer, threat[index], defence), attempt };
     position = answer.after;
   }
   return { parry: { how: 'other' }, attempt };

@@ -8,7 +8,7 @@ import { pointsTaken } from './material';
 import { Budget, type Sliced } from './slices';
 
 /** What makes a defence quick to prove. */
-const FORCE = { check: 30, answer: -1, answerEndingChecks: -4, checkInHand: 6, repeated: 3, point: 0.5 };
+const FORCE = { check: 30, answer: -1, answerEndingChecks: -4, checkInHand: 6, point: 0.5 };
 
 /** The number of moves in which a line mates. */
 export function lengthOf(line: readonly Ply[]): number {
@@ -18,8 +18,6 @@ export function lengthOf(line: readonly Ply[]): number {
 /** The mate search in slices. A question too big for one step is split into one for each move. */
 class Prover {
   private readonly search: MateSearch;
-  /** By moves to go. Repeating a quiet defence makes lines transpose. */
-  private readonly latestQuiet: Move[] = [];
 
   constructor(
     private readonly budget: Budget,
@@ -66,16 +64,11 @@ class Prover {
 
   private *holdingMove(position: Position, moves: number): Sliced<Ply | undefined> {
     const ranked = legalMoves(position)
-      .map((move) => ({
-        move,
-        force: forceOf(position, move, moves) + (move === this.latestQuiet[moves] ? FORCE.repeated : 0),
-      }))
+      .map((move) => ({ move, force: forceOf(position, move, moves) }))
       .sort((first, second) => second.force - first.force);
     for (const { move } of ranked) {
       const ply = makePly(position, move);
-      if (yield* this.canMate(ply.after, moves)) continue;
-      if (!position.isCheck() && pointsTaken(position, move) === 0) this.latestQuiet[moves] = move;
-      return ply;
+      if (!(yield* this.canMate(ply.after, moves))) return ply;
     }
     return undefined;
   }

@@ -1,6 +1,5 @@
 import type { Ply } from '../line';
 import { toOf } from '../move';
-import type { Role } from '../piece';
 import type { Position } from '../position';
 import { isCheckmate, isStalemate } from '../rules';
 import { type Defence, findDefence, LOOK_AHEAD } from './defence';
@@ -13,8 +12,7 @@ const THREAT_NODES = 1500;
 
 type Reason =
   /** The move checks. */
-  | { readonly kind: 'kingEscapes' | 'checkBlocked' }
-  | { readonly kind: 'checkerTaken'; readonly role: Role }
+  | { readonly kind: 'kingEscapes' | 'checkerTaken' | 'checkBlocked' }
   /** The last move had to mate, and does not even check. */
   | { readonly kind: 'notCheck' }
   /** Given a free move, `threat` would start a mate in `threatLength`. */
@@ -27,7 +25,7 @@ type Reason =
   /** Even with a free move there would be no mate in the moves left. */
   | { readonly kind: 'noThreat' }
   | { readonly kind: 'defenderChecks' | 'defenderMates' }
-  /** Every defence loses, but this one not in time. The line runs to the mate. */
+  /** Every defence loses, but this one not in time. The line runs to the mate if that is quick to find. */
   | { readonly kind: 'tooSlow' }
   /** The move does not check and the defence is proved, but the budget ran out on the threat. */
   | { readonly kind: 'defended' };
@@ -49,10 +47,9 @@ type Continued<Found> = Found & { readonly sequel?: readonly Ply[] };
 
 function answerToCheck(defence: Ply): Reason {
   const { before, move } = defence;
-  const role = roleTaken(defence);
   if (isKingMove(defence) && !before.attacks(toOf(move), before.kingOf(before.turn)))
     return { kind: 'kingEscapes' };
-  return role ? { kind: 'checkerTaken', role } : { kind: 'checkBlocked' };
+  return { kind: roleTaken(defence) ? 'checkerTaken' : 'checkBlocked' };
 }
 
 /** By checks if there is such a mate, since a player sees those first. */

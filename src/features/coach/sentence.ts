@@ -1,6 +1,6 @@
+import { roleTaken } from '../../chess/coach/parry';
 import type { Refutation } from '../../chess/coach/refutation';
 import type { Ply } from '../../chess/line';
-import { toOf } from '../../chess/move';
 import { COLOR_NAMES, type ColorName, type Role, ROLE_NAMES, type RoleName } from '../../chess/piece';
 import { formatSan } from '../../chess/san';
 import { type Square, squareName } from '../../chess/square';
@@ -34,15 +34,18 @@ interface Wording {
 
 function wordingOf(refutation: Refutation): Wording {
   const turn = refutation.movesLeft === 0 ? 'last' : 'earlier';
+  const role = refutation.defence && roleTaken(refutation.defence);
   switch (refutation.kind) {
     case 'kingEscapes':
-    case 'checkBlocked':
-      return { path: `${refutation.kind}.${turn}`, square: toOf(refutation.defence.move) };
     case 'checkerTaken':
-      return { path: `checkerTaken.${turn}`, role: refutation.role };
+    case 'checkBlocked':
     case 'tooSlow':
     case 'unproved':
-      return { path: `${refutation.kind}.${turn}` };
+      return { path: `${refutation.kind}.${turn}`, role };
+    case 'noThreat':
+    case 'notCheck':
+    case 'defended':
+      return { path: `${refutation.kind}.${role ? 'capture' : 'quiet'}`, role };
     case 'threatParried': {
       const { threat, threatLength, parry } = refutation;
       return { ...parry, threat, path: `${threatLength === 1 ? 'mateThreat' : 'longThreat'}.${parry.how}` };
