@@ -8,6 +8,7 @@ const screensOn = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

@@ -41,6 +41,8 @@ export function touchHandlers(gesture: BoardGesture, square: Square, corner: Poi
       if (travel) gesture.move(travel);
     },
     onResponderRelease(event) {
+      // A browser follows a tap with a click, which would land on the promotion picker that the tap opens.
+      if (event.cancelable) event.preventDefault();
       const travel = travelOf(event);
       if (travel) gesture.release(travel);
       else gesture.interrupt();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { paletteStyles } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
@@ -47,11 +47,6 @@ export function DialogHost(): ReactNode {
         bounces={false}
         keyboardShouldPersistTaps="always"
       >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={close}
-        />
         <Card style={styles.dialog} onAccessibilityEscape={close}>
           <AppText variant="headline" role="heading">
             {question.title}
@@ -71,6 +66,7 @@ export function DialogHost(): ReactNode {
           ))}
           <Button kind="secondary" label={t('cancel')} testID="dialog-cancel" onPress={close} />
         </Card>
+        <Pressable style={StyleSheet.absoluteFill} accessible={false} tabIndex={-1} onPress={close} />
       </ScrollView>
     </Modal>
   );
@@ -80,6 +76,7 @@ const useStyles = paletteStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim },
   surround: { flexGrow: 1, padding: space.gutter },
   dialog: {
+    zIndex: 1,
     width: '100%',
     maxWidth: 400,
     gap: space.tight,

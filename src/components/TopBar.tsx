@@ -33,10 +33,10 @@ export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode 
         />
       )}
       <View style={layout.fill}>
-        <AppText variant="label" tone="inkQuiet" {...BAR_TEXT}>
+        <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
           {eyebrow}
         </AppText>
-        <AppText variant="title" role="heading" {...BAR_TEXT}>
+        <AppText variant="title" role="heading" {...BAR_TEXT} numberOfLines={2}>
           {title}
         </AppText>
       </View>

@@ -14,3 +14,10 @@ export function findChromium(): string {
       : 'Neither Chromium nor Chrome is on PATH. Install one, or set CHROMIUM_PATH to it.',
   );
 }
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  colorScheme: 'dark',
+} as const;

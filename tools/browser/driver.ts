@@ -1,46 +1,17 @@
 import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
-import { loadBundledCatalogue } from '../../src/catalogue/bundled';
 import type { Puzzle } from '../../src/catalogue/puzzle';
-import { parseLine } from '../../src/chess/line';
-import { MoveFlag } from '../../src/chess/move';
-import { checkingMoves, isCheckmate, legalMoves } from '../../src/chess/rules';
-import { squareName, SQUARES } from '../../src/chess/square';
-import { formatUci } from '../../src/chess/uci';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
+import { puzzleReadOutAs } from './puzzles';
 
-export const catalogue = loadBundledCatalogue();
+const TAP_MS = 80;
 
-export type Gesture = 'tap' | 'mouse drag' | 'touch drag';
+type Gesture = 'tap' | 'mouse drag' | 'touch drag';
 
 interface Point {
   readonly x: number;
   readonly y: number;
-}
-
-let byOccupiedSquares: Map<string, Puzzle> | undefined;
-
-function occupiedSquares(puzzle: Puzzle): string {
-  const { board } = parseLine(puzzle.fen, puzzle.moves.slice(0, 1))[0].after;
-  return SQUARES.filter((square) => board[square] !== 0)
-    .map(squareName)
-    .sort()
-    .join();
-}
-
-export function findPuzzle(fits: (puzzle: Puzzle) => boolean): Puzzle {
-  const puzzle = catalogue.puzzles.find(fits);
-  if (!puzzle) throw new Error(`No bundled puzzle fits ${String(fits)}`);
-  return puzzle;
-}
-
-/** A first move that fails, a check if there is one. */
-export function wrongMoveIn(puzzle: Puzzle): string {
-  const { before, move: right } = parseLine(puzzle.fen, puzzle.moves)[1];
-  const fails = (move: number): boolean =>
-    move !== right && !(move & MoveFlag.Promotion) && !isCheckmate(before.after(move));
-  return formatUci([...checkingMoves(before), ...legalMoves(before)].filter(fails)[0]);
 }
 
 /** Uses the web build as a player does. The browser tests, the benchmarks and the screenshots share it. */
@@ -103,17 +74,19 @@ export class Driver {
   /** Tells the puzzle from the board, before the first move. */
   async puzzleOnBoard(): Promise<Puzzle> {
     await this.myTurn();
-    byOccupiedSquares ??= new Map(catalogue.puzzles.map((puzzle) => [occupiedSquares(puzzle), puzzle]));
-    const readOut = (await this.get('position').getAttribute('aria-label')) ?? '';
-    const puzzle = byOccupiedSquares.get(String(readOut.match(/[a-h][1-8]/g)?.sort()));
-    if (!puzzle) throw new Error(`No puzzle starts with: ${readOut}`);
-    return puzzle;
+    return puzzleReadOutAs((await this.get('position').getAttribute('aria-label')) ?? '');
   }
 
-  async centreOf(square: string): Promise<Point> {
-    const box = await this.get(`square-${square}`).boundingBox();
-    if (!box) throw new Error(`${square} is not on the screen`);
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  centreOf(square: string): Promise<Point> {
+    return this.middleOf(`square-${square}`);
+  }
+
+  /** A finger's tap, which stays down for a moment. */
+  async touchOn(testId: string): Promise<void> {
+    await this.get(testId).scrollIntoViewIfNeeded();
+    await this.touch('touchStart', await this.middleOf(testId));
+    await this.page.waitForTimeout(TAP_MS);
+    await this.touch('touchEnd');
   }
 
   /** Sends one event with all the fingers that are down after it. */
@@ -161,5 +134,11 @@ export class Driver {
     await this.move(wrongMoveIn(puzzle));
     await expect(this.get('solve-solution')).toBeVisible();
     return puzzle;
+  }
+
+  private async middleOf(testId: string): Promise<Point> {
+    const box = await this.get(testId).boundingBox();
+    if (!box) throw new Error(`${testId} is not on the screen`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 }

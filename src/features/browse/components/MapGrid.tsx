@@ -1,72 +1,39 @@
 import {
-  type ReactElement,
+  memo,
   type ReactNode,
   type Ref,
   useImperativeHandle,
-  useMemo,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Puzzle } from '../../../catalogue/puzzle';
 import { useColumnWidth } from '../../../components/useColumnWidth';
 import { type Progress, statusOf } from '../../../training/progress';
 import { CELL, MapCell } from './MapCell';
 
 const COLUMNS = 5;
-/** About what the bars above and below the grid take of the window. */
-const BARS_HEIGHT = 230;
+/** The least that the bars above and below the grid take of the window. */
+const BARS_HEIGHT = 222;
+/** Drawn beyond each edge once the player scrolls. */
+const SPARE_ROWS = 10;
 
-export interface MapGridHandle {
-  scrollToTop(number: number): void;
-  /** Scrolls only if the cell is out of view. */
-  reveal(number: number): void;
-}
-
-interface Props {
-  readonly ref: Ref<MapGridHandle>;
+interface RowProps {
+  readonly row: number;
   readonly puzzles: readonly Puzzle[];
   readonly progress: Progress;
   readonly current: Puzzle | undefined;
   readonly onOpen: (number: number) => void;
-  /** Told the number in the middle of the view, or the last one once the end is reached. */
-  readonly onScrolledTo: (number: number) => void;
 }
 
-export function MapGrid({ ref, puzzles, progress, current, onOpen, onScrolledTo }: Props): ReactNode {
+const MapRow = memo(function MapRow({ row, puzzles, progress, current, onOpen }: RowProps): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const cellWidth = (useColumnWidth() + 2 * CELL.margin) / COLUMNS;
-  const rows = useMemo(
-    () => Array.from({ length: Math.ceil(puzzles.length / COLUMNS) }, (_, row) => row),
-    [puzzles],
-  );
-  const rowsInView = Math.max(2, Math.ceil((height - BARS_HEIGHT) / CELL.height));
-  const rowOf = (number: number): number => Math.floor((number - 1) / COLUMNS);
-  const topRowFor = (number: number): number =>
-    Math.max(
-      0,
-      Math.min(rowOf(number) - Math.floor(rowsInView / 3), rows.length - rowsInView + 3, rows.length - 1),
-    );
-  const [firstRow] = useState(() => topRowFor(current?.indexInGroup ?? 1));
-  const list = useRef<FlatList<number>>(null);
-  const topRow = useRef(firstRow);
-
-  useImperativeHandle(ref, () => {
-    const scrollToRow = (row: number): void =>
-      list.current?.scrollToOffset({ offset: row * CELL.height, animated: false });
-    return {
-      scrollToTop: (number) => scrollToRow(rowOf(number)),
-      reveal(number) {
-        const rowsDown = rowOf(number) - topRow.current;
-        if (rowsDown < 0 || rowsDown > rowsInView - 3) scrollToRow(topRowFor(number));
-      },
-    };
-  });
-
-  const renderRow = ({ item: row }: { item: number }): ReactElement => (
-    <View style={[styles.row, { width: cellWidth * COLUMNS }]}>
+  const fontSize = 14 * Math.min(useWindowDimensions().fontScale, 1.5);
+  const width = (useColumnWidth() + 2 * CELL.margin) / COLUMNS;
+  return (
+    <View style={[styles.row, { top: row * CELL.height, width: width * COLUMNS }]}>
       {puzzles.slice(row * COLUMNS, (row + 1) * COLUMNS).map((puzzle) => {
         const number = puzzle.indexInGroup;
         const status = statusOf(progress, puzzle);
@@ -78,39 +45,83 @@ export function MapGrid({ ref, puzzles, progress, current, onOpen, onScrolledTo 
             label={label}
             status={status}
             isCurrent={puzzle === current}
-            width={cellWidth}
-            fontSize={14 * Math.min(fontScale, 1.5)}
+            width={width}
+            fontSize={fontSize}
             onOpen={onOpen}
           />
         );
       })}
     </View>
   );
+});
 
+export interface MapGridHandle {
+  scrollToTop(number: number): void;
+  /** Scrolls only if the cell is out of view. */
+  reveal(number: number): void;
+}
+
+interface Props extends Omit<RowProps, 'row'> {
+  readonly ref: Ref<MapGridHandle>;
+  /** Told the number in the middle of the view, or the last one once the end is reached. */
+  readonly onScrolledTo: (number: number) => void;
+}
+
+const rowOf = (number: number): number => Math.floor((number - 1) / COLUMNS);
+
+/** Draws only the rows in view. Not a FlatList, which shows nothing for a while after each long jump. */
+export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
+  const rowCount = rowOf(cells.puzzles.length) + 1;
+  const rowsInView = Math.ceil(Math.max(0, useWindowDimensions().height - BARS_HEIGHT) / CELL.height) + 1;
+  const topRowFor = (number: number): number => Math.max(0, rowOf(number) - Math.floor(rowsInView / 3));
+  const [topRow, setTopRow] = useState(() =>
+    Math.max(0, Math.min(topRowFor(cells.current?.indexInGroup ?? 1), rowCount - rowsInView + 4)),
+  );
+  const [opening] = useState({ x: 0, y: topRow * CELL.height });
+  const [spareRows, setSpareRows] = useState(0);
+  const scroller = useRef<ScrollView>(null);
+  // Browsers have no `contentOffset`.
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ ...opening, animated: false });
+  }, [opening]);
+
+  const jumpTo = (row: number): void => {
+    setTopRow(row);
+    scroller.current?.scrollTo({ y: row * CELL.height, animated: false });
+  };
+  useImperativeHandle(ref, () => ({
+    scrollToTop: (number) => jumpTo(rowOf(number)),
+    reveal(number) {
+      if (rowOf(number) < topRow || rowOf(number) > topRow + rowsInView - 4) jumpTo(topRowFor(number));
+    },
+  }));
+  const follow = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
+    const top = contentOffset.y / CELL.height;
+    const bottom = top + layoutMeasurement.height / CELL.height;
+    if (Math.floor(top) !== topRow) setSpareRows(SPARE_ROWS);
+    setTopRow(Math.floor(top));
+    onScrolledTo(bottom > rowCount - 0.1 ? cells.puzzles.length : Math.ceil(((top + bottom) / 2) * COLUMNS));
+  };
+
+  const firstDrawn = Math.max(0, Math.min(topRow, rowCount - rowsInView) - spareRows);
+  const drawn = Math.min(rowCount - firstDrawn, rowsInView + 2 * spareRows);
   return (
-    <FlatList
-      ref={list}
+    <ScrollView
+      ref={scroller}
       testID="map"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={String}
-      getItemLayout={(_, index) => ({ index, length: CELL.height, offset: index * CELL.height })}
-      initialScrollIndex={firstRow}
-      initialNumToRender={rowsInView}
-      windowSize={3}
-      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        topRow.current = contentOffset.y / CELL.height;
-        const bottomRow = topRow.current + layoutMeasurement.height / CELL.height;
-        onScrolledTo(
-          bottomRow > rows.length - 0.1
-            ? puzzles.length
-            : Math.ceil(((topRow.current + bottomRow) / 2) * COLUMNS),
-        );
-      }}
-    />
+      contentOffset={opening}
+      contentContainerStyle={{ height: rowCount * CELL.height }}
+      scrollEventThrottle={16}
+      onScrollBeginDrag={() => setSpareRows(SPARE_ROWS)}
+      onScroll={({ nativeEvent }) => follow(nativeEvent)}
+    >
+      {Array.from({ length: drawn }, (_, index) => (
+        <MapRow key={firstDrawn + index} row={firstDrawn + index} {...cells} />
+      ))}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignSelf: 'center' },
+  row: { position: 'absolute', flexDirection: 'row', alignSelf: 'center' },
 });

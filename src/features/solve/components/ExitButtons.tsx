@@ -10,25 +10,26 @@ export interface Exits {
   readonly others: readonly Action[];
 }
 
-export function ExitButtons({
-  exits: { primary, others },
-  isShort,
-}: {
+interface Props {
   readonly exits: Exits;
   readonly isShort: boolean;
-}): ReactNode {
+}
+
+export function ExitButtons({ exits: { primary, others }, isShort }: Props): ReactNode {
+  const isCrowded = others.length > 1;
+  const hasOwnRow = isCrowded && !isShort;
   return (
     <>
-      {!isShort && <Button {...primary} />}
+      {hasOwnRow && <Button {...primary} />}
       <View style={layout.equalRow}>
         {others.map((action) =>
-          isShort ? (
+          isCrowded && isShort ? (
             <IconButton key={action.label} {...action} />
           ) : (
             <Button key={action.label} {...action} kind="secondary" style={layout.fill} />
           ),
         )}
-        {isShort && <Button {...primary} style={layout.fill} />}
+        {!hasOwnRow && <Button {...primary} style={layout.fill} />}
       </View>
     </>
   );

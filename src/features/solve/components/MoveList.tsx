@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import type { Ply } from '../../../chess/line';
 import { formatSan } from '../../../chess/san';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/Button';
-import { layout } from '../../../components/layout';
+import { Card } from '../../../components/Card';
 import { MoveText } from '../../../components/MoveText';
 import { Touchable } from '../../../components/Touchable';
-import { useKey } from '../../../device/keys';
 import { spokenMove } from '../../../i18n/notation';
 import { paletteStyles } from '../../../theme/palette';
 import { radius, size } from '../../../theme/tokens';
@@ -61,72 +59,46 @@ const MoveChip = memo(function MoveChip({
   );
 });
 
-/** Starts at the player's first move; stepping back goes on to the position before the set-up move. */
+/** Starts at the player's first move. */
 export function MoveList({ study: { line, shown }, wrongAt, notation, onStep }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const styles = useStyles();
-  const stepBack = (): void => onStep(shown - 1);
-  const stepOn = (): void => onStep(shown + 1);
-  useKey('ArrowLeft', stepBack);
-  useKey('ArrowRight', stepOn);
   return (
-    <View style={styles.list}>
-      <IconButton
-        icon="chevron-back"
-        label={t('moves.previous')}
-        testID="step-back"
-        disabled={shown === 0}
-        onPress={stepBack}
-      />
-      <View role="radiogroup" aria-label={t('moves.label')} style={[layout.fill, styles.chips]}>
-        {line.map(
-          (ply, index) =>
-            index > 0 && (
-              <MoveChip
-                key={index}
-                ply={ply}
-                index={index}
-                isShown={index === shown - 1}
-                isWrong={index === wrongAt}
-                notation={notation}
-                onStep={onStep}
-              />
-            ),
-        )}
-      </View>
-      <IconButton
-        icon="chevron-forward"
-        label={t('moves.next')}
-        testID="step-on"
-        disabled={shown === line.length}
-        onPress={stepOn}
-      />
-    </View>
+    <Card role="radiogroup" aria-label={t('moves.label')} style={styles.list}>
+      {line.map(
+        (ply, index) =>
+          index > 0 && (
+            <MoveChip
+              key={index}
+              ply={ply}
+              index={index}
+              isShown={index === shown - 1}
+              isWrong={index === wrongAt}
+              notation={notation}
+              onStep={onStep}
+            />
+          ),
+      )}
+      <View style={styles.lastRowFiller} />
+    </Card>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  list: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radius.control,
-    backgroundColor: palette.panel,
-    borderWidth: size.border,
-    borderColor: palette.line,
-    marginVertical: -size.border,
-  },
+  list: { flexDirection: 'row', flexWrap: 'wrap', padding: 0, borderRadius: radius.control },
   chip: {
     flexDirection: 'row',
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '25%',
+    minWidth: size.touch,
     minHeight: size.touch,
-    paddingHorizontal: 6,
-    borderRadius: radius.control,
+    paddingHorizontal: 3,
+    borderRadius: radius.control - size.border,
     borderWidth: size.border,
     borderColor: 'transparent',
   },
+  lastRowFiller: { flexGrow: 6 },
   shown: { backgroundColor: palette.actionWash, borderColor: palette.action },
   wrong: { backgroundColor: palette.status.failed.wash, borderColor: palette.status.failed.edge },
 }));

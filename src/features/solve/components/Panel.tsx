@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { layout } from '../../../components/layout';
-import { space } from '../../../theme/tokens';
+import { paletteStyles } from '../../../theme/palette';
+import { size, space } from '../../../theme/tokens';
 
 /** What lies under or beside the board: content that scrolls, over buttons that stay in view. */
 export function Panel({
@@ -11,9 +12,10 @@ export function Panel({
   readonly buttons: ReactNode;
   readonly children: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={[layout.column, layout.stack, styles.content]}>
+      <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.content]}>
         {children}
       </ScrollView>
       <View style={[layout.column, layout.stack, styles.buttons]}>{buttons}</View>
@@ -21,7 +23,7 @@ export function Panel({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingTop: space.tight },
-  buttons: { paddingTop: 6, paddingBottom: 10 },
-});
+const useStyles = paletteStyles((palette) => ({
+  content: { gap: 6, paddingVertical: space.tight },
+  buttons: { paddingVertical: space.tight, borderTopWidth: size.border, borderColor: palette.line },
+}));

@@ -1,0 +1,38 @@
+import { DEMO_PROFILES } from '../dev/demoProfiles';
+import type { Driver } from '../tools/browser/driver';
+
+/** Walks a lived-in profile with the longest name through every screen, stopping at each. */
+export async function visitEveryScreen(app: Driver, look: (screen: string) => Promise<void>) {
+  const visit = async (screen: string, ...taps: string[]) => {
+    await app.tap(...taps);
+    await look(screen);
+  };
+  await app.get('profile-add').waitFor();
+  await visit('first run');
+  await visit('editor', 'profile-add', 'profile-save');
+  await app.launchWith({ ...DEMO_PROFILES.livedIn, name: DEMO_PROFILES.veteran.name, openTest: true });
+  await app.get('home-rating').waitFor();
+  await visit('home');
+  await visit('picker', 'home-profiles');
+  await visit('level', 'back', 'home-level');
+  await visit('mistakes', 'back', 'home-mistakes');
+  await visit('progress', 'back', 'home-progress');
+  await visit('settings', 'back', 'home-settings');
+  await visit('about', 'settings-about');
+  await visit('licences', 'about-licences');
+  await visit('test builder', 'back', 'back', 'back', 'home-tests');
+  await visit('dialog', 'test-start');
+  await visit('test runner', 'dialog-cancel', 'test-resume');
+  await visit('test history', 'back', 'test-history');
+  await visit('test summary', 'past-test');
+  await visit('test review', 'test-answer');
+  await visit('themes', 'back', 'summary-done', 'home-themes');
+  await visit('map', 'theme-M3');
+  await app.tap('map-continue');
+  await app.fail();
+  await app.get('refutation').waitFor();
+  await visit('wrong move');
+  await visit('repeat', 'solve-retry');
+  await app.solve();
+  await visit('checkmate');
+}

@@ -1,0 +1,45 @@
+import { test as base, expect } from '@playwright/test';
+import type { Position } from '../src/chess/position';
+import { COLOR_NAMES, colorOf, ROLE_NAMES, roleOf } from '../src/chess/piece';
+import { squareName, SQUARES } from '../src/chess/square';
+import { Driver } from '../tools/browser/driver';
+
+export { expect };
+
+/** `app` is a fresh install, and `ana` is at Home with a new 1500 profile. */
+export const test = base.extend<{ app: Driver; ana: Driver }>({
+  // Every test also fails on a console error or a request to another origin.
+  async app({ page, baseURL }, provide) {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(String(error)));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('request', (request) => new URL(request.url()).origin === baseURL || faults.push(request.url()));
+    await page.goto('/');
+    await provide(new Driver(page));
+    expect(faults).toEqual([]);
+  },
+  async ana({ app }, provide) {
+    await app.createProfile('Ana');
+    await provide(app);
+  },
+});
+
+export async function expectBoard(app: Driver, { board }: Position) {
+  const nameOf = (piece) => (piece ? `${COLOR_NAMES[colorOf(piece)]} ${ROLE_NAMES[roleOf(piece)]}` : 'empty');
+  const labels = () =>
+    app.get(/^square-/).evaluateAll((squares) => squares.map((square) => square.ariaLabel).sort());
+  await expect
+    .poll(labels)
+    .toEqual(SQUARES.map((square) => `${squareName(square)}, ${nameOf(board[square])}`).sort());
+}
+
+export async function setVisibility(app: Driver, value: 'hidden' | 'visible') {
+  await app.page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+}
+
+export function storedEntries(app: Driver) {
+  return app.page.evaluate(() => Object.entries(localStorage).sort() as [string, string][]);
+}
