@@ -1,6 +1,6 @@
 import { squaresBetween } from '../geometry';
 import { makePly, type Ply } from '../line';
-import { fromOf, type Move, toOf } from '../move';
+import { fromOf, toOf } from '../move';
 import { enemiesAttacking } from '../patterns/mateNet';
 import { Role, roleOf } from '../piece';
 import { capturedBy, legalMoves } from '../rules';

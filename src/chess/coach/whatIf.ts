@@ -2,7 +2,7 @@ import type { Ply } from '../line';
 import { makeProvers } from './prover';
 import { MOST_NODES, type Sliced } from './slices';
 
-export type WhatIf =
+type WhatIf =
   /** `line` starts with the solver's answer to the defence and ends in mate. */
   | { readonly kind: 'mates'; readonly line: readonly Ply[] }
   /** Proved to stop mate in the moves left, which no defence to a puzzle's solution does. */

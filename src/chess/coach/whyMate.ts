@@ -7,7 +7,7 @@ import type { Square } from '../square';
 import { pinnerOf } from './pins';
 
 /** A pin that alone keeps a piece from answering the check. */
-export interface Pin {
+interface Pin {
   readonly pinned: PlacedPiece;
   readonly pinner: PlacedPiece;
   readonly stops: 'capture' | 'block';
@@ -15,7 +15,7 @@ export interface Pin {
   readonly target: Square;
 }
 
-export interface MateExplanation extends MateNet {
+interface MateExplanation extends MateNet {
   readonly pins: readonly Pin[];
   /** Two pieces check, and one of them alone could have been taken or blocked. */
   readonly needsDoubleCheck: boolean;
