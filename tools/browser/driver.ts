@@ -3,7 +3,7 @@ import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
-import { puzzleReadOutAs } from './puzzles';
+import { catalogue, puzzleReadOutAs, wrongMoveIn } from './puzzles';
 
 const TAP_MS = 80;
 

@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { NO_SQUARE } from '../../../chess/square';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
-import { TOP_BAR_HEIGHT, TopBar } from '../../../components/TopBar';
 import { usePlayer } from '../../../state/useApp';
 import { paletteStyles, usePalette } from '../../../theme/palette';
 import { radius, size, space } from '../../../theme/tokens';
@@ -13,57 +12,36 @@ import { resultOf } from '../../../training/solving/play';
 import type { Session } from '../session';
 import { SIDE_PANEL_WIDTH, useArrangement } from '../useArrangement';
 import { useDeviceFeedback } from '../useDeviceFeedback';
-import { ExitButtons, type Exits } from './ExitButtons';
-import { HEADLINE_HEIGHT } from './Headline';
-import { Narrator } from './Narrator';
-import { ResultHeadline } from './ResultHeadline';
+import type { Exits } from './ExitButtons';
 import { SolveBoard } from './SolveBoard';
+import { HEADER_HEIGHT, type Heading, SolveHeader } from './SolveHeader';
 import { SolvingPanel } from './SolvingPanel';
 import { StudyPanel } from './StudyPanel';
-import { TaskHeadline } from './TaskHeadline';
-import { Timer } from './Timer';
 
-interface Props {
+interface Props extends Heading {
   readonly session: Session;
-  /** Follows the player's name above the title. */
-  readonly context: string;
-  readonly title: string;
-  readonly progressBar?: ReactNode;
   readonly exits: Exits;
 }
 
 /** The one Solve screen, shared by practice, tests and review. */
-export function SolveView({ session, context, title, progressBar, exits }: Props): ReactNode {
+export function SolveView({ session, exits, ...heading }: Props): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
-  const name = usePlayer((player) => player.profile.name);
   const settings = usePlayer((player) => player.settings);
-  const state = useStore(session.store);
+  const { notation } = settings;
   const [promotingOn, setPromotingOn] = useState(NO_SQUARE);
-  const { isSideBySide, squareSize, isShort } = useArrangement(
-    TOP_BAR_HEIGHT + HEADLINE_HEIGHT,
-    settings.coordinates,
-  );
+  const { isSideBySide, squareSize, isShort } = useArrangement(HEADER_HEIGHT, settings.coordinates);
   useDeviceFeedback(session, settings.sound);
-  const { puzzle, scoring } = session;
-  const { play, study, outcome } = state;
-  const result = resultOf(play);
+
+  // The board paints a move first, and the words about it follow. They never lag into another session.
+  const boardState = useStore(session.store);
+  const lagging = useDeferredValue(boardState);
+  const state = lagging.play.solution === boardState.play.solution ? lagging : boardState;
+  const { study } = state;
+  const result = resultOf(state.play);
 
   const header = (
-    <View style={layout.column}>
-      <TopBar eyebrow={`${name} · ${context}`} title={title}>
-        {scoring && <Timer session={session} />}
-      </TopBar>
-      {progressBar}
-      <View>
-        {study ? (
-          <ResultHeadline puzzle={puzzle} play={play} outcome={outcome} />
-        ) : (
-          <TaskHeadline puzzle={puzzle} play={play} promotingOn={promotingOn} notation={settings.notation} />
-        )}
-        <Narrator puzzle={puzzle} state={state} />
-      </View>
-    </View>
+    <SolveHeader {...heading} session={session} state={state} promotingOn={promotingOn} notation={notation} />
   );
   return (
     <Screen
@@ -85,7 +63,7 @@ export function SolveView({ session, context, title, progressBar, exits }: Props
         <View style={[styles.frame, isSideBySide ? styles.card : styles.band]}>
           <SolveBoard
             session={session}
-            state={state}
+            state={boardState}
             settings={settings}
             squareSize={squareSize}
             onPromoting={setPromotingOn}
@@ -98,11 +76,14 @@ export function SolveView({ session, context, title, progressBar, exits }: Props
               session={session}
               state={state}
               study={study}
-              notation={settings.notation}
-              buttons={<ExitButtons exits={exits} isShort={isShort} />}
+              notation={notation}
+              exits={exits}
+              isShort={isShort}
             />
           )}
-          {!study && scoring && <SolvingPanel session={session} ticket={scoring.ticket} isShort={isShort} />}
+          {!study && session.scoring && (
+            <SolvingPanel session={session} ticket={session.scoring.ticket} isShort={isShort} />
+          )}
         </View>
       </View>
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isCheckmate } from '../../../chess/rules';
@@ -10,6 +10,7 @@ import { PatternNotes } from '../../coach/components/PatternNotes';
 import { RefutationSentence } from '../../coach/components/RefutationSentence';
 import { WhyMateCard } from '../../coach/components/WhyMateCard';
 import type { Session, SessionState } from '../session';
+import { ExitButtons, type Exits } from './ExitButtons';
 import { MoveList } from './MoveList';
 import { Panel } from './Panel';
 import { StudyTools } from './StudyTools';
@@ -19,17 +20,25 @@ interface Props {
   readonly state: SessionState;
   readonly study: Study;
   readonly notation: Notation;
-  readonly buttons: ReactNode;
+  readonly exits: Exits;
+  readonly isShort: boolean;
 }
 
-export function StudyPanel({ session, state, study, notation, buttons }: Props): ReactNode {
+export const StudyPanel = memo(function StudyPanel({
+  session,
+  state,
+  study,
+  notation,
+  exits,
+  isShort,
+}: Props): ReactNode {
   const { t } = useTranslation('solve');
   const isMistake = study.view === 'mistake';
   const end = study.line[study.line.length - 1].after;
   const endsInMate = !isMistake && isCheckmate(end);
   const whatIfNews = state.isAnswering ? 'whatIf.searching' : 'whatIf.unknown';
   return (
-    <Panel buttons={buttons}>
+    <Panel buttons={<ExitButtons exits={exits} isShort={isShort} />}>
       {endsInMate ? (
         <WhyMateCard position={end} />
       ) : (
@@ -51,7 +60,7 @@ export function StudyPanel({ session, state, study, notation, buttons }: Props):
       {endsInMate && <PatternNotes fen={session.puzzle.fen} line={study.line} />}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   explanation: { minHeight: 74, justifyContent: 'center', paddingVertical: 6 },
