@@ -7,7 +7,7 @@ export const LEAF_SCALE = 1000;
 export interface ForestRecord {
   readonly base: number;
   readonly roots: readonly number[];
-  /** The column that a split asks about. */
+  /** The column that a split asks about. 0 at a leaf. */
   readonly columns: readonly number[];
   /** A split's threshold, or a leaf's scaled value. */
   readonly values: readonly number[];
@@ -20,10 +20,13 @@ export class Forest {
   private readonly roots: Int32Array;
   /** Two numbers a node, `jump << 16 | column` and the value, so that a step reads one cache line. */
   private readonly nodes: Int32Array;
+  /** The node reached in each tree that is still being walked. */
+  private readonly reached: Int32Array;
 
   constructor({ base, roots, columns, values, jumps }: ForestRecord) {
     this.base = base;
     this.roots = Int32Array.from(roots);
+    this.reached = new Int32Array(roots.length);
     this.nodes = new Int32Array(2 * values.length);
     values.forEach((value, node) => {
       this.nodes[2 * node] = (jumps[node] << 16) | columns[node];
@@ -31,16 +34,22 @@ export class Forest {
     });
   }
 
+  /** Walks all the trees a level at a time and without branches, so that the processor overlaps their steps. */
   predict(row: Row): number {
-    const { nodes, roots } = this;
+    const { nodes, reached } = this;
+    reached.set(this.roots);
     let sum = 0;
-    for (let tree = 0; tree < roots.length; tree++) {
-      let index = 2 * roots[tree];
-      for (let split = nodes[index]; split >> 16 !== 0; split = nodes[index]) {
-        // The sign bit picks the child: a branch here would be mispredicted half the time.
-        index += 2 * ((split >> 16) + 1 + ((row[split & 0xffff] - nodes[index + 1]) >> 31));
+    for (let walking = reached.length, kept = 0; walking > 0; walking = kept, kept = 0) {
+      for (let tree = 0; tree < walking; tree++) {
+        const node = reached[tree];
+        const split = nodes[2 * node];
+        const value = nodes[2 * node + 1];
+        const isSplit = (0 - split) >>> 31;
+        const isBelow = (row[split & 0xffff] - value) >>> 31;
+        sum += value & (isSplit - 1);
+        reached[kept] = node + (split >> 16) + 1 - isBelow;
+        kept += isSplit;
       }
-      sum += nodes[index + 1];
     }
     return this.base + sum / LEAF_SCALE;
   }

@@ -6,7 +6,6 @@ import type { Position } from '../../../../src/chess/position';
 const { generateChecks, generateMoves } = moveGeneration;
 
 const DEEPEST = 3;
-const MOST_NODES = 120;
 const NEGLIGIBLE = 0.02;
 const stack = new Int32Array(MAX_MOVES * 2 * DEEPEST);
 
@@ -24,6 +23,9 @@ function chanceOfMissing(position: Position, defence: Move): number {
 export class IllusionSearch {
   nodes = 0;
 
+  /** Past `budget` positions, no further defence is followed up. */
+  constructor(private readonly budget = 0) {}
+
   /** The chance that the side to move seems mated, now or within `checks` more checks. */
   seemsLost(position: Position, checks: number, floor = NEGLIGIBLE, start = 0): number {
     this.nodes++;
@@ -32,7 +34,7 @@ export class IllusionSearch {
     for (let index = start; index < end && chance > floor; index++) {
       const missed = chanceOfMissing(position, stack[index]);
       let answered = 0;
-      if (checks > 0 && this.nodes < MOST_NODES) {
+      if (checks > 0 && this.nodes < this.budget) {
         position.play(stack[index]);
         answered = this.seemsWon(position, checks, end);
         position.undo();

@@ -1,7 +1,6 @@
-import { mean } from 'simple-statistics';
 import type { PuzzleLine } from '../../puzzleLine';
 import type { Forest } from '../forest';
-import { joinRows, type Row, rowOf } from './measures';
+import { joinRows, type Row } from './measures';
 import { overviewOf } from './overview';
 import { readTurns, type Turn } from './turn';
 import { withWhiteSolving } from './whiteSolver';
@@ -25,7 +24,7 @@ function combine([first, ...others]: readonly Row[], merge: (soFar: number, valu
   return combined;
 }
 
-/** A row of one length for a mate of any length: its telling turns, and totals over all of them. */
+/** A row of one length for a mate of any length: its telling turns, and means, totals and extremes over all of them. */
 export function puzzleRow({ overview, turns }: Reading, turnForest: Forest): Row {
   const rows = turns.map(({ row }) => joinRows([Int32Array.of(Math.round(turnForest.predict(row))), row]));
   const difficultyOf = (row: Row): number => row[0];
@@ -33,14 +32,14 @@ export function puzzleRow({ overview, turns }: Reading, turnForest: Forest): Row
   const briefLength = 1 + turns[0].temptationLength;
   const inBrief = (row?: Row): Row => row?.subarray(0, briefLength) ?? new Int32Array(briefLength);
   const briefs = rows.map(inBrief);
+  const totals = combine(rows, (sum, value) => sum + value);
   return joinRows([
     overview,
-    rowOf({ meanDifficulty: Math.round(mean(rows.map(difficultyOf))) }),
     rows[0],
     rows[rows.length - 1],
     hardestFirst[0],
-    combine(rows, (sum, value) => sum + value),
-    ...[rows.at(1), rows.at(-2), hardestFirst.at(1)].map(inBrief),
+    totals.map((total) => Math.round((10 * total) / rows.length)),
+    ...[totals, rows.at(1), rows.at(-2), hardestFirst.at(1)].map(inBrief),
     combine(briefs, Math.max),
     combine(briefs, Math.min),
   ]);

@@ -28,7 +28,7 @@ function prospectsAfter(position: Position, replies: readonly Move[]): { gains: 
 }
 
 /** How a move looks after a short calculation: how forcing it is, what it wins and how much it seems to mate. */
-export function sequelOf(position: Position, move: Move): Sequel {
+export function sequelOf(position: Position, move: Move, budget: number): Sequel {
   const points = pointsTaken(position, move);
   position.play(move);
   const king = position.kingOf(Color.Black);
@@ -37,7 +37,7 @@ export function sequelOf(position: Position, move: Move): Sequel {
   const flights = replies.filter((reply) => fromOf(reply) === king);
   const captures = replies.filter((reply) => fromOf(reply) !== king && toOf(reply) === toOf(move));
   const { gains, checks } = prospectsAfter(position, isCheck ? replies : []);
-  const search = new IllusionSearch();
+  const search = new IllusionSearch(budget);
   const seemsMateIn = (moves: number): number =>
     isCheck ? hundredths(search.seemsLost(position, moves - 1)) : 0;
   const sequel = {

@@ -16,6 +16,9 @@ import { sequelOf } from './sequel';
 import { chiefRivalOf, temptationOf } from './temptation';
 
 const { White, Black } = Color;
+/** In log-odds: a wrong move that looks less promising than this is not followed up. */
+const WORTH_CALCULATING = -4;
+const SEARCH_BUDGET = 60;
 
 /** One decision of the solver's. */
 export interface Turn {
@@ -86,13 +89,11 @@ function continuationOf(plies: readonly Ply[], index: number): Measures {
 
 function readTurn(plies: readonly Ply[], index: number, instinct: Forest): Turn {
   const ply = plies[index];
-  const choices = choicesAt(plies, index).map(({ move, isRight, glance }) => ({
-    move,
-    isRight,
-    glance,
-    appeal: instinct.predict(rowOf(glance)),
-    sequel: sequelOf(ply.before, move),
-  }));
+  const choices = choicesAt(plies, index).map(({ move, isRight, glance }) => {
+    const appeal = instinct.predict(rowOf(glance));
+    const budget = isRight || appeal > WORTH_CALCULATING ? SEARCH_BUDGET : 0;
+    return { move, isRight, glance, appeal, sequel: sequelOf(ply.before, move, budget) };
+  });
   const [solution] = choices.filter(({ move }) => move === ply.move);
   const temptation = rowOf(temptationOf(solution, choices));
   const details = rowOf(
