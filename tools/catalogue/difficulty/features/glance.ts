@@ -12,7 +12,7 @@ const { KING_STEPS, STEP } = Geometry;
 const { White, Black } = Color;
 
 /** The two moves that led to a turn. */
-export interface LastMoves {
+interface LastMoves {
   /** `NO_MOVE` at the first turn. */
   readonly own: Move;
   readonly reply: Move;

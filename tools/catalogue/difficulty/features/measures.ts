@@ -22,7 +22,9 @@ export function sumOf<Item>(items: readonly Item[], measure: (item: Item) => num
   return sum;
 }
 
-export const countOf: <Item>(items: readonly Item[], test: (item: Item) => boolean) => number = sumOf;
+export function countOf<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
+  return sumOf(items, test);
+}
 
 export function largestOf<Item>(items: readonly Item[], measure: (item: Item) => number, floor = 0): number {
   let largest = floor;

@@ -3,7 +3,7 @@ import type { Choice } from './choices';
 import { countOf, hundredths, largestOf, type Measures, type Row, rowOf, sumOf } from './measures';
 import type { Sequel } from './sequel';
 
-export interface WeighedChoice extends Choice {
+interface WeighedChoice extends Choice {
   /** The log-odds that a move which looks like this one is right. */
   readonly appeal: number;
   readonly sequel: Sequel;
