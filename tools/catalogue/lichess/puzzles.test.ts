@@ -47,7 +47,7 @@ test.each([
   ['line 1: No Rating column', CLEAN.replace('Rating', 'Elo')],
   ['line 1: Two columns are named Rating', CLEAN.replace('Themes', 'rating')],
   ['line 2: The row has 5 fields and the header has 6', CLEAN.replace('1200,', '')],
-  ['line 3: The row has 7 fields and the header has 6', CLEAN.replace('1493', '1,493')],
+  ['line 3: The row has 7 fields and the header has 6: quote any field', CLEAN.replace('1493', '1,493')],
   ['line 3: The row has 4 fields', CLEAN.slice(0, CLEAN.indexOf('93,'))],
   ['line 3: Quote Not Closed', CLEAN.replace('1e3ab', '"1e3ab')],
   ['line 3: PuzzleId is empty', CLEAN.replace('1e3ab', '')],

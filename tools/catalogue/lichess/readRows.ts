@@ -70,7 +70,8 @@ export async function* readRows<Row>(
         continue;
       }
       if (record.length !== header.width) {
-        throw new Error(`The row has ${record.length} fields and the header has ${header.width}`);
+        const advice = record.length > header.width ? ': quote any field with a comma, semicolon or tab' : '';
+        throw new Error(`The row has ${record.length} fields and the header has ${header.width}${advice}`);
       }
       yield parseRow(header.indexes.map((index) => record[index].trim()));
     } catch (error) {
