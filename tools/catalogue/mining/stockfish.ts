@@ -52,7 +52,8 @@ export class Stockfish {
       if (done) throw new Error(`${this.path} stopped without answering. Is it Stockfish?`);
       if (line.startsWith('bestmove')) return variations;
       const [, rank, unit, score, move] = VARIATION.exec(line) ?? [];
-      if (unit === 'cp' || unit === 'mate') variations[Number(rank) - 1] = { move, unit, score: Number(score) };
+      if (unit === 'cp' || unit === 'mate')
+        variations[Number(rank) - 1] = { move, unit, score: Number(score) };
     }
   }
 

@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+import { buildCommand } from './commands/build';
+import { compareCommand } from './commands/compare';
+import { importCommand } from './commands/import';
+import { mineCommand } from './commands/mine';
+import { rateCommand } from './commands/rate';
+import { tagCommand } from './commands/tag';
+import { trainCommand } from './commands/train';
+import { verifyCommand } from './commands/verify';
+import { messageOf } from './errors';
+
+const program = new Command('catalogue').description("Mines, proves, rates and bundles Remate's puzzles.");
+const verbs = [
+  mineCommand,
+  buildCommand,
+  verifyCommand,
+  compareCommand,
+  trainCommand,
+  rateCommand,
+  tagCommand,
+  importCommand,
+];
+for (const verb of verbs) program.addCommand(verb);
+
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  // A reader such as `head` has had enough. The verb still runs to its end, so the exit code stays true.
+  if (error.code !== 'EPIPE') throw error;
+});
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});
