@@ -25,7 +25,7 @@ export function Button({ label, icon, kind = 'primary', style, ...touchable }: B
   return (
     <Touchable {...touchable} style={[styles.button, styles[kind], style]}>
       {icon && <Icon name={icon} size={18} color={inks[kind]} />}
-      <AppText variant="strong" color={inks[kind]} centred style={layout.shrink}>
+      <AppText variant="strong" color={inks[kind]} centred maxFontSizeMultiplier={1.6} style={layout.shrink}>
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { paletteStyles, type Tone } from '../theme/palette';
-import { LARGE_TEXT, radius, size, space } from '../theme/tokens';
+import { radius, size, space } from '../theme/tokens';
+import { useLargeText } from '../theme/useLargeText';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -23,7 +24,7 @@ export function Segmented<Value extends string | number>({
   children,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !stacked && styles.across]}>
       {options.map((option) => (

@@ -8,7 +8,7 @@ import { layout } from './layout';
 
 export const TOP_BAR_HEIGHT = 64;
 
-/** Bars keep their height, so their text grows less than the rest. */
+/** Bars never scroll away, so their text grows less than the rest. */
 export const BAR_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
 interface Props {
@@ -46,5 +46,5 @@ export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  bar: { height: TOP_BAR_HEIGHT },
+  bar: { minHeight: TOP_BAR_HEIGHT },
 });

@@ -13,9 +13,6 @@ export const {
 /** Wider windows keep their content in a column of this width. */
 export const COLUMN_WIDTH = 560;
 
-/** Above this font scale, things that stand side by side are stacked. */
-export const LARGE_TEXT = 1.15;
-
 export const MOTION_MS = 180;
 
 /** `color` is written as #RRGGBB. */

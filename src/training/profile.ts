@@ -46,7 +46,7 @@ const cleanName = (typed: string): string => typed.trim().normalize('NFC');
 const withoutCase = (name: string): string => name.toUpperCase().toLowerCase();
 
 /** Counts characters, not UTF-16 units. */
-export function nameLength(typed: string): number {
+function nameLength(typed: string): number {
   return Array.from(cleanName(typed)).length;
 }
 

@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { marginsOf, squareSizeWithin } from '../../board/layout';
-import { COLUMN_WIDTH, LARGE_TEXT, space } from '../../theme/tokens';
+import { COLUMN_WIDTH, space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 
 export const SIDE_PANEL_WIDTH = 380;
 const LARGEST_BOARD = 800;
@@ -18,6 +19,7 @@ interface Arrangement {
 /** Sizes the board from the window alone, so that it is the same before and after the result. */
 export function useArrangement(headerHeight: number, coordinates: boolean): Arrangement {
   const window = useWindowDimensions();
+  const hasLargeText = useLargeText();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
@@ -35,6 +37,6 @@ export function useArrangement(headerHeight: number, coordinates: boolean): Arra
   return {
     isSideBySide,
     squareSize,
-    isShort: panelHeight < PANEL_HEIGHT.roomy || window.fontScale > LARGE_TEXT,
+    isShort: panelHeight < PANEL_HEIGHT.roomy || hasLargeText,
   };
 }

@@ -10,14 +10,15 @@ import { layout } from '../../../components/layout';
 import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
 import { inItsGroup } from '../../../navigation/routes';
 import { paletteStyles } from '../../../theme/palette';
-import { LARGE_TEXT, radius, space, tinted } from '../../../theme/tokens';
+import { radius, space, tinted } from '../../../theme/tokens';
+import { useLargeText } from '../../../theme/useLargeText';
 
 export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const sideBySide = fontScale <= LARGE_TEXT;
+  const { width } = useWindowDimensions();
+  const sideBySide = !useLargeText();
   return (
     <Card style={[styles.card, sideBySide && styles.across]}>
       <View style={layout.centre}>

@@ -41,7 +41,7 @@ export const MistakeCard = memo(function MistakeCard({
           </AppText>
         </View>
         <View style={layout.row}>
-          <AppText variant="title" style={layout.fill}>
+          <AppText variant="title" maxFontSizeMultiplier={1.5} style={layout.fill}>
             {t('puzzleNumber', { number: puzzle.indexInGroup })}
           </AppText>
           <Icon name="chevron-forward" size={18} tone="inkSoft" />

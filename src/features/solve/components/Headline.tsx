@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { BAR_TEXT } from '../../../components/TopBar';
@@ -14,10 +14,11 @@ interface Props {
   readonly children: ReactNode;
 }
 
-/** The strip above the board. Its height is fixed, so that the board never moves. */
+/** The strip above the board. It is as tall as its tallest content, so that the board never moves. */
 export function Headline({ emblem, title, caption, afterCaption, children }: Props): ReactNode {
+  const growth = Math.max(1, Math.min(useWindowDimensions().fontScale, BAR_TEXT.maxFontSizeMultiplier));
   return (
-    <View style={[layout.row, styles.strip]}>
+    <View style={[layout.row, styles.strip, { minHeight: HEADLINE_HEIGHT * growth }]}>
       {emblem}
       <View style={layout.fill}>
         <AppText variant="headline" testID="solve-title" adjustsFontSizeToFit {...BAR_TEXT}>
@@ -43,6 +44,6 @@ export function Headline({ emblem, title, caption, afterCaption, children }: Pro
 }
 
 const styles = StyleSheet.create({
-  strip: { height: HEADLINE_HEIGHT, paddingBottom: 8 },
+  strip: { paddingBottom: 8 },
   caption: { minHeight: 18 },
 });

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { ask } from '../../../components/Dialog';
 import { layout } from '../../../components/layout';
 import { useFormats } from '../../../i18n/formats';
+import { useLargeText } from '../../../theme/useLargeText';
 import type { Ticket } from '../../../training/scoring';
 import type { Session } from '../session';
 import { Panel } from './Panel';
@@ -15,6 +16,14 @@ interface Props {
   readonly session: Session;
   readonly ticket: Ticket;
   readonly isShort: boolean;
+}
+
+function FlatAction(action: Action): ReactNode {
+  return useLargeText() ? (
+    <IconButton {...action} style={styles.flat} />
+  ) : (
+    <Button {...action} kind="secondary" style={styles.flat} />
+  );
 }
 
 export const SolvingPanel = memo(function SolvingPanel({ session, ticket, isShort }: Props): ReactNode {
@@ -43,17 +52,14 @@ export const SolvingPanel = memo(function SolvingPanel({ session, ticket, isShor
       testID: 'solve-hint',
       onPress: session.hint,
     });
+  const Shape = isShort ? FlatAction : RoundAction;
   return (
     <Panel
       buttons={
         <View style={[layout.row, layout.centre]}>
-          {actions.map((action) =>
-            isShort ? (
-              <Button key={action.label} {...action} kind="secondary" style={styles.flat} />
-            ) : (
-              <RoundAction key={action.label} {...action} />
-            ),
-          )}
+          {actions.map((action) => (
+            <Shape key={action.label} {...action} />
+          ))}
         </View>
       }
     >

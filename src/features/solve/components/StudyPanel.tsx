@@ -37,19 +37,22 @@ export const StudyPanel = memo(function StudyPanel({
   const end = study.line[study.line.length - 1].after;
   const endsInMate = !isMistake && isCheckmate(end);
   const whatIfNews = state.isAnswering ? 'whatIf.searching' : 'whatIf.unknown';
+  const explanation = endsInMate ? (
+    <WhyMateCard position={end} />
+  ) : (
+    <Card aria-live="polite" style={styles.explanation}>
+      {isMistake && state.refutation ? (
+        <RefutationSentence refutation={state.refutation} notation={notation} />
+      ) : (
+        <AppText tone="inkSoft">{t(isMistake ? 'defence.searching' : whatIfNews)}</AppText>
+      )}
+    </Card>
+  );
+  // The board already shows why it is mate, so a short panel starts with the moves.
+  const explainsFirst = isMistake || !isShort;
   return (
     <Panel buttons={<ExitButtons exits={exits} isShort={isShort} />}>
-      {endsInMate ? (
-        <WhyMateCard position={end} />
-      ) : (
-        <Card aria-live="polite" style={styles.explanation}>
-          {isMistake && state.refutation ? (
-            <RefutationSentence refutation={state.refutation} notation={notation} />
-          ) : (
-            <AppText tone="inkSoft">{t(isMistake ? 'defence.searching' : whatIfNews)}</AppText>
-          )}
-        </Card>
-      )}
+      {explainsFirst && explanation}
       <StudyTools session={session} study={study} hasMistake={state.play.stage === 'wrongMove'} />
       <MoveList
         study={study}
@@ -57,6 +60,7 @@ export const StudyPanel = memo(function StudyPanel({
         notation={notation}
         onStep={session.stepTo}
       />
+      {!explainsFirst && explanation}
       {endsInMate && <PatternNotes fen={session.puzzle.fen} line={study.line} />}
     </Panel>
   );

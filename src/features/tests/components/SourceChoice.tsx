@@ -8,6 +8,7 @@ import { layout } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
 import { usePalette } from '../../../theme/palette';
+import { useLargeText } from '../../../theme/useLargeText';
 import type { Player } from '../../../training/player';
 import { countsOf } from '../../../training/progress';
 import { TEST_SOURCES, type TestSource } from '../../../training/tests';
@@ -21,6 +22,7 @@ interface Props {
 export function SourceChoice({ player: { profile, progress }, value, onChange }: Props): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
   const { cardAccent } = usePalette();
+  const isStacked = useLargeText();
   const sources = {
     mistakes: {
       icon: 'refresh',
@@ -35,7 +37,11 @@ export function SourceChoice({ player: { profile, progress }, value, onChange }:
   } as const;
   return (
     <Section label={t('source.label')}>
-      <View role="radiogroup" aria-label={t('source.label')} style={layout.equalRow}>
+      <View
+        role="radiogroup"
+        aria-label={t('source.label')}
+        style={isStacked ? layout.stack : layout.equalRow}
+      >
         {TEST_SOURCES.map((source) => (
           <TouchableCard
             key={source}
@@ -43,17 +49,15 @@ export function SourceChoice({ player: { profile, progress }, value, onChange }:
             aria-checked={source === value}
             testID={`source-${source}`}
             onPress={() => onChange(source)}
-            style={[layout.fill, layout.stack]}
+            style={[!isStacked && layout.fill, layout.stack]}
           >
             <View style={layout.spread}>
               <IconTile icon={sources[source].icon} accent={sources[source].accent} />
               <Tick round on={source === value} />
             </View>
             <View>
-              <AppText variant="strong" maxFontSizeMultiplier={1.5}>
-                {t(`source.${source}`)}
-              </AppText>
-              <AppText variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.5}>
+              <AppText variant="strong">{t(`source.${source}`)}</AppText>
+              <AppText variant="caption" tone="inkSoft">
                 {sources[source].caption}
               </AppText>
             </View>
