@@ -7,6 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { pressedBySpace } from '../device/keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -29,6 +30,7 @@ export function Touchable({ style, onPress, ...pressable }: TouchableProps): Rea
     <Pressable
       role="button"
       {...pressable}
+      {...(pressable.role && pressedBySpace(onPress))}
       onPress={(event) => isStrayClick(id, event) || onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
     />

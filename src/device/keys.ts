@@ -14,6 +14,16 @@ export function useKey(key: string, onPress: () => void): void {
   }, [key]);
 }
 
+/** Props that let Space press a radio, a switch or a checkbox: in a browser only buttons do so by themselves. */
+export function pressedBySpace(onPress: () => void): object | undefined {
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  };
+  return Platform.select({ web: { onKeyDown } });
+}
+
 /** While an overlay is mounted, Android's Back and a keyboard's Escape close it first. */
 export function useDismiss(onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss);

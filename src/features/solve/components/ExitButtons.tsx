@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
+import { useLargeText } from '../../../theme/useLargeText';
 import type { Action } from './RoundAction';
 
 /** Where the player can go after the result. */
@@ -16,21 +17,26 @@ interface Props {
 }
 
 export function ExitButtons({ exits: { primary, others }, isShort }: Props): ReactNode {
-  const isCrowded = others.length > 1;
-  const hasOwnRow = isCrowded && !isShort;
+  const hasLargeText = useLargeText();
+  const labelled = (action: Action): ReactNode => (
+    <Button key={action.label} {...action} kind="secondary" style={layout.fill} />
+  );
+  if (others.length > 1 && !isShort) {
+    return (
+      <>
+        <Button {...primary} />
+        <View style={layout.equalRow}>{others.map(labelled)}</View>
+      </>
+    );
+  }
   return (
-    <>
-      {hasOwnRow && <Button {...primary} />}
-      <View style={layout.equalRow}>
-        {others.map((action) =>
-          isCrowded && isShort ? (
-            <IconButton key={action.label} {...action} />
-          ) : (
-            <Button key={action.label} {...action} kind="secondary" style={layout.fill} />
-          ),
-        )}
-        {!hasOwnRow && <Button {...primary} style={layout.fill} />}
-      </View>
-    </>
+    <View style={layout.equalRow}>
+      {others
+        .map((action, index) =>
+          index > 0 || hasLargeText ? <IconButton key={action.label} {...action} /> : labelled(action),
+        )
+        .reverse()}
+      <Button {...primary} style={layout.fill} />
+    </View>
   );
 }

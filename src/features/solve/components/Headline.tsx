@@ -21,7 +21,13 @@ export function Headline({ emblem, title, caption, afterCaption, children }: Pro
     <View style={[layout.row, styles.strip, { minHeight: HEADLINE_HEIGHT * growth }]}>
       {emblem}
       <View style={layout.fill}>
-        <AppText variant="headline" testID="solve-title" adjustsFontSizeToFit {...BAR_TEXT}>
+        <AppText
+          variant="headline"
+          testID="solve-title"
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
           {title}
         </AppText>
         <View style={[layout.tightRow, styles.caption]}>
