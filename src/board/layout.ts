@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { Color } from '../chess/piece';
 import { fileOf, rankOf, type Square, squareAt } from '../chess/square';
-import { boardColors } from '../theme/tokens';
+import { size } from '../theme/tokens';
 
 /** The side of a square in every SVG of the board, which is also the size that the pieces are drawn at. */
 export const UNIT = 100;
@@ -41,7 +41,7 @@ export function marginsOf(coordinates: boolean): {
   top: number;
   bottom: number;
 } {
-  const { rankGutter, fileGutter, rim } = boardColors.layoutAt390;
+  const { rankGutter, fileGutter, rim } = size;
   return {
     left: coordinates ? rankGutter : rim,
     right: rim,
