@@ -9,6 +9,10 @@ test('an id depends on the position and the moves, not on the move counters', ()
   expect(contentId(OTHER)).not.toBe(contentId(ORIGINAL));
 });
 
+test("the way ids are made never changes, since players' progress is stored under them", () => {
+  expect(contentId(ORIGINAL)).toBe('z03hjjm1');
+});
+
 test.each([
   ['itself', ORIGINAL],
   ['its mirror image', line('2b5/p4RP1/4P2k/r7/2B4K/1P6/8/8 b - - 0 49', 'a5a2 g7g8n h6g6 c4d3')],

@@ -35,3 +35,9 @@ test.each([
 ])('prefers %s', (_, preferred) => {
   expect(select([...many(30, 2, 1550), preferred], 3)).toContain(preferred);
 });
+
+test('leaves a fifth of a group without a sacrifice, so that none can be counted on', () => {
+  const sacrifices = many(100, 2, 1900).map((puzzle) => ({ ...puzzle, tags: ['sacrifice'] }));
+  const chosen = select([...sacrifices, ...many(100, 2, 1901)], 100);
+  expect(countAt(chosen, 1901)).toBe(20);
+});
