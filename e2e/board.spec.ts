@@ -106,11 +106,13 @@ test('the promotion picker stays on the board either way up, and cancelling it c
 });
 
 test('the tap that opens the promotion picker does not also pick the queen', async ({ ana: app, page }) => {
-  const puzzle = findPuzzle(({ moves }) => moves[1].length === 5);
+  const puzzle = findPuzzle(({ mateIn, moves }) => mateIn === 1 && moves[1].length === 5);
   await app.openPuzzle(puzzle);
   for (const square of squaresOf(puzzle.moves[1])) await app.get(`square-${square}`).tap();
   await page.waitForTimeout(400);
   await expect(app.get('promote-n')).toBeVisible();
+  await app.get(`promote-${puzzle.moves[1][4]}`).tap();
+  await expect(app.get('solve-title')).toHaveText('Checkmate');
 });
 
 test('the board stays in place from the first move to the result', async ({ ana: app }) => {

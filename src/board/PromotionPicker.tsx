@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type ColorName, Role, ROLE_LETTERS, ROLE_NAMES } from '../chess/piece';
-import { useDismiss } from '../device/keys';
+import { clicksIn, useDismiss } from '../device/input';
 import { boardColors, radius } from '../theme/tokens';
 import { type BoardLayout, cornerOf } from './layout';
 import { PieceIcon } from './PieceIcon';
@@ -21,6 +21,8 @@ interface Props {
 export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Props): ReactNode {
   const { t } = useTranslation(['board', 'common']);
   const firstChoice = useRef<View>(null);
+  // A browser follows the tap that opened the picker with a click, which must not pick the queen.
+  const wasPressed = useRef(false);
   useDismiss(onCancel);
   useEffect(() => {
     if (Platform.OS === 'web') firstChoice.current?.focus();
@@ -41,7 +43,8 @@ export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Prop
               role="button"
               aria-label={t(`common:roles.${ROLE_NAMES[role]}`)}
               testID={`promote-${ROLE_LETTERS[role].toLowerCase()}`}
-              onPress={() => onPick(move)}
+              onPressIn={() => (wasPressed.current = true)}
+              onPress={(event) => (wasPressed.current || clicksIn(event) === 0) && onPick(move)}
               style={({ pressed }) => [styles.tile, styles.piece, tile, pressed && styles.pressed]}
             >
               <PieceIcon role={role} paint={color} size={layout.squareSize - 6} />

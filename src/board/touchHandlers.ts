@@ -1,5 +1,6 @@
 import { BackHandler, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
 import type { Square } from '../chess/square';
+import { clicksIn } from '../device/input';
 import type { BoardGesture } from './gesture';
 import type { Point } from './layout';
 
@@ -41,8 +42,6 @@ export function touchHandlers(gesture: BoardGesture, square: Square, corner: Poi
       if (travel) gesture.move(travel);
     },
     onResponderRelease(event) {
-      // A browser follows a tap with a click, which would land on the promotion picker that the tap opens.
-      if (event.cancelable) event.preventDefault();
       const travel = travelOf(event);
       if (travel) gesture.release(travel);
       else gesture.interrupt();
@@ -54,8 +53,7 @@ export function touchHandlers(gesture: BoardGesture, square: Square, corner: Poi
     ...Platform.select<object>({
       ios: { onAccessibilityTap: activate },
       android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate },
-      // A browser reports Enter, Space and a screen reader's press as a click that counts no mouse clicks.
-      web: { onClick: ({ detail }: { detail: number }) => detail === 0 && activate() },
+      web: { onClick: (event: object) => clicksIn(event) === 0 && activate() },
     }),
   };
 }

@@ -7,7 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { pressedBySpace } from '../device/keys';
+import { clicksIn, pressedBySpace } from '../device/input';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -19,8 +19,7 @@ let lastPressed: string | undefined;
 
 /** Browsers change screens with no transition, so a double click's second half can land on a new control. */
 function isStrayClick(control: string, event: GestureResponderEvent | undefined): boolean {
-  const isRepeat = event !== undefined && 'detail' in event && Number(event.detail) > 1;
-  if (!isRepeat) lastPressed = control;
+  if (clicksIn(event) <= 1) lastPressed = control;
   return lastPressed !== control;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { showToast } from '../../../components/Toast';
-import { useKey } from '../../../device/keys';
+import { useKey } from '../../../device/input';
 import { size } from '../../../theme/tokens';
 import { nextChoiceOfDefence, type Study } from '../../../training/solving/study';
 import type { Session } from '../session';
