@@ -1,12 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { Color, Role } from '../chess/piece';
 import type { Square } from '../chess/square';
 import { boardColors } from '../theme/tokens';
+import type { DiagramProps } from './Diagram';
 import { BOARD_VIEW_BOX, cornerOf, type Point, UNIT } from './layout';
 import { PieceShapes } from './PieceShapes';
-import type { Mark, Pieces } from './types';
+import type { Mark } from './types';
 
 const GLYPHS = {
   blocked: 'M-18 -18L18 18M18 -18L-18 18',
@@ -85,15 +86,15 @@ function centreOf(square: Square, bottom: Color): Point {
   return { x: x + UNIT / 2, y: y + UNIT / 2 };
 }
 
-interface Props {
-  readonly pieces: Pieces;
-  readonly marks: readonly Mark[];
-  readonly bottom: Color;
-  readonly size: number;
-}
-
 /** The marks that lie over the pieces: arrows and badges. */
-export const Annotations = memo(function Annotations({ pieces, marks, bottom, size }: Props): ReactNode {
+export const Annotations = memo(function Annotations({
+  pieces,
+  marks,
+  bottom,
+  size,
+}: DiagramProps): ReactNode {
+  // A move is painted first, and its annotations follow.
+  if (useDeferredValue(pieces) !== pieces) return null;
   const drawn = marks.flatMap((mark, index) => {
     if (mark.kind === 'arrow') {
       return (

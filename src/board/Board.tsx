@@ -1,19 +1,19 @@
-import { memo, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Color, COLOR_NAMES, colorOf } from '../chess/piece';
-import { NO_SQUARE, type Square, SQUARES } from '../chess/square';
+import { NO_SQUARE, type Square } from '../chess/square';
 import { Annotations } from './Annotations';
 import { Coordinates } from './Coordinates';
 import { Diagram } from './Diagram';
 import { marginsOf } from './layout';
-import { HeldPiece, SlidingPiece } from './MovingPieces';
+import { DropRing, LoosePiece } from './MovingPieces';
 import { PromotionPicker } from './PromotionPicker';
 import { Selection } from './Selection';
-import { type Slide, slidesBetween } from './slides';
 import { SquareButtons } from './SquareButtons';
 import type { InputMode, Mark, OfferedMove, Pieces } from './types';
 import { useBoardInput } from './useBoardInput';
+import { useScene } from './useScene';
 
 interface Props {
   readonly pieces: Pieces;
@@ -28,13 +28,6 @@ interface Props {
   readonly onPromoting: (square: Square) => void;
 }
 
-/** A position, split into the pieces that slid into it and those that stood still. */
-interface Scene extends Pick<Props, 'pieces' | 'offers'> {
-  readonly serial: number;
-  readonly slides: readonly Slide[];
-  readonly still: Pieces;
-}
-
 /** Knows no rules: it is given pieces and the moves on offer, and reports the one chosen. */
 export const Board = memo(function Board(props: Props): ReactNode {
   const { pieces, offers, marks, bottom, squareSize, coordinates, input, onMove, onPromoting } = props;
@@ -44,15 +37,7 @@ export const Board = memo(function Board(props: Props): ReactNode {
     { offers, layout, input },
     onMove,
   );
-
-  const [scene, setScene] = useState<Scene>({ pieces, offers, serial: 0, slides: [], still: pieces });
-  if (scene.pieces !== pieces) {
-    const slides = slidesBetween(scene.pieces, pieces).filter(
-      ({ from }) => from !== droppedFrom(scene.offers),
-    );
-    const still = SQUARES.map((square) => (slides.some(({ to }) => to === square) ? 0 : pieces[square]));
-    setScene({ pieces, offers, serial: scene.serial + 1, slides, still });
-  }
+  const { still, loose } = useScene(pieces, offers, selected, droppedFrom);
 
   const promotingOn = promotions?.[0].to ?? NO_SQUARE;
   useEffect(() => onPromoting(promotingOn), [onPromoting, promotingOn]);
@@ -73,18 +58,16 @@ export const Board = memo(function Board(props: Props): ReactNode {
       {coordinates && <Coordinates layout={layout} />}
       <View style={{ left: margins.left, top: margins.top, width: size, height: size }}>
         <View style={styles.diagram}>
-          <Diagram pieces={scene.still} marks={marks} bottom={bottom} size={size} />
+          <Diagram pieces={still} marks={marks} bottom={bottom} size={size} />
         </View>
-        {scene.slides.map((slide) => (
-          <SlidingPiece key={`${scene.serial} ${slide.to}`} slide={slide} layout={layout} />
-        ))}
         {selected !== NO_SQUARE && (
           <Selection pieces={pieces} selected={selected} targets={targets} layout={layout} />
         )}
+        <DropRing finger={finger} layout={layout} />
+        {loose.map(({ key, ...slide }) => (
+          <LoosePiece key={key} {...slide} finger={finger} layout={layout} />
+        ))}
         <Annotations pieces={pieces} marks={marks} bottom={bottom} size={size} />
-        {selected !== NO_SQUARE && (
-          <HeldPiece piece={pieces[selected]} square={selected} drag={finger} layout={layout} />
-        )}
         <SquareButtons
           pieces={pieces}
           selected={selected}

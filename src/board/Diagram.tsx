@@ -8,6 +8,7 @@ import { PieceShapes, type PlacedRole } from './PieceShapes';
 import type { Mark, Pieces } from './types';
 
 const RING_WIDTH = 6;
+const BANDS = [0, 16, 32, 48].map((first) => SQUARES.slice(first, first + 16));
 
 function outlineOf(square: Square, bottom: Color, inset = 0): string {
   const { x, y } = cornerOf(square, { squareSize: UNIT, bottom });
@@ -40,7 +41,27 @@ function Wash({ mark, bottom }: { readonly mark: Mark; readonly bottom: Color })
   );
 }
 
-interface Props {
+interface BandProps {
+  readonly first: Square;
+  /** A character for each square's piece, so that an unchanged band compares equal. */
+  readonly contents: string;
+  readonly bottom: Color;
+}
+
+/** The pieces on two ranks. A move redraws only the bands that it touches. */
+const Band = memo(function Band({ first, contents, bottom }: BandProps): ReactNode {
+  const sides: PlacedRole[][] = [[], []];
+  for (let offset = 0; offset < contents.length; offset++) {
+    const piece = contents.charCodeAt(offset);
+    const corner = cornerOf(first + offset, { squareSize: UNIT, bottom });
+    if (piece !== 0) sides[colorOf(piece)].push({ role: roleOf(piece), ...corner });
+  }
+  return sides.map(
+    (side, color) => side.length > 0 && <PieceShapes key={color} paint={COLOR_NAMES[color]} pieces={side} />,
+  );
+});
+
+export interface DiagramProps {
   readonly pieces: Pieces;
   readonly marks: readonly Mark[];
   readonly bottom: Color;
@@ -48,13 +69,7 @@ interface Props {
 }
 
 /** A still position: the squares, their highlights and the pieces. */
-export const Diagram = memo(function Diagram({ pieces, marks, bottom, size }: Props): ReactNode {
-  const sides: PlacedRole[][] = [[], []];
-  for (const square of SQUARES) {
-    const piece = pieces[square];
-    if (piece !== 0)
-      sides[colorOf(piece)].push({ role: roleOf(piece), ...cornerOf(square, { squareSize: UNIT, bottom }) });
-  }
+export const Diagram = memo(function Diagram({ pieces, marks, bottom, size }: DiagramProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox={BOARD_VIEW_BOX} aria-hidden>
       <Path d={WHOLE_BOARD} fill={boardColors.lightSquare} />
@@ -62,8 +77,13 @@ export const Diagram = memo(function Diagram({ pieces, marks, bottom, size }: Pr
       {marks.map((mark, index) => (
         <Wash key={index} mark={mark} bottom={bottom} />
       ))}
-      {COLOR_NAMES.map((name, color) => (
-        <PieceShapes key={name} paint={name} pieces={sides[color]} />
+      {BANDS.map((squares) => (
+        <Band
+          key={squares[0]}
+          first={squares[0]}
+          contents={String.fromCharCode(...squares.map((square) => pieces[square]))}
+          bottom={bottom}
+        />
       ))}
     </Svg>
   );

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   type SharedValue,
@@ -17,83 +18,87 @@ import type { Slide } from './slides';
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 const LIFT = { scale: 1.6, squares: 0.8 };
 
-function SquarePiece({ piece, layout }: { readonly piece: Piece; readonly layout: BoardLayout }): ReactNode {
+interface PieceProps {
+  readonly piece: Piece;
+  readonly layout: BoardLayout;
+}
+
+function SquarePiece({ piece, layout }: PieceProps): ReactNode {
   return <PieceIcon role={roleOf(piece)} paint={COLOR_NAMES[colorOf(piece)]} size={layout.squareSize} />;
 }
 
-/** Slides once, when it is mounted. Under reduced motion Reanimated puts it straight in place. */
-export function SlidingPiece({
-  slide,
-  layout,
-}: {
-  readonly slide: Slide;
-  readonly layout: BoardLayout;
-}): ReactNode {
-  const remaining = useSharedValue(1);
-  useEffect(() => remaining.set(withTiming(0, SLIDE)), [remaining]);
-  const from = cornerOf(slide.from, layout);
-  const to = cornerOf(slide.to, layout);
-  const travelling = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: (from.x - to.x) * remaining.get() },
-      { translateY: (from.y - to.y) * remaining.get() },
-    ],
-  }));
-  const fading = useAnimatedStyle(() => ({ opacity: remaining.get() }));
-  const frame = frameOf(slide.to, layout);
+interface CapturedProps extends PieceProps {
+  readonly square: Square;
+  readonly progress: SharedValue<number>;
+}
+
+function CapturedPiece({ piece, square, progress, layout }: CapturedProps): ReactNode {
+  const fading = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
   return (
-    <>
-      {slide.captured !== 0 && (
-        <Animated.View style={[frame, fading]}>
-          <SquarePiece piece={slide.captured} layout={layout} />
-        </Animated.View>
-      )}
-      <Animated.View style={[frame, travelling]} testID="sliding-piece">
-        <SquarePiece piece={slide.piece} layout={layout} />
-      </Animated.View>
-    </>
+    <Animated.View style={[frameOf(square, layout), fading]}>
+      <SquarePiece piece={piece} layout={layout} />
+    </Animated.View>
   );
 }
 
-interface HeldPieceProps {
-  readonly piece: Piece;
-  readonly square: Square;
-  readonly drag: SharedValue<Drag | null>;
+interface Props extends Slide {
+  readonly finger: SharedValue<Drag | null>;
   readonly layout: BoardLayout;
 }
 
-/** The selected piece. It follows the finger through a shared value, so a drag renders nothing. */
-export function HeldPiece({ piece, square, drag, layout }: HeldPieceProps): ReactNode {
+/**
+ * A piece drawn apart from the diagram. While `to` is `from` it is held, and follows the finger through a
+ * shared value, so a drag renders nothing. Given another square it slides there, or jumps under reduced motion.
+ */
+export function LoosePiece({ piece, from, to, captured, finger, layout }: Props): ReactNode {
+  const isHeld = from === to;
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    if (!isHeld) progress.set(withTiming(1, SLIDE));
+  }, [isHeld, progress]);
   const { squareSize } = layout;
-  const home = cornerOf(square, layout);
-  const following = useAnimatedStyle(() => {
-    const finger = drag.get();
-    const lift = finger?.lifted ? squareSize * LIFT.squares : 0;
+  const start = cornerOf(from, layout);
+  const end = cornerOf(to, layout);
+  const moving = useAnimatedStyle(() => {
+    const drag = isHeld ? finger.get() : null;
+    const lift = drag?.lifted ? squareSize * LIFT.squares : 0;
     return {
       transform: [
-        { translateX: finger ? finger.x - home.x - squareSize / 2 : 0 },
-        { translateY: finger ? finger.y - home.y - squareSize / 2 - lift : 0 },
-        { scale: finger?.lifted ? LIFT.scale : 1 },
+        { translateX: drag ? drag.x - start.x - squareSize / 2 : (end.x - start.x) * progress.get() },
+        { translateY: drag ? drag.y - start.y - squareSize / 2 - lift : (end.y - start.y) * progress.get() },
+        { scale: drag?.lifted ? LIFT.scale : 1 },
       ],
     };
   });
-  const aiming = useAnimatedStyle(() => {
-    const { x, y } = drag.get() ?? { x: -1, y: -1 };
-    return {
-      opacity: Math.min(x, y) >= 0 && Math.max(x, y) < squareSize * 8 ? 1 : 0,
-      transform: [
-        { translateX: x - (x % squareSize) - home.x },
-        { translateY: y - (y % squareSize) - home.y },
-      ],
-    };
-  });
-  const frame = frameOf(square, layout);
   return (
     <>
-      <Animated.View style={[frame, { borderWidth: 3, borderColor: boardColors.selectedRing }, aiming]} />
-      <Animated.View style={[frame, following]} testID="held-piece">
+      {captured !== 0 && <CapturedPiece piece={captured} square={to} progress={progress} layout={layout} />}
+      <Animated.View
+        style={[frameOf(from, layout), isHeld && styles.held, moving]}
+        testID={isHeld ? 'held-piece' : 'sliding-piece'}
+      >
         <SquarePiece piece={piece} layout={layout} />
       </Animated.View>
     </>
   );
 }
+
+/** Rings the square under a dragging finger. */
+export const DropRing = memo(function DropRing({
+  finger,
+  layout: { squareSize },
+}: Pick<Props, 'finger' | 'layout'>): ReactNode {
+  const aiming = useAnimatedStyle(() => {
+    const { x, y } = finger.get() ?? { x: -1, y: -1 };
+    return {
+      opacity: Math.min(x, y) >= 0 && Math.max(x, y) < squareSize * 8 ? 1 : 0,
+      transform: [{ translateX: x - (x % squareSize) }, { translateY: y - (y % squareSize) }],
+    };
+  });
+  return <Animated.View style={[styles.ring, { width: squareSize, height: squareSize }, aiming]} />;
+});
+
+const styles = StyleSheet.create({
+  ring: { position: 'absolute', borderWidth: 3, borderColor: boardColors.selectedRing },
+  held: { zIndex: 1, pointerEvents: 'none' },
+});

@@ -73,8 +73,9 @@ export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Prop
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: boardColors.promotionScrim },
+  scrim: { zIndex: 2, position: 'absolute', inset: 0, backgroundColor: boardColors.promotionScrim },
   column: {
+    zIndex: 2,
     position: 'absolute',
     borderRadius: radius.control,
     backgroundColor: boardColors.coverBadge,

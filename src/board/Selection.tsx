@@ -16,7 +16,7 @@ interface Props {
   readonly layout: BoardLayout;
 }
 
-/** The selected square and where its piece may go. It covers the piece, so the diagram is not redrawn. */
+/** The selected square and where its piece may go. */
 export function Selection({ pieces, selected, targets, layout }: Props): ReactNode {
   const outlines = [...targets].flatMap((square) => {
     const { x, y } = cornerOf(square, { ...layout, squareSize: UNIT });

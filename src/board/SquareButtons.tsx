@@ -71,11 +71,11 @@ export function SquareButtons({ pieces, selected, movable, targets, layout, gest
   const [selectedNote, targetNote] = useMemo(() => [`, ${t('selected')}`, `, ${t('target')}`], [t]);
   // Read from the top left as the player sees it.
   const readingOrder = SQUARES.map((index) => index ^ (layout.bottom === Color.White ? 56 : 7));
-  return readingOrder.map((square) => {
+  return readingOrder.map((square, place) => {
     const note = (square === selected ? selectedNote : '') + (targets.has(square) ? targetNote : '');
     return (
       <SquareButton
-        key={square}
+        key={place}
         square={square}
         label={`${squareName(square)}, ${pieceNames[pieces[square]]}${note}`}
         isTabStop={movable.has(square) || targets.has(square)}

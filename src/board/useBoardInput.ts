@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { NO_SQUARE, type Square } from '../chess/square';
 import { BoardGesture, type Drag, type GestureTarget } from './gesture';
@@ -47,6 +47,8 @@ export function useBoardInput(
   };
   const [gesture] = useState(() => new BoardGesture(target));
   useLayoutEffect(() => gesture.follow(target));
+  // Only once the new position is drawn, or a dropped piece would flash back to its old square.
+  useEffect(() => finger.set(null), [finger, offers]);
   return {
     ...target,
     gesture,

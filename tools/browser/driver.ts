@@ -3,7 +3,7 @@ import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
-import { catalogue, puzzleReadOutAs, wrongMoveIn } from './puzzles';
+import { catalogue, puzzleOccupying, wrongMoveIn } from './puzzles';
 
 const TAP_MS = 80;
 
@@ -74,7 +74,13 @@ export class Driver {
   /** Tells the puzzle from the board, before the first move. */
   async puzzleOnBoard(): Promise<Puzzle> {
     await this.myTurn();
-    return puzzleReadOutAs((await this.get('position').getAttribute('aria-label')) ?? '');
+    const labels = await this.get(/^square-/).evaluateAll((squares) =>
+      squares.map((square) => square.ariaLabel ?? ''),
+    );
+    // In either language a piece takes two words, and an empty square one.
+    return puzzleOccupying(
+      labels.flatMap((label) => (label.split(', ')[1].includes(' ') ? label.slice(0, 2) : [])),
+    );
   }
 
   centreOf(square: string): Promise<Point> {

@@ -32,10 +32,10 @@ export function wrongMoveIn(puzzle: Puzzle): string {
   return formatUci([...checkingMoves(before), ...legalMoves(before)].filter(fails)[0]);
 }
 
-/** Tells a puzzle from its first position, as that is read out to a screen reader. */
-export function puzzleReadOutAs(readOut: string): Puzzle {
+/** Tells a puzzle from where its pieces stand after the set-up move. */
+export function puzzleOccupying(squares: string[]): Puzzle {
   byOccupiedSquares ??= new Map(catalogue.puzzles.map((puzzle) => [occupiedSquares(puzzle), puzzle]));
-  const puzzle = byOccupiedSquares.get(String(readOut.match(/[a-h][1-8]/g)?.sort()));
-  if (!puzzle) throw new Error(`No puzzle starts with: ${readOut}`);
+  const puzzle = byOccupiedSquares.get(squares.sort().join());
+  if (!puzzle) throw new Error(`No puzzle starts with pieces on ${squares.join()}`);
   return puzzle;
 }

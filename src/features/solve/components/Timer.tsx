@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -13,18 +13,13 @@ import type { Session } from '../session';
 const TICK_MS = 200;
 
 /** Ticks by itself, so that the passing time renders nothing else. */
-export const Timer = memo(function Timer({ session }: { readonly session: Session }): ReactNode {
+export function Timer({ session }: { readonly session: Session }): ReactNode {
   const { t } = useTranslation('solve');
   const styles = useStyles();
   const [, setSeconds] = useState(0);
   useEffect(() => {
-    const tick = (): void => setSeconds(Math.floor(session.activeMs() / 1000));
-    const ticker = setInterval(tick, TICK_MS);
-    const unsubscribe = session.store.subscribe(tick);
-    return () => {
-      clearInterval(ticker);
-      unsubscribe();
-    };
+    const ticker = setInterval(() => setSeconds(Math.floor(session.activeMs() / 1000)), TICK_MS);
+    return () => clearInterval(ticker);
   }, [session]);
   const time = formatDuration(session.activeMs());
   return (
@@ -35,7 +30,7 @@ export const Timer = memo(function Timer({ session }: { readonly session: Sessio
       </AppText>
     </View>
   );
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
   timer: {
