@@ -1,25 +1,29 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Puzzle } from '../../catalogue/puzzle';
-import { useActions, useApp } from '../../state/useApp';
+import type { AppStore } from '../../state/appStore';
+import { useActions, useAppStore } from '../../state/useApp';
 import { Session } from './session';
 
 type Mode = { readonly kind: 'practice' | 'review' } | { readonly kind: 'test'; readonly testId: string };
+
+/** Outside the hook, where `record` would hold on to the session before it, and that one to its own. */
+function sessionOn(puzzle: Puzzle | undefined, mode: Mode, store: AppStore): Session {
+  if (!puzzle) throw new Error('There is no puzzle to open');
+  const { actions, clock } = store.getState();
+  if (mode.kind === 'review') return new Session(puzzle, clock);
+  const ticket = actions.beginAttempt(puzzle, mode.kind === 'test' ? mode.testId : undefined);
+  return new Session(puzzle, clock, { ticket, record: (ending) => actions.recordAttempt(ticket, ending) });
+}
 
 /** The session on the board, and a way to replace it with a new one on the same screen. */
 export function useSession(
   firstPuzzle: Puzzle | undefined,
   mode: Mode,
 ): readonly [Session, (puzzle: Puzzle) => void] {
-  const { beginAttempt, recordAttempt, rememberPuzzle } = useActions();
-  const clock = useApp((state) => state.clock);
-  const sessionOn = (puzzle: Puzzle | undefined): Session => {
-    if (!puzzle) throw new Error('There is no puzzle to open');
-    if (mode.kind === 'review') return new Session(puzzle, clock);
-    const ticket = beginAttempt(puzzle, mode.kind === 'test' ? mode.testId : undefined);
-    return new Session(puzzle, clock, { ticket, record: (ending) => recordAttempt(ticket, ending) });
-  };
-  const [session, setSession] = useState(() => sessionOn(firstPuzzle));
+  const store = useAppStore();
+  const { rememberPuzzle } = useActions();
+  const [session, setSession] = useState(() => sessionOn(firstPuzzle, mode, store));
 
   useEffect(() => {
     if (mode.kind === 'practice') rememberPuzzle(session.puzzle);
@@ -33,5 +37,5 @@ export function useSession(
     };
   }, [session, mode.kind, rememberPuzzle]);
 
-  return [session, (puzzle) => setSession(sessionOn(puzzle))];
+  return [session, (puzzle) => setSession(sessionOn(puzzle, mode, store))];
 }
