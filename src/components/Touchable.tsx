@@ -15,12 +15,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   readonly onPress: () => void;
 }
 
-let lastPressed: string | undefined;
+const SAME_SPOT = 20;
+let firstClick = { control: '', x: 0, y: 0 };
 
 /** Browsers change screens with no transition, so a double click's second half can land on a new control. */
 function isStrayClick(control: string, event: GestureResponderEvent | undefined): boolean {
-  if (clicksIn(event) <= 1) lastPressed = control;
-  return lastPressed !== control;
+  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+  if (clicksIn(event) <= 1) firstClick = { control, x, y };
+  return firstClick.control !== control && Math.hypot(x - firstClick.x, y - firstClick.y) < SAME_SPOT;
 }
 
 export function Touchable({ style, onPress, ...pressable }: TouchableProps): ReactNode {

@@ -109,6 +109,8 @@ export class Session {
   readonly stepTo = (shown: number): void =>
     this.store.setState(({ study }) => ({ study: study && stepTo(study, shown) }));
 
+  readonly stepBy = (plies: number): void => this.stepTo((this.state.study?.shown ?? 0) + plies);
+
   readonly showSolution = (): void => this.show(studySolution(this.state.play));
 
   readonly showMistake = (): void =>

@@ -19,8 +19,8 @@ export function StudyTools({ session, study, hasMistake }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const { view, line, shown } = study;
   const choiceOfDefence = nextChoiceOfDefence(study);
-  const stepBack = (): void => session.stepTo(shown - 1);
-  const stepOn = (): void => session.stepTo(shown + 1);
+  const stepBack = (): void => session.stepBy(-1);
+  const stepOn = (): void => session.stepBy(1);
   useKey('ArrowLeft', stepBack);
   useKey('ArrowRight', stepOn);
   const inviteDefence = (choice: number): void => {
