@@ -66,12 +66,12 @@ function Arrow({
   readonly color: string;
 }): ReactNode {
   // It stops short of the centre, to leave the piece there in view.
-  const tip = Math.hypot(to.x - from.x, to.y - from.y) - 22;
+  const tip = Math.hypot(to.x - from.x, to.y - from.y) - 14;
   const neck = tip - 38;
   const degrees = (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
   return (
     <Path
-      d={`M26 -8H${neck}V-25L${tip} 0L${neck} 25V8H26A8 8 0 0 1 26 -8z`}
+      d={`M18 -8H${neck}V-25L${tip} 0L${neck} 25V8H18A8 8 0 0 1 18 -8z`}
       transform={`translate(${from.x} ${from.y}) rotate(${degrees})`}
       fill={color}
       stroke={boardColors.arrowEdge}

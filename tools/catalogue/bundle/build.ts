@@ -1,10 +1,11 @@
+import { existsSync } from 'node:fs';
 import type { Puzzle } from '../../../src/catalogue/puzzle';
 import { appraise, type Candidate } from '../candidate';
 import { loadRater } from '../difficulty/rater';
 import { BUNDLE_SIZE, cappedLength, groupOf, GROUPS } from '../groups';
 import { contentId, SeenPositions } from '../identity';
 import { readPool } from '../pool';
-import { writeBundle } from './file';
+import { readRecords, writeBundle } from './file';
 import { select } from './select';
 import { shapeFaults } from './shape';
 
@@ -34,7 +35,13 @@ export function rebuildBundle(poolPath: string, bundlePath: string): Puzzle[] {
   const entries = readPool(poolPath).filter((entry) => seen.claim(entry));
   const rate = loadRater();
   const candidates = entries.map((entry) => appraise(entry, rate));
-  const puzzles = numbered(select(candidates, BUNDLE_SIZE));
+  const shipped = new Set(
+    existsSync(bundlePath) ? readRecords(bundlePath).records.map(({ puzzle }) => puzzle.id) : [],
+  );
+  const chosen = new Set(
+    select(candidates, BUNDLE_SIZE, (entry) => entry.lichess !== undefined || shipped.has(contentId(entry))),
+  );
+  const puzzles = numbered(candidates.filter((candidate) => chosen.has(candidate)));
   const faults = shapeFaults(puzzles);
   if (faults.length > 0) {
     throw new Error(['The pool cannot fill the bundle yet, so nothing was written.', ...faults].join('\n'));

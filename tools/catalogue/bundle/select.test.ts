@@ -41,3 +41,10 @@ test('leaves a fifth of a group without a sacrifice, so that none can be counted
   const chosen = select([...sacrifices, ...many(100, 2, 1901)], 100);
   expect(countAt(chosen, 1901)).toBe(20);
 });
+
+test('puzzles that players already have all stay, however uneven they leave the groups', () => {
+  const shipped = many(30, 2, 1900);
+  const chosen = select([...many(50, 1, 1300), ...shipped], 34, (entry) => shipped.includes(entry));
+  expect(chosen.filter((entry) => shipped.includes(entry))).toHaveLength(30);
+  expect(chosen).toHaveLength(34);
+});

@@ -1,5 +1,5 @@
 import type { Candidate } from '../candidate';
-import { appealOf, type Census, enrol, rarityOf, type Standing, standingOf } from '../census';
+import { appealOf, type Census, countOf, enrol, rarityOf, type Standing, standingOf } from '../census';
 import { GROUPS, LARGEST_GROUP } from '../groups';
 import { EVEN_DIFFICULTY } from './shape';
 
@@ -17,8 +17,15 @@ function takeBest(entrants: Entrant[], meritOf: (entrant: Entrant) => number): E
   return entrants.splice(merits.indexOf(best), 1)[0];
 }
 
-/** The groups take turns to pick what they lack most, so they end as even as the candidates allow. */
-export function select(candidates: readonly Candidate[], size: number): Candidate[] {
+/**
+ * The groups take turns to pick what they lack most, so they end as even as the candidates allow. Those that
+ * `goesFirst` names are used up before any other is taken.
+ */
+export function select(
+  candidates: readonly Candidate[],
+  size: number,
+  goesFirst: (candidate: Candidate) => boolean = () => false,
+): Candidate[] {
   const entrants = candidates.flatMap((candidate) => {
     const standing = standingOf(candidate);
     return standing ? [{ ...standing, candidate }] : [];
@@ -32,14 +39,19 @@ export function select(candidates: readonly Candidate[], size: number): Candidat
         RARITY_MERIT * rarityOf(census, entrant.traits) +
         (entrant.candidate.lichess ? HUMAN_RATING_MERIT : 0);
 
-  const queues = GROUPS.map((group) => entrants.filter((entrant) => entrant.group === group));
   const chosen: Candidate[] = [];
-  for (let round = 0; round < LARGEST_GROUP; round++) {
-    for (const queue of queues) {
-      if (queue.length === 0 || chosen.length === size) continue;
-      const best = takeBest(queue, meritOf);
-      enrol(census, best);
-      chosen.push(best.candidate);
+  for (const isFirstPass of [true, false]) {
+    const queues = GROUPS.map((group) =>
+      entrants.filter((entrant) => entrant.group === group && goesFirst(entrant.candidate) === isFirstPass),
+    );
+    for (let round = 0; round < LARGEST_GROUP; round++) {
+      for (const queue of queues) {
+        if (queue.length === 0 || chosen.length === size || countOf(census, queue[0].group.name) > round)
+          continue;
+        const best = takeBest(queue, meritOf);
+        enrol(census, best);
+        chosen.push(best.candidate);
+      }
     }
   }
   return chosen;
