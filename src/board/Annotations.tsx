@@ -7,7 +7,6 @@ import { boardColors } from '../theme/tokens';
 import type { DiagramProps } from './Diagram';
 import { BOARD_VIEW_BOX, cornerOf, type Point, UNIT } from './layout';
 import { PieceShapes } from './PieceShapes';
-import type { Mark } from './types';
 
 const GLYPHS = {
   blocked: 'M-18 -18L18 18M18 -18L-18 18',

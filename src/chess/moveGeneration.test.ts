@@ -1,5 +1,5 @@
 import { Chess } from 'chess.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PERFT_POSITIONS } from '../../test/perftPositions';
 import { formatFen, parseFen } from './fen';
 import { givesCheck } from './moveGeneration';
