@@ -48,9 +48,9 @@ test.each([
   ['too small', POOL_ROW, 'M2 HIGH has 0 puzzles'],
   ['malformed', `${POOL_ROW}nonsense\n`, 'line 2: Bad FEN'],
 ])('build leaves the bundle untouched when the pool is %s', (_, rows, message) => {
-  const bundle = save('bundle.json', 'as it was');
+  const bundle = save('bundle.json', '[]');
   const { status, stderr } = run('build', '--pool', save('pool.csv', rows), '--bundle', bundle);
-  expect([status, readFileSync(bundle, 'utf8')]).toEqual([1, 'as it was']);
+  expect([status, readFileSync(bundle, 'utf8')]).toEqual([1, '[]']);
   expect(stderr).toContain(message);
 });
 

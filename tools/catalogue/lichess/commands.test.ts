@@ -43,21 +43,21 @@ test('a malformed row leaves no partial output', async () => {
 
 describe('import', () => {
   const importing = (file) => {
-    const [pool, bundle] = [save('pool.csv', ''), save('bundle.json', 'as it was')];
+    const [pool, bundle] = [save('pool.csv', ''), save('bundle.json', '[]')];
     return { pool, bundle, done: run(importCommand, file, '--pool', pool, '--bundle', bundle) };
   };
 
   test('writes nothing when a row is malformed', async () => {
     const { pool, bundle, done } = importing(rated(row('good', promotion, 1500), row('bad', ILLEGAL, 1500)));
     await expect(done).rejects.toThrow('line 3: Illegal move b1c2');
-    expect([pool, bundle].map((path) => readFileSync(path, 'utf8'))).toEqual(['', 'as it was']);
+    expect([pool, bundle].map((path) => readFileSync(path, 'utf8'))).toEqual(['', '[]']);
   });
 
   test('adds to a pool that cannot fill a bundle yet, and leaves the bundle alone', async () => {
     const { pool, bundle, done } = importing(rated(row('good', promotion, 1500)));
     await expect(done).rejects.toThrow('cannot fill the bundle');
     expect(readPool(pool)).toEqual([{ ...promotion, lichess: { id: 'good', rating: 1500 } }]);
-    expect(readFileSync(bundle, 'utf8')).toBe('as it was');
+    expect(readFileSync(bundle, 'utf8')).toBe('[]');
   });
 });
 
