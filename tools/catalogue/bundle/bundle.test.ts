@@ -1,7 +1,9 @@
 import { Chess } from 'chess.js';
 import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
+import { parseLine } from '../../../src/chess/line';
 import { NAMED_MATES } from '../../../src/chess/patterns/tags';
+import { legalMoves } from '../../../src/chess/rules';
 import { loadRater } from '../difficulty/rater';
 import { GROUPS } from '../groups';
 import { contentId } from '../identity';
@@ -29,6 +31,11 @@ describe('the bundle', () => {
 
   test('has the right shape', () => {
     expect(shapeFaults(puzzles)).toEqual([]);
+  });
+
+  test('gives the player a choice at every first move', () => {
+    const starts = puzzles.map(({ fen, moves }) => parseLine(fen, moves.slice(0, 1))[0].after);
+    expect(starts.filter((start) => legalMoves(start).length === 1)).toHaveLength(0);
   });
 
   test.each(NAMED_MATES)('has 25 or more of %s', (name) => {

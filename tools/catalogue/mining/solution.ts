@@ -60,5 +60,7 @@ function attack(search: MateSearch, position: Position, movesLeft: number): Move
 
 /** A line of the probe's mate in which each move looks like the only one. The proof has the last word. */
 export function solutionOf(position: Position, { search, length }: Probe): Move[] | undefined {
+  // A forced first move leaves the player nothing to find.
+  if (legalMoves(position).length === 1) return undefined;
   return byChecks.within(LINE_BUDGET, position, () => attack(search, position, length));
 }
