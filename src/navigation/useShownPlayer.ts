@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useAppStore } from '../state/useApp';
 import type { Player } from '../training/player';
 
@@ -7,18 +8,20 @@ import type { Player } from '../training/player';
 export function useShownPlayer(): Player {
   const store = useAppStore();
   const navigation = useNavigation();
-  const [{ player }, setShown] = useState(store.getState);
+  // A store renders before the next paint, where React state would show the old figures for a frame.
+  const [shown] = useState(() => createStore(() => ({ player: store.getState().player })));
   useEffect(() => {
     const follow = (): void => {
-      // A copy, so that coming back also renders whatever depends on the time.
-      if (navigation.isFocused() && store.getState().player) setShown({ ...store.getState() });
+      const { player } = store.getState();
+      if (player && navigation.isFocused()) shown.setState({ player });
     };
     const stopFollowing = store.subscribe(follow);
     let hasLeft = !navigation.isFocused();
     const stopOnBlur = navigation.addListener('blur', () => (hasLeft = true));
     const stopOnFocus = navigation.addListener('focus', () => hasLeft && follow());
     return () => [stopFollowing, stopOnBlur, stopOnFocus].forEach((stop) => stop());
-  }, [store, navigation]);
+  }, [store, navigation, shown]);
+  const { player } = useStore(shown);
   if (!player) throw new Error('This screen needs an active profile');
   return player;
 }
