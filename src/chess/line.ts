@@ -23,3 +23,8 @@ export function parseLine(fen: string, moves: readonly string[]): Ply[] {
     return ply;
   });
 }
+
+/** The solver's share of a puzzle's moves or plies, which start with the opponent's set-up move. */
+export function solverTurns<Turn>(line: readonly Turn[]): Turn[] {
+  return line.filter((_, index) => index % 2 === 1);
+}

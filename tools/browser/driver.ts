@@ -2,6 +2,7 @@ import { type CDPSession, expect, type Locator, type Page } from '@playwright/te
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
 import type { Puzzle } from '../../src/catalogue/puzzle';
+import { solverTurns } from '../../src/chess/line';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
 import { catalogue, puzzleOccupying, wrongMoveIn } from './puzzles';
 
@@ -130,7 +131,7 @@ export class Driver {
 
   async solve(gesture: Gesture = 'tap'): Promise<Puzzle> {
     const puzzle = await this.puzzleOnBoard();
-    for (const uci of puzzle.moves.filter((_, index) => index % 2 === 1)) await this.move(uci, gesture);
+    for (const uci of solverTurns(puzzle.moves)) await this.move(uci, gesture);
     await expect(this.get('why-mate')).toBeVisible();
     return puzzle;
   }

@@ -1,4 +1,5 @@
 import { mateLength } from '../../src/catalogue/puzzle';
+import { solverTurns } from '../../src/chess/line';
 import type { Tag } from '../../src/chess/patterns/tags';
 import { tagsOf } from '../../src/chess/patterns/tagsOf';
 import type { PoolEntry } from './pool';
@@ -23,7 +24,7 @@ export function isStriking(tags: readonly string[]): boolean {
 /** What is rare enough to be sought: the tags, and a few things that have none. */
 export function traitsOf(puzzle: PuzzleLine & { readonly tags?: readonly Tag[] }): string[] {
   const length = mateLength(puzzle);
-  const underpromotes = puzzle.moves.some((move, index) => index % 2 === 1 && /[rbn]$/.test(move));
+  const underpromotes = solverTurns(puzzle.moves).some((move) => /[rbn]$/.test(move));
   return [
     ...(puzzle.tags ?? []),
     ...(underpromotes ? ['underpromotion'] : []),

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { parseLine } from '../../src/chess/line';
+import { parseLine, solverTurns } from '../../src/chess/line';
 import { Color, colorOf, makePiece, roleOf } from '../../src/chess/piece';
 import type { Position } from '../../src/chess/position';
 import { SQUARES } from '../../src/chess/square';
-import { type PuzzleLine, solverPlies } from './puzzleLine';
+import type { PuzzleLine } from './puzzleLine';
 
 const FLIP_FILES = 7;
 const FLIP_RANKS = 56;
@@ -35,7 +35,7 @@ export class SeenPositions {
 
   /** Takes the line's positions, unless one of them is taken already. */
   claim({ fen, moves }: PuzzleLine): boolean {
-    const keys = solverPlies(parseLine(fen, moves)).map(({ before }) => positionKey(before));
+    const keys = solverTurns(parseLine(fen, moves)).map(({ before }) => positionKey(before));
     if (keys.some((key) => this.keys.has(key))) return false;
     for (const key of keys) this.keys.add(key);
     return true;

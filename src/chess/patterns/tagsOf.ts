@@ -1,4 +1,4 @@
-import { parseLine } from '../line';
+import { parseLine, solverTurns } from '../line';
 import { isCheckmate } from '../rules';
 import { motifsOf } from './motifs';
 import { namedMateOf } from './namedMates';
@@ -6,7 +6,7 @@ import type { Tag } from './tags';
 
 /** A puzzle's named mate, if any, then its motifs. The first move is the opponent's set-up move. */
 export function tagsOf(fen: string, moves: readonly string[]): Tag[] {
-  const solverPlies = parseLine(fen, moves).filter((_, index) => index % 2 === 1);
+  const solverPlies = solverTurns(parseLine(fen, moves));
   if (solverPlies.length === 0) return [];
   const end = solverPlies[solverPlies.length - 1].after;
   const name = isCheckmate(end) ? namedMateOf(end) : undefined;

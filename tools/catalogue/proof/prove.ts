@@ -1,9 +1,9 @@
-import { parseLine, type Ply } from '../../../src/chess/line';
+import { parseLine, type Ply, solverTurns } from '../../../src/chess/line';
 import { MateSearch } from '../../../src/chess/mateSearch';
 import { isCheckmate, legalMoves, materialLead } from '../../../src/chess/rules';
 import { formatUci } from '../../../src/chess/uci';
 import { messageOf } from '../errors';
-import { type PuzzleLine, solverPlies } from '../puzzleLine';
+import type { PuzzleLine } from '../puzzleLine';
 import { LARGEST_LEAD, rivalCheck } from './fairness';
 
 /** Positions that the search may visit for one of the solver's moves. */
@@ -62,7 +62,7 @@ function flawOfPlies(plies: readonly Ply[], budget: number): string | undefined 
   }
   if (!isCheckmate(plies[plies.length - 1].after)) return 'no mate: the last move does not give checkmate';
   // Any mate is accepted on the last move, so that one need not be unique.
-  const turns = solverPlies(plies)
+  const turns = solverTurns(plies)
     .map((ply, index, all) => ({ ...ply, number: index + 1, movesLeft: all.length - index }))
     .slice(0, -1);
   const start = plies[0].after;

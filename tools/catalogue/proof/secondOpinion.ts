@@ -1,8 +1,8 @@
 import { formatFen } from '../../../src/chess/fen';
-import { parseLine } from '../../../src/chess/line';
+import { parseLine, solverTurns } from '../../../src/chess/line';
 import { formatUci } from '../../../src/chess/uci';
 import type { Stockfish } from '../mining/stockfish';
-import { type PuzzleLine, solverPlies } from '../puzzleLine';
+import type { PuzzleLine } from '../puzzleLine';
 
 /** An engine prunes, so a mate that it has not seen may still be there; one that it has seen is. */
 export type Opinion = 'confirmed' | 'not seen' | 'contradicted';
@@ -31,7 +31,7 @@ async function opinionOfMove(
 
 /** Confirmed when, at each turn, the engine's two best lines hold the listed mate and no rival as fast. */
 export async function secondOpinion(engine: Engine, { fen, moves }: PuzzleLine): Promise<Opinion> {
-  const plies = solverPlies(parseLine(fen, moves));
+  const plies = solverTurns(parseLine(fen, moves));
   const opinions: Opinion[] = [];
   for (const [index, { before, move }] of plies.entries()) {
     opinions.push(await opinionOfMove(engine, formatFen(before), formatUci(move), plies.length - index));

@@ -1,3 +1,4 @@
+import { solverTurns } from '../../../../src/chess/line';
 import { exchangeGain } from '../../../../src/chess/coach/material';
 import { distanceBetween } from '../../../../src/chess/geometry';
 import type { Ply } from '../../../../src/chess/line';
@@ -5,7 +6,6 @@ import { fromOf, toOf } from '../../../../src/chess/move';
 import { Color, roleOf } from '../../../../src/chess/piece';
 import { attackersOf, checkingMoves } from '../../../../src/chess/rules';
 import { fileOf, rankOf, SQUARES } from '../../../../src/chess/square';
-import { solverPlies } from '../../puzzleLine';
 import { IllusionSearch } from './illusion';
 import { countOf, hundredths, type Measures, type Row, rowOf } from './measures';
 
@@ -31,7 +31,7 @@ function journeyOf(plies: readonly Ply[]): Measures {
   const start = plies[0].after;
   const { move: matingMove, after: end } = plies[plies.length - 1];
   const matingSquare = toOf(matingMove);
-  const ownMoves = solverPlies(plies).map(({ move }) => move);
+  const ownMoves = solverTurns(plies).map(({ move }) => move);
   const origin = ownMoves.reduceRight(
     (square, move) => (toOf(move) === square ? fromOf(move) : square),
     matingSquare,
