@@ -1,11 +1,10 @@
-import { pointsTaken } from '../../../../src/chess/coach/material';
+import { bestExchange, pointsTaken } from '../../../../src/chess/coach/material';
 import { distanceBetween } from '../../../../src/chess/geometry';
 import { fromOf, type Move, toOf } from '../../../../src/chess/move';
 import { Color } from '../../../../src/chess/piece';
 import type { Position } from '../../../../src/chess/position';
 import { checkingMoves, legalMoves } from '../../../../src/chess/rules';
 import { rankOf } from '../../../../src/chess/square';
-import { bestGain } from './exchange';
 import { IllusionSearch } from './illusion';
 import { countOf, hundredths, type Measures } from './measures';
 
@@ -20,7 +19,7 @@ function prospectsAfter(position: Position, replies: readonly Move[]): { gains: 
   for (const reply of replies) {
     const lost = pointsTaken(position, reply);
     position.play(reply);
-    gains.push(bestGain(position) - lost);
+    gains.push(bestExchange(position) - lost);
     checks.push(checkingMoves(position).length);
     position.undo();
   }
@@ -47,7 +46,7 @@ export function sequelOf(position: Position, move: Move, budget: number): Sequel
     captures: captures.length,
     nearestCapture: Math.min(8, ...captures.map((reply) => distanceBetween(fromOf(reply), toOf(reply)))),
     otherReplies: replies.length - flights.length - captures.length,
-    sureGain: points + (isCheck ? Math.min(20, ...gains) : -bestGain(position)),
+    sureGain: points + (isCheck ? Math.min(20, ...gains) : -bestExchange(position)),
     hopedGain: points + Math.max(-20, ...gains),
     fewestNextChecks: Math.min(20, ...checks),
     mostNextChecks: Math.max(-1, ...checks),

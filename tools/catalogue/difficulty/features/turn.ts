@@ -1,4 +1,4 @@
-import { pointsTaken } from '../../../../src/chess/coach/material';
+import { bestExchange, pointsTaken } from '../../../../src/chess/coach/material';
 import { distanceBetween, Geometry } from '../../../../src/chess/geometry';
 import type { Ply } from '../../../../src/chess/line';
 import { fromOf, NO_MOVE, toOf } from '../../../../src/chess/move';
@@ -8,7 +8,6 @@ import { checkingMoves, legalMoves, materialLead, materialOf, squaresOf } from '
 import { rankOf, type Square } from '../../../../src/chess/square';
 import type { Forest } from '../forest';
 import { choicesAt } from './choices';
-import { bestGain } from './exchange';
 import { IllusionSearch } from './illusion';
 import { countOf, hundredths, joinRows, type Measures, type Row, rowOf } from './measures';
 import { netAfter } from './net';
@@ -58,8 +57,8 @@ function sceneOf(position: Position): Measures {
     ),
     kingsApart: distanceBetween(position.kingOf(White), king),
     legalMoves: legalMoves(position).length,
-    onOffer: bestGain(position),
-    atRisk: passed ? bestGain(passed) : -1,
+    onOffer: bestExchange(position),
+    atRisk: passed ? bestExchange(passed) : -1,
     enemyChecks: passed ? checkingMoves(passed).length : -1,
     enemyThreat: passed ? hundredths(new IllusionSearch().seemsWon(passed, 1)) : -1,
   };
