@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Text } from 'react-native-svg';
 import { FILE_LETTERS, squareAt } from '../chess/square';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import { TEXT_STYLES } from '../theme/typography';
 import { type BoardLayout, cornerOf, marginsOf } from './layout';
 
@@ -15,7 +15,7 @@ export const Coordinates = memo(function Coordinates({
 }: {
   readonly layout: BoardLayout;
 }): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   const side = layout.squareSize * 8;
   const half = layout.squareSize / 2;
   return (
@@ -26,7 +26,7 @@ export const Coordinates = memo(function Coordinates({
       testID="coordinates"
       aria-hidden
     >
-      <G fill={palette.inkSoft} fontFamily={fontFamily} fontSize={fontSize} textAnchor="middle">
+      <G fill={skin.inkSoft} fontFamily={fontFamily} fontSize={fontSize} textAnchor="middle">
         {[...FILE_LETTERS].map((letter, index) => {
           const { x, y } = cornerOf(squareAt(index, index), layout);
           return (

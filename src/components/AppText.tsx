@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { type Tone, usePalette } from '../theme/palette';
+import { type Tone, useSkin } from '../theme/skin';
 import { largestScaleOf, TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 interface Props extends TextProps {
@@ -19,14 +19,14 @@ export function AppText({
   style,
   ...text
 }: Props): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   return (
     <Text
       maxFontSizeMultiplier={largestScaleOf(variant)}
       {...text}
       style={[
         TEXT_STYLES[variant],
-        { color: color ?? palette[tone] },
+        { color: color ?? skin[tone] },
         centred && { textAlign: 'center' },
         style,
       ]}

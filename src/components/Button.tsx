@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { paletteStyles, usePalette } from '../theme/palette';
+import { skinnedSheet, useSkin } from '../theme/skin';
 import { radius, size, space } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,13 +14,13 @@ export interface ButtonProps extends TouchableProps {
 }
 
 export function Button({ label, icon, kind = 'primary', style, ...touchable }: ButtonProps): ReactNode {
-  const palette = usePalette();
-  const styles = useStyles();
+  const skin = useSkin();
+  const styles = useSheet();
   const inks = {
-    primary: palette.onAction,
-    secondary: palette.ink,
-    danger: palette.status.failed.ink,
-    muted: palette.inkQuiet,
+    primary: skin.onAction,
+    secondary: skin.ink,
+    danger: skin.status.failed.ink,
+    muted: skin.inkQuiet,
   };
   return (
     <Touchable {...touchable} style={[styles.button, styles[kind], style]}>
@@ -33,13 +33,13 @@ export function Button({ label, icon, kind = 'primary', style, ...touchable }: B
 }
 
 /** The label is spoken, not shown. */
-export function IconButton({
+export function GlyphButton({
   label,
   icon,
   style,
   ...touchable
 }: Omit<ButtonProps, 'kind'> & { readonly icon: IconName }): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Touchable
       {...touchable}
@@ -51,7 +51,7 @@ export function IconButton({
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,8 +64,8 @@ const useStyles = paletteStyles((palette) => ({
     borderWidth: size.border,
   },
   square: { width: size.iconButton, minHeight: size.iconButton },
-  primary: { backgroundColor: palette.action, borderColor: palette.action },
-  secondary: { backgroundColor: palette.raised, borderColor: palette.line },
-  muted: { backgroundColor: palette.panel, borderColor: palette.line },
-  danger: { backgroundColor: palette.status.failed.wash, borderColor: palette.status.failed.edge },
+  primary: { backgroundColor: skin.action, borderColor: skin.action },
+  secondary: { backgroundColor: skin.raised, borderColor: skin.line },
+  muted: { backgroundColor: skin.panel, borderColor: skin.line },
+  danger: { backgroundColor: skin.status.failed.wash, borderColor: skin.status.failed.edge },
 }));

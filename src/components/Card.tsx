@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { radius, size, space } from '../theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export function Card({ style, ...view }: ViewProps): ReactNode {
-  return <View {...view} style={[useStyles().card, style]} />;
+  return <View {...view} style={[useSheet().card, style]} />;
 }
 
 /** As a checked radio it is drawn as the chosen one. */
 export function TouchableCard({ style, ...touchable }: TouchableProps): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Touchable
       {...touchable}
@@ -19,13 +19,13 @@ export function TouchableCard({ style, ...touchable }: TouchableProps): ReactNod
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   card: {
     padding: space.base,
     borderRadius: radius.row,
     borderWidth: size.border,
-    borderColor: palette.line,
-    backgroundColor: palette.panel,
+    borderColor: skin.line,
+    backgroundColor: skin.panel,
   },
-  chosen: { backgroundColor: palette.actionWash, borderColor: palette.action },
+  chosen: { backgroundColor: skin.actionWash, borderColor: skin.action },
 }));

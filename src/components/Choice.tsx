@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { radius, size } from '../theme/tokens';
 import { Icon } from './Icon';
 
 // Pictures of state only: the whole row around one is the control.
 
 export function Tick({ on, round }: { readonly on: boolean; readonly round?: boolean }): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <View style={[styles.box, round && styles.round, on && styles.on]}>
       {on && <Icon name="checkmark" size={17} tone="onAction" />}
@@ -16,7 +16,7 @@ export function Tick({ on, round }: { readonly on: boolean; readonly round?: boo
 }
 
 export function Toggle({ on }: { readonly on: boolean }): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <View style={[styles.box, styles.round, styles.track, on && styles.on]}>
       <View style={[styles.knob, on && styles.knobOn]} />
@@ -24,7 +24,7 @@ export function Toggle({ on }: { readonly on: boolean }): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   box: {
     width: 24,
     height: 24,
@@ -32,17 +32,17 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'center',
     borderRadius: 8,
     borderWidth: size.border,
-    borderColor: palette.lineStrong,
+    borderColor: skin.lineStrong,
   },
   round: { borderRadius: radius.pill },
-  track: { width: 48, height: 28, paddingHorizontal: 3, backgroundColor: palette.raised },
-  on: { backgroundColor: palette.action, borderColor: palette.action },
+  track: { width: 48, height: 28, paddingHorizontal: 3, backgroundColor: skin.raised },
+  on: { backgroundColor: skin.action, borderColor: skin.action },
   knob: {
     width: 20,
     height: 20,
     alignSelf: 'flex-start',
     borderRadius: radius.pill,
-    backgroundColor: palette.lineStrong,
+    backgroundColor: skin.lineStrong,
   },
-  knobOn: { alignSelf: 'flex-end', backgroundColor: palette.onAction },
+  knobOn: { alignSelf: 'flex-end', backgroundColor: skin.onAction },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { radius, space } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -29,7 +29,7 @@ function close(): void {
 /** One modal serves every question, because iOS cannot present a modal while it dismisses another. */
 export function DialogHost(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useSheet();
   const { question } = useDialog();
   if (!question) return null;
   return (
@@ -72,8 +72,8 @@ export function DialogHost(): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
-  scrim: { backgroundColor: palette.scrim },
+const useSheet = skinnedSheet((skin) => ({
+  scrim: { backgroundColor: skin.scrim },
   surround: { flexGrow: 1, padding: space.gutter },
   dialog: {
     zIndex: 1,

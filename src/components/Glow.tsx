@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Pattern, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import { tintOpacity } from '../theme/tokens';
 
 const WHOLE = { width: '100%', height: '100%' };
@@ -24,7 +24,7 @@ export const Glow = memo(function Glow({
   strength = tintOpacity.glow,
   height,
 }: Props): ReactNode {
-  const { canvas, lineStrong, scheme } = usePalette();
+  const { canvas, lineStrong, scheme } = useSkin();
   const id = useId();
   const isBackdrop = height !== undefined;
   return (

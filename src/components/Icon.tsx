@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { type Tone, usePalette } from '../theme/palette';
+import { type Tone, useSkin } from '../theme/skin';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,6 +13,6 @@ interface Props {
 
 /** Decoration only: whatever holds it carries the name. */
 export function Icon({ name, size = 20, tone = 'ink', color }: Props): ReactNode {
-  const palette = usePalette();
-  return <Ionicons name={name} size={size} color={color ?? palette[tone]} aria-hidden />;
+  const skin = useSkin();
+  return <Ionicons name={name} size={size} color={color ?? skin[tone]} aria-hidden />;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Level, LEVELS } from '../catalogue/puzzle';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 
 export function LevelBars({ level }: { readonly level: Level }): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   return (
     <View style={styles.bars}>
       {LEVELS.map((each, index) => (
@@ -14,7 +14,7 @@ export function LevelBars({ level }: { readonly level: Level }): ReactNode {
             styles.bar,
             {
               height: 5 + index * 4,
-              backgroundColor: index <= LEVELS.indexOf(level) ? palette.actionInk : palette.lineStrong,
+              backgroundColor: index <= LEVELS.indexOf(level) ? skin.actionInk : skin.lineStrong,
             },
           ]}
         />

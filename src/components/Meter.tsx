@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { radius } from '../theme/tokens';
 
 interface Part {
@@ -11,7 +11,7 @@ interface Part {
 
 /** A bar that pictures figures given in text beside it. */
 export function Meter({ parts }: { readonly parts: readonly Part[] }): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <View style={styles.track}>
       {parts.map(
@@ -24,14 +24,14 @@ export function Meter({ parts }: { readonly parts: readonly Part[] }): ReactNode
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   track: {
     flexDirection: 'row',
     gap: 2,
     height: 6,
     overflow: 'hidden',
     borderRadius: radius.pill,
-    backgroundColor: palette.lifted,
+    backgroundColor: skin.lifted,
   },
   part: { minWidth: 4, flexShrink: 1 },
 }));

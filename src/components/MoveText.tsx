@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { PieceIcon } from '../board/PieceIcon';
 import { type Role, ROLE_NAMES } from '../chess/piece';
 import { sanParts } from '../i18n/notation';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import { figurineColors, size } from '../theme/tokens';
 import type { Notation } from '../training/settings';
 import { AppText } from './AppText';
 
 function Figurine({ role, black }: { readonly role: Role; readonly black: boolean }): ReactNode {
-  const onDark = usePalette().scheme === 'dark';
+  const onDark = useSkin().scheme === 'dark';
   if (!black) return <PieceIcon role={role} paint={onDark ? 'onDark' : 'white'} size={size.figurine} />;
   return (
     <View style={onDark && styles.tile}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { size, space } from '../theme/tokens';
 import { layout } from './layout';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function Screen({ top, footer, backdrop, selfScrolling, children }: Props): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   const insets = useSafeAreaInsets();
   const safeArea = {
     paddingTop: insets.top,
@@ -48,8 +48,8 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.canvas },
+const useSheet = skinnedSheet((skin) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: skin.canvas },
   content: { flexGrow: 1, gap: 18, paddingTop: space.hair, paddingBottom: space.gutter },
-  footer: { paddingVertical: space.base, borderTopWidth: size.border, borderColor: palette.line },
+  footer: { paddingVertical: space.base, borderTopWidth: size.border, borderColor: skin.line },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { paletteStyles, type Tone } from '../theme/palette';
+import { skinnedSheet, type Tone } from '../theme/skin';
 import { radius, size, space } from '../theme/tokens';
 import { useLargeText } from '../theme/useLargeText';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function Segmented<Value extends string | number>({
   onChange,
   children,
 }: Props<Value>): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   const stacked = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !stacked && styles.across]}>
@@ -43,13 +43,13 @@ export function Segmented<Value extends string | number>({
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   track: {
     padding: 3,
     borderRadius: radius.control,
     borderWidth: size.border,
-    borderColor: palette.line,
-    backgroundColor: palette.raised,
+    borderColor: skin.line,
+    backgroundColor: skin.raised,
   },
   across: { flexDirection: 'row' },
   option: {
@@ -63,5 +63,5 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: 'transparent',
   },
   shared: { flex: 1 },
-  chosen: { backgroundColor: palette.actionWash, borderColor: palette.action },
+  chosen: { backgroundColor: skin.actionWash, borderColor: skin.action },
 }));

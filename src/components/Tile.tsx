@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../catalogue/puzzle';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import { size as sizes, tinted } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -39,7 +39,7 @@ export function IconTile({ icon, accent, size = 38 }: Props & { readonly icon: I
 }
 
 export function ThemeTile({ theme, size }: { readonly theme: Theme; readonly size?: number }): ReactNode {
-  const accent = usePalette().themeAccent[theme];
+  const accent = useSkin().themeAccent[theme];
   return (
     <Tile accent={accent} size={size}>
       <AppText variant={size ? 'title' : 'strong'} color={accent} allowFontScaling={false}>

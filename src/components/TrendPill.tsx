@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormats } from '../i18n/formats';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import type { Tenths } from '../training/rating';
 import { Pill } from './Pill';
 
 export function TrendPill({ change }: { readonly change: Tenths }): ReactNode {
-  const { cardAccent } = usePalette();
+  const { cardAccent } = useSkin();
   const label = useFormats().ratingChange(change);
   return (
     <Pill

@@ -40,7 +40,7 @@ export function useFormats(): Formats {
 }
 
 /** As a stopwatch shows it: 0:07, 12:30, 1:02:03. */
-export function formatDuration(milliseconds: number): string {
+export function stopwatchText(milliseconds: number): string {
   const seconds = Math.floor(milliseconds / 1000);
   const minutes = Math.floor(seconds / 60);
   const padded = (part: number): string => String(part % 60).padStart(2, '0');

@@ -1,5 +1,5 @@
 import { flatten } from '../../test/flatten';
-import { formatDuration, formatsFor } from './formats';
+import { stopwatchText, formatsFor } from './formats';
 import { languageFor } from './language';
 import { spokenMove } from './notation';
 import { RESOURCES } from './resources';
@@ -74,5 +74,5 @@ test('numbers, plurals, dates and moves follow the language', () => {
 });
 
 test('durations read as on a stopwatch', () => {
-  expect([999, 25_000, 750_000, 3_723_000].map(formatDuration)).toEqual(['0:00', '0:25', '12:30', '1:02:03']);
+  expect([999, 25_000, 750_000, 3_723_000].map(stopwatchText)).toEqual(['0:00', '0:25', '12:30', '1:02:03']);
 });

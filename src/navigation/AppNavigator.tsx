@@ -20,7 +20,7 @@ import { TestReviewScreen } from '../features/tests/screens/TestReviewScreen';
 import { TestRunnerScreen } from '../features/tests/screens/TestRunnerScreen';
 import { TestSummaryScreen } from '../features/tests/screens/TestSummaryScreen';
 import { useAppStore } from '../state/useApp';
-import { usePalette } from '../theme/palette';
+import { useSkin } from '../theme/skin';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -29,13 +29,13 @@ const Stack = createNativeStackNavigator<Routes>();
 const WITH_BOARD = { gestureEnabled: false };
 
 export function AppNavigator(): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   const animation = useReducedMotion() ? 'none' : 'default';
   const firstScreen = useAppStore().getState().player ? 'Home' : 'Profiles';
   const theme = {
     ...DefaultTheme,
-    dark: palette.scheme === 'dark',
-    colors: { ...DefaultTheme.colors, background: palette.canvas },
+    dark: skin.scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: skin.canvas },
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

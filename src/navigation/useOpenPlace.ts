@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast';
+import { remark } from '../components/Remark';
 import { useApp } from '../state/useApp';
 import { nextPuzzle, type Place } from '../training/next';
 import type { Player } from '../training/player';
@@ -13,6 +13,6 @@ export function useOpenPlace(player: Player): (place: Place) => void {
   return (place) => {
     const puzzle = nextPuzzle(player, place, clock.now());
     if (puzzle) navigation.navigate('Practice', { puzzleId: puzzle.id, place });
-    else showToast(t(`noneLeft.${place.kind}`));
+    else remark(t(`noneLeft.${place.kind}`));
   };
 }

@@ -5,16 +5,16 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogHost } from '../components/Dialog';
-import { showToast, ToastHost } from '../components/Toast';
+import { remark, RemarkHost } from '../components/Remark';
 import { CrashGuard } from '../features/recovery/components/CrashGuard';
 import { RepairReportScreen } from '../features/recovery/screens/RepairReportScreen';
 import { RepairScreen } from '../features/recovery/screens/RepairScreen';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useApp } from '../state/useApp';
-import { PaletteContext } from '../theme/palette';
+import { SkinContext } from '../theme/skin';
 import { FONTS } from '../theme/typography';
 import { useBrowserPage } from './useBrowserPage';
-import { useChosenPalette } from './useChosenPalette';
+import { useChosenSkin } from './useChosenSkin';
 
 function Content(): ReactNode {
   const phase = useApp((state) => state.phase);
@@ -26,7 +26,7 @@ function Content(): ReactNode {
 /** Keeps the splash screen up until the storage and the fonts are in. */
 export function Shell(): ReactNode {
   const { t } = useTranslation('recovery');
-  const palette = useChosenPalette();
+  const skin = useChosenSkin();
   const [fontsLoaded, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
   const isOpening = useApp((state) => state.phase === 'opening');
   const savesFailing = useApp((state) => state.savesFailing);
@@ -36,17 +36,17 @@ export function Shell(): ReactNode {
     if (canDraw) SplashScreen.hide();
   }, [canDraw]);
   useEffect(() => {
-    if (savesFailing) showToast(t('saveFailed'));
+    if (savesFailing) remark(t('saveFailed'));
   }, [savesFailing, t]);
   if (!canDraw) return null;
   return (
-    <PaletteContext value={palette}>
-      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+    <SkinContext value={skin}>
+      <StatusBar style={skin.scheme === 'dark' ? 'light' : 'dark'} />
       <CrashGuard>
         <Content />
       </CrashGuard>
       <DialogHost />
-      <ToastHost />
-    </PaletteContext>
+      <RemarkHost />
+    </SkinContext>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import { Touchable } from '../../../components/Touchable';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { radius } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
 import type { Status } from '../../../training/puzzleProgress';
@@ -42,19 +42,17 @@ export const MapCell = memo(function MapCell({
   fontSize,
   onOpen,
 }: Props): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   const { ink, wash, edge } =
     isCurrent && status === 'unseen'
-      ? { ink: palette.onAction, wash: palette.action, edge: palette.action }
-      : palette.status[status];
+      ? { ink: skin.onAction, wash: skin.action, edge: skin.action }
+      : skin.status[status];
   const mark = MARKS[status];
   return (
     <Touchable aria-label={label} testID={`cell-${number}`} onPress={() => onOpen(number)}>
       <Svg width={width} height={CELL.height} aria-hidden>
         <Path d={roundedBox(width, CELL.margin + 0.5)} fill={wash} stroke={edge} />
-        {isCurrent && (
-          <Path d={roundedBox(width, 1)} fill="none" stroke={palette.actionInk} strokeWidth={2} />
-        )}
+        {isCurrent && <Path d={roundedBox(width, 1)} fill="none" stroke={skin.actionInk} strokeWidth={2} />}
         {mark && (
           <Path
             d={`M${width - 15} 14${mark}`}

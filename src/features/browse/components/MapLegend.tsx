@@ -6,18 +6,18 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { STATUS_ICONS } from '../../../components/statusIcons';
 import { Tile } from '../../../components/Tile';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 export const MapLegend = memo(function MapLegend(): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const skin = useSkin();
   return (
     <View style={layout.spread} aria-hidden>
       {(['solved', 'failed', 'failedThenSolved', 'unseen'] as const).map((status) => (
         <View key={status} style={layout.tightRow}>
-          <Tile accent={palette.status[status].ink} size={18}>
+          <Tile accent={skin.status[status].ink} size={18}>
             {status !== 'unseen' && (
-              <Icon name={STATUS_ICONS[status]} size={12} color={palette.status[status].ink} />
+              <Icon name={STATUS_ICONS[status]} size={12} color={skin.status[status].ink} />
             )}
           </Tile>
           <AppText variant="micro" tone="inkSoft" maxFontSizeMultiplier={1.5}>

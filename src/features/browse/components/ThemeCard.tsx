@@ -11,7 +11,7 @@ import { Meter } from '../../../components/Meter';
 import { Pill } from '../../../components/Pill';
 import { STATUS_ICONS } from '../../../components/statusIcons';
 import { ThemeTile } from '../../../components/Tile';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { size } from '../../../theme/tokens';
 import type { Counts } from '../../../training/progress';
 
@@ -27,8 +27,8 @@ interface Props {
 
 export function ThemeCard({ theme, counts, nextNumber, onPress }: Props): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
-  const palette = usePalette();
-  const accent = palette.themeAccent[theme];
+  const skin = useSkin();
+  const accent = skin.themeAccent[theme];
   return (
     <TouchableCard testID={`theme-${theme}`} onPress={onPress} style={styles.card}>
       <Glow color={accent} x={0} y={10} strength={0.14} />
@@ -48,13 +48,13 @@ export function ThemeCard({ theme, counts, nextNumber, onPress }: Props): ReactN
       <Meter
         parts={PLAYED.map((status) => ({
           share: counts[status] / counts.total,
-          color: palette.status[status].ink,
+          color: skin.status[status].ink,
         }))}
       />
       <View style={layout.spread}>
         {[...PLAYED, 'unseen' as const].map((status) => (
           <View key={status} style={layout.tightRow}>
-            <Icon name={STATUS_ICONS[status]} size={13} color={palette.status[status].ink} />
+            <Icon name={STATUS_ICONS[status]} size={13} color={skin.status[status].ink} />
             <AppText variant="micro" tone="inkSoft">
               {t(`common:counts.${status}`, { count: counts[status] })}
             </AppText>

@@ -9,18 +9,18 @@ import { LevelBars } from '../../../components/LevelBars';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Tile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { countsOf } from '../../../training/progress';
 import { bandOf, LevelSection } from '../components/LevelSection';
 
 export function LevelScreen({ navigation }: ScreenProps<'Level'>): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const { setLevel } = useActions();
   const { profile, progress } = useShownPlayer();
@@ -31,7 +31,10 @@ export function LevelScreen({ navigation }: ScreenProps<'Level'>): ReactNode {
   return (
     <Screen
       top={
-        <TopBar eyebrow={`${profile.name} · ${formats.rating(progress.rating)}`} title={t('chooseLevel')} />
+        <TitleBar
+          overline={`${profile.name} · ${formats.rating(progress.rating)}`}
+          title={t('chooseLevel')}
+        />
       }
     >
       <LevelSection rating={progress.rating}>
@@ -43,7 +46,7 @@ export function LevelScreen({ navigation }: ScreenProps<'Level'>): ReactNode {
               aria-checked={level === profile.level}
               testID={`level-${level}`}
               leading={
-                <Tile accent={palette.actionInk} size={48}>
+                <Tile accent={skin.actionInk} size={48}>
                   <LevelBars level={level} />
                 </Tile>
               }

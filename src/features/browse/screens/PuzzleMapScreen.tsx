@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Puzzle } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
-import { Button, IconButton } from '../../../components/Button';
+import { Button, GlyphButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { inItsGroup, type ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { space } from '../../../theme/tokens';
@@ -51,18 +51,18 @@ export function PuzzleMapScreen({
     <Screen
       selfScrolling
       top={
-        <TopBar
-          eyebrow={`${t(`common:levels.${group.level}`)} · ${t('common:puzzles', { count: puzzles.length })}`}
+        <TitleBar
+          overline={`${t(`common:levels.${group.level}`)} · ${t('common:puzzles', { count: puzzles.length })}`}
           title={t(`common:themes.${group.theme}`)}
         >
-          <IconButton
+          <GlyphButton
             icon="locate"
             label={t('atMyRating.jump')}
             testID="map-my-rating"
             disabled={!current}
             onPress={jumpToRating}
           />
-        </TopBar>
+        </TitleBar>
       }
       footer={
         current ? (

@@ -7,13 +7,13 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useOpenPlace } from '../../../navigation/useOpenPlace';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { continuePuzzle } from '../../../training/continue';
 import { countsOf } from '../../../training/progress';
 import { toPoints } from '../../../training/rating';
@@ -22,7 +22,7 @@ import { ThemeCard } from '../components/ThemeCard';
 
 export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const { setLevel } = useActions();
   const player = useShownPlayer();
@@ -33,7 +33,7 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
   } = player;
   const next = continuePuzzle(player);
   return (
-    <Screen top={<TopBar eyebrow={`${name} · ${formats.rating(progress.rating)}`} title={t('themes')} />}>
+    <Screen top={<TitleBar overline={`${name} · ${formats.rating(progress.rating)}`} title={t('themes')} />}>
       <LevelSection rating={progress.rating}>
         <Segmented label={t('level')} testID="level" options={LEVELS} value={level} onChange={setLevel}>
           {(option, tone) => (
@@ -48,7 +48,7 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
           )}
         </Segmented>
         <Row
-          leading={<IconTile icon="locate" accent={palette.actionInk} />}
+          leading={<IconTile icon="locate" accent={skin.actionInk} />}
           title={t('atMyRating.title')}
           caption={t('atMyRating.caption', { rating: Math.round(toPoints(progress.rating)) })}
           testID="at-my-rating"

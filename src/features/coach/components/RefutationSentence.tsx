@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../../components/Announcement';
 import { AppText } from '../../../components/AppText';
 import { MoveText } from '../../../components/MoveText';
 import { spokenMove } from '../../../i18n/notation';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { size, space } from '../../../theme/tokens';
 import type { Notation } from '../../../training/settings';
 import { type Sentence, sentenceOf } from '../sentence';
@@ -28,14 +28,14 @@ export const RefutationSentence = memo(function RefutationSentence({
   notation,
 }: Props): ReactNode {
   const { t } = useTranslation(['common', 'coach']);
-  const palette = usePalette();
+  const skin = useSkin();
   const { key, values, moves } = sentenceOf(refutation);
   const text = t(`coach:${key}`, values);
   const spoken = text.replace(MOVE_TAG, (_, name: MoveName) => spokenMove(moves[name] ?? '', t));
   useAnnouncement(spoken);
 
   const chip = (name: MoveName): ReactNode => {
-    const { ink, wash, edge } = palette.status[CHIP_STATUS[name]];
+    const { ink, wash, edge } = skin.status[CHIP_STATUS[name]];
     return (
       <View key={name} style={[styles.chip, { backgroundColor: wash, borderColor: edge }]}>
         <MoveText san={moves[name] ?? ''} notation={notation} color={ink} />

@@ -12,7 +12,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Pill } from '../../../components/Pill';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { boardColors, radius, size } from '../../../theme/tokens';
 
 const namesOf = (places: readonly { square: Square }[]): string =>
@@ -49,7 +49,7 @@ export const WhyMateCard = memo(function WhyMateCard({
   readonly position: Position;
 }): ReactNode {
   const { t } = useTranslation(['solve', 'coach', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const { checkers, flights, pins, needsDoubleCheck } = explainMate(position);
   const pattern = namedMateOf(position);
   const roles = new Set(
@@ -63,7 +63,7 @@ export const WhyMateCard = memo(function WhyMateCard({
         <AppText variant="label" tone="inkQuiet">
           {t('whyMate.label')}
         </AppText>
-        {pattern && <Pill label={t(`coach:patterns.${pattern}.name`)} accent={palette.actionInk} />}
+        {pattern && <Pill label={t(`coach:patterns.${pattern}.name`)} accent={skin.actionInk} />}
       </View>
       <View style={[layout.wrap, styles.duties]}>
         {[...roles].map((role) => (

@@ -9,13 +9,13 @@ import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
 import { inItsGroup } from '../../../navigation/routes';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, space, tinted } from '../../../theme/tokens';
 import { useLargeText } from '../../../theme/useLargeText';
 
 export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const styles = useStyles();
+  const styles = useSheet();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const sideBySide = !useLargeText();
@@ -45,12 +45,12 @@ export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   card: {
     gap: space.base,
     borderRadius: radius.card,
-    borderColor: tinted(palette.cardAccent.themes).borderColor,
-    backgroundColor: palette.raised,
+    borderColor: tinted(skin.cardAccent.themes).borderColor,
+    backgroundColor: skin.raised,
   },
   across: { flexDirection: 'row' },
   details: { justifyContent: 'space-between', gap: space.tight },

@@ -10,7 +10,7 @@ import { LevelBars } from '../../../components/LevelBars';
 import { RatingCurve } from '../../../components/RatingCurve';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../i18n/formats';
-import { paletteStyles, usePalette } from '../../../theme/palette';
+import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
 import type { Player } from '../../../training/player';
 import { ratingSeries } from '../../../training/statistics';
@@ -18,7 +18,7 @@ import { ratingSeries } from '../../../training/statistics';
 const SPARKLINE_POINTS = 24;
 
 function Sparkline({ player }: { readonly player: Player }): ReactNode {
-  const palette = usePalette();
+  const skin = useSkin();
   const width = Math.min(220, useWindowDimensions().width * 0.37);
   const ratings = ratingSeries(player, SPARKLINE_POINTS).map(({ rating }) => rating);
   if (ratings.length < 2) return null;
@@ -32,14 +32,14 @@ function Sparkline({ player }: { readonly player: Player }): ReactNode {
   };
   return (
     <Svg width={width} height={59} aria-hidden>
-      <RatingCurve ratings={ratings} plot={plot} color={palette.actionInk} />
+      <RatingCurve ratings={ratings} plot={plot} color={skin.actionInk} />
     </Svg>
   );
 }
 
 export function RatingSummary({ player }: { readonly player: Player }): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const styles = useStyles();
+  const styles = useSheet();
   const navigation = useNavigation();
   const rating = useFormats().rating(player.progress.rating);
   const { level, referenceElo } = player.profile;
@@ -83,7 +83,7 @@ export function RatingSummary({ player }: { readonly player: Player }): ReactNod
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   target: { minHeight: size.touch, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
@@ -93,7 +93,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingVertical: 7,
     borderRadius: radius.pill,
     borderWidth: size.border,
-    borderColor: palette.line,
-    backgroundColor: palette.raised,
+    borderColor: skin.line,
+    backgroundColor: skin.raised,
   },
 }));

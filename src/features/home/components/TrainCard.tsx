@@ -5,9 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { TouchableCard } from '../../../components/Card';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
-import { paletteStyles, usePalette } from '../../../theme/palette';
+import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, space, withOpacity } from '../../../theme/tokens';
-import { CardArt, type CardName } from './CardArt';
+import { CardPicture, type CardName } from './CardPicture';
 
 interface Props {
   readonly name: CardName;
@@ -18,14 +18,14 @@ interface Props {
 
 export function TrainCard({ name, caption, badge = 0, onPress }: Props): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const styles = useStyles();
-  const accent = usePalette().cardAccent[name];
+  const styles = useSheet();
+  const accent = useSkin().cardAccent[name];
   return (
     <TouchableCard testID={`home-${name}`} onPress={onPress} style={styles.card}>
       <View style={{ backgroundColor: withOpacity(accent, 0.08) }} aria-hidden>
         <Glow color={accent} />
         <View style={layout.centre}>
-          <CardArt name={name} />
+          <CardPicture name={name} />
         </View>
         {badge > 0 && (
           <View style={[layout.centre, styles.badge, { backgroundColor: accent }]}>
@@ -47,14 +47,14 @@ export function TrainCard({ name, caption, badge = 0, onPress }: Props): ReactNo
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   card: {
     flexBasis: '40%',
     flexGrow: 1,
     padding: 0,
     overflow: 'hidden',
     borderRadius: radius.card,
-    backgroundColor: palette.raised,
+    backgroundColor: skin.raised,
   },
   badge: {
     position: 'absolute',

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { THEMES, themesAt } from '../../../catalogue/puzzle';
 import { Avatar } from '../../../components/Avatar';
-import { IconButton } from '../../../components/Button';
+import { GlyphButton } from '../../../components/Button';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useOpenPlace } from '../../../navigation/useOpenPlace';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { continuePuzzle } from '../../../training/continue';
 import { dueReviews } from '../../../training/progress';
@@ -27,7 +27,7 @@ import { TrainCard } from '../components/TrainCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const clock = useApp((state) => state.clock);
   const player = useShownPlayer();
@@ -39,26 +39,26 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const lastTest = tests.history.at(0);
   return (
     <Screen
-      backdrop={<Glow color={palette.action} x={80} y={40} height={320} />}
+      backdrop={<Glow color={skin.action} x={80} y={40} height={320} />}
       top={
-        <TopBar
-          eyebrow={t('common:appName')}
+        <TitleBar
+          overline={t('common:appName')}
           title={profile.name}
           leading={<Avatar avatar={profile.avatar} />}
         >
-          <IconButton
+          <GlyphButton
             icon="people-outline"
             label={t('profiles')}
             testID="home-profiles"
             onPress={() => navigation.navigate('Profiles')}
           />
-          <IconButton
+          <GlyphButton
             icon="settings-outline"
             label={t('settings')}
             testID="home-settings"
             onPress={() => navigation.navigate('Settings')}
           />
-        </TopBar>
+        </TitleBar>
       }
     >
       <View style={layout.stack}>
@@ -67,7 +67,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <ContinueCard puzzle={puzzle} />
         ) : (
           <Row
-            leading={<IconTile icon="trophy-outline" accent={palette.status.solved.ink} />}
+            leading={<IconTile icon="trophy-outline" accent={skin.status.solved.ink} />}
             title={t('levelComplete.title')}
             caption={t('levelComplete.caption')}
             onPress={() => navigation.navigate('Level')}
@@ -76,7 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         {tests.open && <ResumeTestRow test={tests.open} />}
         {reviews > 0 && (
           <Row
-            leading={<IconTile icon="repeat" accent={palette.status.failedThenSolved.ink} />}
+            leading={<IconTile icon="repeat" accent={skin.status.failedThenSolved.ink} />}
             title={t('review.title')}
             caption={t('review.caption', { count: reviews })}
             testID="home-review"

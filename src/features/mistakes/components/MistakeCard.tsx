@@ -8,7 +8,7 @@ import { TouchableCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 
 const BOARD_SIZE = 120;
@@ -22,7 +22,7 @@ export const MistakeCard = memo(function MistakeCard({
   readonly day: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const skin = useSkin();
   const navigation = useNavigation();
   return (
     <TouchableCard
@@ -33,7 +33,7 @@ export const MistakeCard = memo(function MistakeCard({
       <PuzzleThumbnail puzzle={puzzle} size={BOARD_SIZE} />
       <View style={[layout.fill, styles.words]}>
         <View style={layout.spread}>
-          <AppText variant="label" color={palette.themeAccent[puzzle.theme]}>
+          <AppText variant="label" color={skin.themeAccent[puzzle.theme]}>
             {t('mateIn', { length: mateLength(puzzle) })}
           </AppText>
           <AppText variant="micro" tone="inkSoft">

@@ -7,19 +7,19 @@ import { layout } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { mistakesNeeded } from '../../../training/testBuilder';
 import { MISTAKE_CARD_HEIGHT, MistakeCard } from '../components/MistakeCard';
 
 export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNode {
   const { t } = useTranslation(['mistakes', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const { height } = useWindowDimensions();
   const clock = useApp((state) => state.clock);
@@ -29,7 +29,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
   return (
     <Screen
       selfScrolling={mistakes.length > 0}
-      top={<TopBar eyebrow={t('common:counts.toRetry', { count: mistakes.length })} title={t('title')} />}
+      top={<TitleBar overline={t('common:counts.toRetry', { count: mistakes.length })} title={t('title')} />}
       footer={
         <>
           {needed > 0 && (
@@ -50,7 +50,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
       {mistakes.length === 0 ? (
         <Notice
           icon="checkmark-done"
-          accent={palette.status.solved.ink}
+          accent={skin.status.solved.ink}
           title={t('empty.title')}
           message={t('empty.message')}
         />

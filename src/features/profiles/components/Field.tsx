@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../../components/Announcement';
 import { AppText } from '../../../components/AppText';
 import { Section } from '../../../components/Section';
-import { paletteStyles, usePalette } from '../../../theme/palette';
+import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
 
@@ -15,8 +15,8 @@ interface Props extends TextInputProps {
 }
 
 export function Field({ label, help, error, ...input }: Props): ReactNode {
-  const palette = usePalette();
-  const styles = useStyles();
+  const skin = useSkin();
+  const styles = useSheet();
   const [isFocused, setFocused] = useState(false);
   useAnnouncement(error);
   return (
@@ -35,7 +35,7 @@ export function Field({ label, help, error, ...input }: Props): ReactNode {
       <AppText
         variant="caption"
         tone="inkSoft"
-        color={error && palette.status.failed.ink}
+        color={error && skin.status.failed.ink}
         role={error ? 'alert' : undefined}
       >
         {error ?? help}
@@ -44,19 +44,19 @@ export function Field({ label, help, error, ...input }: Props): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   input: {
     minHeight: 52,
     paddingHorizontal: space.base,
     borderRadius: radius.control,
     borderWidth: size.border,
-    borderColor: palette.lineStrong,
-    outlineColor: palette.actionInk,
-    backgroundColor: palette.panel,
-    color: palette.ink,
+    borderColor: skin.lineStrong,
+    outlineColor: skin.actionInk,
+    backgroundColor: skin.panel,
+    color: skin.ink,
     fontFamily: TEXT_STYLES.strong.fontFamily,
     fontSize: TEXT_STYLES.title.fontSize,
   },
-  focused: { borderColor: palette.actionInk, outlineStyle: 'solid', outlineWidth: size.border },
-  refused: { borderColor: palette.status.failed.ink, outlineColor: palette.status.failed.ink },
+  focused: { borderColor: skin.actionInk, outlineStyle: 'solid', outlineWidth: size.border },
+  refused: { borderColor: skin.status.failed.ink, outlineColor: skin.status.failed.ink },
 }));

@@ -5,13 +5,13 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { MAX_PROFILES } from '../../../training/profile';
 
 export function FirstProfileCard({ children }: { readonly children: ReactNode }): ReactNode {
   const { t } = useTranslation('profiles');
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Card style={styles.card}>
       <View style={[layout.row, layout.centre]}>
@@ -38,7 +38,7 @@ export function FirstProfileCard({ children }: { readonly children: ReactNode })
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   card: { gap: 18, padding: space.gutter, borderRadius: radius.card },
   seat: {
     width: 46,
@@ -46,7 +46,7 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: radius.pill,
     borderWidth: size.border,
     borderStyle: 'dashed',
-    borderColor: palette.lineStrong,
+    borderColor: skin.lineStrong,
   },
-  nextSeat: { borderStyle: 'solid', borderColor: palette.action, backgroundColor: palette.actionWash },
+  nextSeat: { borderStyle: 'solid', borderColor: skin.action, backgroundColor: skin.actionWash },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { IconButton } from '../../../components/Button';
+import { GlyphButton } from '../../../components/Button';
 import { ask } from '../../../components/Dialog';
 import { Row } from '../../../components/Row';
 import { useFormats } from '../../../i18n/formats';
@@ -59,7 +59,7 @@ export function ProfileRow({ player }: { readonly player: Player }): ReactNode {
       >
         <View style={styles.roomForOptions} />
       </Row>
-      <IconButton
+      <GlyphButton
         icon="ellipsis-horizontal"
         label={t('options', { name: profile.name })}
         onPress={offerOptions}

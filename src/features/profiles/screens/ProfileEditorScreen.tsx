@@ -9,8 +9,8 @@ import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
-import { showToast } from '../../../components/Toast';
-import { TopBar } from '../../../components/TopBar';
+import { remark } from '../../../components/Remark';
+import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { findPlayer } from '../../../state/appData';
 import { useActions, useApp } from '../../../state/useApp';
@@ -60,14 +60,14 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
     if (leavingFor) return;
     const check = saveProfile(form);
     if (check.ok) setLeavingFor(players.length === 0 ? 'home' : 'picker');
-    else if (check.errors.limit) showToast(t(`errors.${check.errors.limit}`));
+    else if (check.errors.limit) remark(t(`errors.${check.errors.limit}`));
     else setErrors(check.errors);
   };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen
-        top={<TopBar eyebrow={t('profiles')} title={t(mode)} />}
+        top={<TitleBar overline={t('profiles')} title={t(mode)} />}
         footer={<Button label={t('save')} icon="checkmark" testID="profile-save" onPress={save} />}
       >
         <Field

@@ -9,11 +9,11 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { showToast } from '../../../components/Toast';
-import { TopBar } from '../../../components/TopBar';
+import { remark } from '../../../components/Remark';
+import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { MAX_PROFILES } from '../../../training/profile';
 import { Emblem } from '../components/Emblem';
@@ -22,7 +22,7 @@ import { ProfileRow } from '../components/ProfileRow';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const { height } = useWindowDimensions();
   const players = useApp((state) => state.players);
   const puzzleCount = useApp((state) => state.catalogue.puzzles.length);
@@ -42,14 +42,14 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
       kind={isFull ? 'muted' : 'primary'}
       testID="profile-add"
       onPress={() =>
-        isFull ? showToast(t('errors.tooManyProfiles')) : navigation.navigate('ProfileEditor', {})
+        isFull ? remark(t('errors.tooManyProfiles')) : navigation.navigate('ProfileEditor', {})
       }
     />
   );
   return (
     <Screen
-      backdrop={!isOverHome && <Glow color={palette.action} y={45} strength={0.42} height={height * 0.55} />}
-      top={isOverHome && <TopBar eyebrow={t('common:appName')} title={t('whoPlays')} />}
+      backdrop={!isOverHome && <Glow color={skin.action} y={45} strength={0.42} height={height * 0.55} />}
+      top={isOverHome && <TitleBar overline={t('common:appName')} title={t('whoPlays')} />}
       footer={players.length > 0 && addButton}
     >
       {!isOverHome && (

@@ -10,7 +10,7 @@ import { TrendPill } from '../../../components/TrendPill';
 import { useColumnWidth } from '../../../components/useColumnWidth';
 import { useFormats } from '../../../i18n/formats';
 import { useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
 import type { Player } from '../../../training/player';
@@ -22,7 +22,7 @@ const CHART = { height: 120, axisWidth: 36, points: 80, dashes: '3 4' };
 
 function Chart({ player }: { readonly player: Player }): ReactNode {
   const { t } = useTranslation(['progress', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const clock = useApp((state) => state.clock);
   const width = useColumnWidth() - 2 * (space.base + size.border);
@@ -51,20 +51,20 @@ function Chart({ player }: { readonly player: Player }): ReactNode {
       })}
     >
       <Svg width={width} height={CHART.height} aria-hidden>
-        <Path d={ticks.map(across).join('')} stroke={palette.line} />
+        <Path d={ticks.map(across).join('')} stroke={skin.line} />
         {ticks.map((tick) => (
           <Text
             key={tick}
             y={heightOf(tick, plot) + 4}
-            fill={palette.inkSoft}
+            fill={skin.inkSoft}
             fontFamily={fontFamily}
             fontSize={fontSize}
           >
             {tick}
           </Text>
         ))}
-        <Path d={across(referenceElo)} stroke={palette.inkQuiet} strokeDasharray={CHART.dashes} />
-        <RatingCurve ratings={ratings} plot={plot} color={palette.cardAccent.progress} />
+        <Path d={across(referenceElo)} stroke={skin.inkQuiet} strokeDasharray={CHART.dashes} />
+        <RatingCurve ratings={ratings} plot={plot} color={skin.cardAccent.progress} />
       </Svg>
       <View style={[layout.spread, styles.dates]}>
         {[series[0], series[series.length - 1]].map(({ at }, end) => (
@@ -76,7 +76,7 @@ function Chart({ player }: { readonly player: Player }): ReactNode {
       <View style={layout.spread}>
         <View style={layout.row}>
           <Svg width={18} height={2} aria-hidden>
-            <Path d="M0 1H18" stroke={palette.inkQuiet} strokeDasharray={CHART.dashes} />
+            <Path d="M0 1H18" stroke={skin.inkQuiet} strokeDasharray={CHART.dashes} />
           </Svg>
           <AppText variant="micro" tone="inkSoft">{`${t('common:referenceElo')} ${referenceElo}`}</AppText>
         </View>

@@ -8,12 +8,12 @@ import { Card, TouchableCard } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { Touchable } from '../../../components/Touchable';
-import { formatDuration } from '../../../i18n/formats';
+import { stopwatchText } from '../../../i18n/formats';
 import { useOpenPlace } from '../../../navigation/useOpenPlace';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { statisticsOf } from '../../../training/statistics';
 import { AccuracyLine } from '../components/AccuracyLine';
@@ -21,7 +21,7 @@ import { RatingCard } from '../components/RatingCard';
 
 export function ProgressScreen(): ReactNode {
   const { t } = useTranslation(['progress', 'common', 'coach']);
-  const palette = usePalette();
+  const skin = useSkin();
   const player = useShownPlayer();
   const openPlace = useOpenPlace(player);
   const { themes, patterns, weakestPattern } = useMemo(
@@ -29,11 +29,11 @@ export function ProgressScreen(): ReactNode {
     [player.progress],
   );
   const untried = TAGS.filter((tag) => patterns.every((pattern) => pattern.tag !== tag));
-  const warning = palette.status.failedThenSolved.ink;
+  const warning = skin.status.failedThenSolved.ink;
   const drill = (tag: Tag): void => openPlace({ kind: 'pattern', tag });
   return (
     <Screen
-      top={<TopBar eyebrow={player.profile.name} title={t('title')} />}
+      top={<TitleBar overline={player.profile.name} title={t('title')} />}
       footer={
         weakestPattern && (
           <Button
@@ -53,8 +53,8 @@ export function ProgressScreen(): ReactNode {
               key={theme}
               {...accuracy}
               name={t(`common:themes.${theme}`)}
-              note={medianMs === undefined ? undefined : t('median', { time: formatDuration(medianMs) })}
-              color={palette.themeAccent[theme]}
+              note={medianMs === undefined ? undefined : t('median', { time: stopwatchText(medianMs) })}
+              color={skin.themeAccent[theme]}
             />
           ))}
         </Card>
@@ -75,7 +75,7 @@ export function ProgressScreen(): ReactNode {
                 <AccuracyLine
                   {...accuracy}
                   name={`${t(`coach:patterns.${tag}.name`)} ›`}
-                  color={tag === weakestPattern ? warning : palette.cardAccent.progress}
+                  color={tag === weakestPattern ? warning : skin.cardAccent.progress}
                 />
               </Touchable>
             ))}

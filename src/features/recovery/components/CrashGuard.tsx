@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 function WayBack({ onPress }: { readonly onPress: () => void }): ReactNode {
   const { t } = useTranslation('recovery');
-  const palette = usePalette();
+  const skin = useSkin();
   return (
     <Screen footer={<Button label={t('crash.back')} icon="home-outline" onPress={onPress} />}>
       <Notice
         icon="alert-circle-outline"
-        accent={palette.status.failed.ink}
+        accent={skin.status.failed.ink}
         title={t('crash.title')}
         message={t('crash.message')}
       />

@@ -10,11 +10,11 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useActions } from '../../../state/useApp';
 import type { RepairReport } from '../../../storage/inspect';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 export function RepairReportScreen({ report }: { readonly report: RepairReport }): ReactNode {
   const { t } = useTranslation('recovery');
-  const { solved, failed } = usePalette().status;
+  const { solved, failed } = useSkin().status;
   const { dismissRepairReport } = useActions();
   const lostAnything = report.appearanceLost || report.profiles.some(({ lost }) => lost.length > 0);
   return (

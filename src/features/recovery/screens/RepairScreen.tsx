@@ -5,12 +5,12 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useActions, useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 /** Stands in for the whole app while the saved data cannot be opened. */
 export function RepairScreen(): ReactNode {
   const { t } = useTranslation('recovery');
-  const palette = usePalette();
+  const skin = useSkin();
   const { repair } = useActions();
   const phase = useApp((state) => state.phase);
   const repairFailed = useApp((state) => state.repairFailed);
@@ -19,7 +19,7 @@ export function RepairScreen(): ReactNode {
       <Screen>
         <Notice
           icon="arrow-up-circle-outline"
-          accent={palette.actionInk}
+          accent={skin.actionInk}
           title={t('newerFormat.title')}
           message={t('newerFormat.message')}
         />
@@ -41,12 +41,12 @@ export function RepairScreen(): ReactNode {
     >
       <Notice
         icon="build-outline"
-        accent={palette.status.failedThenSolved.ink}
+        accent={skin.status.failedThenSolved.ink}
         title={t('corrupt.title')}
         message={t('corrupt.message')}
       />
       {repairFailed && (
-        <AppText role="alert" color={palette.status.failed.ink} centred>
+        <AppText role="alert" color={skin.status.failed.ink} centred>
           {t('repairFailed')}
         </AppText>
       )}

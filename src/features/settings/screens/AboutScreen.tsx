@@ -7,17 +7,17 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 const TOPICS = ['rating', 'levels', 'puzzles', 'privacy', 'credits'] as const;
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
   const { t } = useTranslation('settings');
-  const palette = usePalette();
+  const skin = useSkin();
   return (
-    <Screen top={<TopBar eyebrow={t('about.version', { version })} title={t('about.title')} />}>
+    <Screen top={<TitleBar overline={t('about.version', { version })} title={t('about.title')} />}>
       {TOPICS.map((topic) => (
         <Section key={topic} label={t(`about.${topic}.title`)}>
           <Card>
@@ -26,7 +26,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
         </Section>
       ))}
       <Row
-        leading={<IconTile icon="document-text-outline" accent={palette.actionInk} />}
+        leading={<IconTile icon="document-text-outline" accent={skin.actionInk} />}
         title={t('licences.title')}
         caption={t('licences.caption')}
         testID="about-licences"

@@ -6,12 +6,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 
 export function LicencesScreen(): ReactNode {
   const { t } = useTranslation('settings');
   return (
-    <Screen selfScrolling top={<TopBar eyebrow={t('about.title')} title={t('licences.title')} />}>
+    <Screen selfScrolling top={<TitleBar overline={t('about.title')} title={t('licences.title')} />}>
       <FlatList
         data={licences}
         tabIndex={0}

@@ -8,11 +8,11 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions, useApp } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../../../training/settings';
 import { ChoiceSection } from '../components/ChoiceSection';
 
@@ -24,12 +24,12 @@ const SWITCHES = [
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation('settings');
-  const palette = usePalette();
+  const skin = useSkin();
   const { changeSettings, setAppearance } = useActions();
   const appearance = useApp((state) => state.appearance);
   const { profile, settings } = useShownPlayer();
   return (
-    <Screen top={<TopBar eyebrow={t('eyebrow', { name: profile.name })} title={t('title')} />}>
+    <Screen top={<TitleBar overline={t('overline', { name: profile.name })} title={t('title')} />}>
       <Section label={t('board')}>
         {SWITCHES.map(({ setting, icon, tint }) => (
           <Row
@@ -37,7 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             role="switch"
             aria-checked={settings[setting]}
             testID={`setting-${setting}`}
-            leading={<IconTile icon={icon} accent={palette.themeAccent[tint]} />}
+            leading={<IconTile icon={icon} accent={skin.themeAccent[tint]} />}
             title={t(`${setting}.title`)}
             caption={t(`${setting}.caption`)}
             onPress={() => changeSettings({ [setting]: !settings[setting] })}
@@ -84,7 +84,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         onChange={setAppearance}
       />
       <Row
-        leading={<IconTile icon="lock-closed-outline" accent={palette.status.solved.ink} />}
+        leading={<IconTile icon="lock-closed-outline" accent={skin.status.solved.ink} />}
         title={t('about.title')}
         caption={t('about.caption')}
         testID="settings-about"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
+import { Button, GlyphButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Action } from './RoundAction';
@@ -33,7 +33,7 @@ export function ExitButtons({ exits: { primary, others }, isShort }: Props): Rea
     <View style={layout.equalRow}>
       {others
         .map((action, index) =>
-          index > 0 || hasLargeText ? <IconButton key={action.label} {...action} /> : labelled(action),
+          index > 0 || hasLargeText ? <GlyphButton key={action.label} {...action} /> : labelled(action),
         )
         .reverse()}
       <Button {...primary} style={layout.fill} />

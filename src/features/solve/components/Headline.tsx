@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
-import { BAR_TEXT } from '../../../components/TopBar';
+import { BAR_TEXT } from '../../../components/TitleBar';
 
 export const HEADLINE_HEIGHT = 56;
 

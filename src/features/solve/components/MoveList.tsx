@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { MoveText } from '../../../components/MoveText';
 import { Touchable } from '../../../components/Touchable';
 import { spokenMove } from '../../../i18n/notation';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
 import type { Notation } from '../../../training/settings';
 import type { Study } from '../../../training/solving/study';
@@ -37,7 +37,7 @@ const MoveChip = memo(function MoveChip({
   onStep,
 }: ChipProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useSheet();
   const san = formatSan(ply.before, ply.move);
   const number = index % 2 === 1 ? `${(index + 1) / 2}.` : '';
   return (
@@ -62,7 +62,7 @@ const MoveChip = memo(function MoveChip({
 /** Starts at the player's first move. */
 export function MoveList({ study: { line, shown }, wrongAt, notation, onStep }: Props): ReactNode {
   const { t } = useTranslation('solve');
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Card role="radiogroup" aria-label={t('moves.label')} style={styles.list}>
       {line.map(
@@ -84,7 +84,7 @@ export function MoveList({ study: { line, shown }, wrongAt, notation, onStep }: 
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', padding: 0, borderRadius: radius.control },
   chip: {
     flexDirection: 'row',
@@ -99,6 +99,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: 'transparent',
   },
   lastRowFiller: { flexGrow: 6 },
-  shown: { backgroundColor: palette.actionWash, borderColor: palette.action },
-  wrong: { backgroundColor: palette.status.failed.wash, borderColor: palette.status.failed.edge },
+  shown: { backgroundColor: skin.actionWash, borderColor: skin.action },
+  wrong: { backgroundColor: skin.status.failed.wash, borderColor: skin.status.failed.edge },
 }));

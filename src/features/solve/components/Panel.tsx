@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { layout } from '../../../components/layout';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { size, space } from '../../../theme/tokens';
 
 /** What lies under or beside the board: content that scrolls, over buttons that stay in view. */
@@ -12,7 +12,7 @@ export function Panel({
   readonly buttons: ReactNode;
   readonly children: ReactNode;
 }): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.content]}>
@@ -23,7 +23,7 @@ export function Panel({
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   content: { gap: 6, paddingVertical: space.tight },
-  buttons: { paddingVertical: space.tight, borderTopWidth: size.border, borderColor: palette.line },
+  buttons: { paddingVertical: space.tight, borderTopWidth: size.border, borderColor: skin.line },
 }));

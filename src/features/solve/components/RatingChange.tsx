@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
-import { BAR_TEXT } from '../../../components/TopBar';
+import { BAR_TEXT } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { MOTION_MS } from '../../../theme/tokens';
 import type { Outcome } from '../../../training/scoring';
 
@@ -20,7 +20,7 @@ export function RatingChange({
 }): ReactNode {
   const { t } = useTranslation('solve');
   const formats = useFormats();
-  const color = usePalette().status[result].ink;
+  const color = useSkin().status[result].ink;
   const [stepsLeft, setStepsLeft] = useState(useReducedMotion() || !outcome.rated ? 0 : COUNT_STEPS);
   useEffect(() => {
     if (stepsLeft === 0) return;

@@ -4,8 +4,8 @@ import { type Puzzle, solverOf } from '../../../catalogue/puzzle';
 import { Disc } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { STATUS_ICONS } from '../../../components/statusIcons';
-import { formatDuration } from '../../../i18n/formats';
-import { usePalette } from '../../../theme/palette';
+import { stopwatchText } from '../../../i18n/formats';
+import { useSkin } from '../../../theme/skin';
 import type { Outcome } from '../../../training/scoring';
 import { type Play, resultOf } from '../../../training/solving/play';
 import { resultTitle } from '../wording';
@@ -22,21 +22,21 @@ interface Props {
 
 export function ResultHeadline({ puzzle, play, outcome }: Props): ReactNode {
   const { t } = useTranslation(['solve', 'common']);
-  const palette = usePalette();
+  const skin = useSkin();
   const result = resultOf(play);
 
   const caption = (): string => {
     if (!outcome || !result) return t(`common:toMove.${solverOf(puzzle)}`);
     const verdict = play.hinted && result === 'solved' ? t('result.withHint') : t(`common:status.${result}`);
     if (outcome.bestMs === undefined) return result === 'failed' ? t('result.saved') : verdict;
-    const time = formatDuration(outcome.bestMs);
+    const time = stopwatchText(outcome.bestMs);
     return outcome.newBest ? t('newBest', { time }) : `${verdict} · ${t('bestTime', { time })}`;
   };
 
   return (
     <Headline
       emblem={
-        <Disc color={result ? palette.status[result].ink : palette.actionInk}>
+        <Disc color={result ? skin.status[result].ink : skin.actionInk}>
           <Icon name={result ? STATUS_ICONS[result] : 'eye-outline'} size={28} tone="canvas" />
         </Disc>
       }

@@ -5,7 +5,7 @@ import type { ButtonProps } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, size, space, tinted } from '../../../theme/tokens';
 
 export type Action = Pick<ButtonProps, 'label' | 'testID' | 'onPress' | 'disabled'> & {
@@ -13,7 +13,7 @@ export type Action = Pick<ButtonProps, 'label' | 'testID' | 'onPress' | 'disable
 };
 
 export function RoundAction({ label, icon, ...touchable }: Action): ReactNode {
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Touchable {...touchable} style={styles.action}>
       <View style={[layout.centre, styles.raised, styles.disc]}>
@@ -28,19 +28,19 @@ export function RoundAction({ label, icon, ...touchable }: Action): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   action: { minWidth: 100, alignItems: 'center', gap: 10, paddingBottom: space.tight },
   raised: {
     borderRadius: radius.pill,
     borderWidth: size.border,
-    borderColor: palette.line,
-    backgroundColor: palette.raised,
+    borderColor: skin.line,
+    backgroundColor: skin.raised,
   },
   disc: {
     width: size.roundAction,
     height: size.roundAction,
-    borderColor: palette.actionInk,
-    boxShadow: `0 4px 0 ${tinted(palette.actionInk).borderColor}`,
+    borderColor: skin.actionInk,
+    boxShadow: `0 4px 0 ${tinted(skin.actionInk).borderColor}`,
   },
   caption: { paddingHorizontal: 10, paddingVertical: 2 },
 }));

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Square } from '../../../chess/square';
 import { layout } from '../../../components/layout';
-import { TOP_BAR_HEIGHT, TopBar } from '../../../components/TopBar';
+import { TITLE_BAR_HEIGHT, TitleBar } from '../../../components/TitleBar';
 import { usePlayer } from '../../../state/useApp';
 import type { Notation } from '../../../training/settings';
 import type { Session, SessionState } from '../session';
@@ -12,7 +12,7 @@ import { ResultHeadline } from './ResultHeadline';
 import { TaskHeadline } from './TaskHeadline';
 import { Timer } from './Timer';
 
-export const HEADER_HEIGHT = TOP_BAR_HEIGHT + HEADLINE_HEIGHT;
+export const HEADER_HEIGHT = TITLE_BAR_HEIGHT + HEADLINE_HEIGHT;
 
 export interface Heading {
   /** Follows the player's name above the title. */
@@ -34,9 +34,9 @@ export const SolveHeader = memo(function SolveHeader(props: Props): ReactNode {
   const { puzzle } = session;
   return (
     <View style={layout.column}>
-      <TopBar eyebrow={`${name} · ${context}`} title={title}>
+      <TitleBar overline={`${name} · ${context}`} title={title}>
         {session.scoring && <Timer session={session} />}
-      </TopBar>
+      </TitleBar>
       {progressBar}
       <View>
         {state.study ? (

@@ -6,7 +6,7 @@ import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { usePlayer } from '../../../state/useApp';
-import { paletteStyles, usePalette } from '../../../theme/palette';
+import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { resultOf } from '../../../training/solving/play';
 import type { Session } from '../session';
@@ -25,8 +25,8 @@ interface Props extends Heading {
 
 /** The one Solve screen, shared by practice, tests and review. */
 export function SolveView({ session, exits, ...heading }: Props): ReactNode {
-  const palette = usePalette();
-  const styles = useStyles();
+  const skin = useSkin();
+  const styles = useSheet();
   const settings = usePlayer((player) => player.settings);
   const { notation } = settings;
   const [promotingOn, setPromotingOn] = useState(NO_SQUARE);
@@ -49,7 +49,7 @@ export function SolveView({ session, exits, ...heading }: Props): ReactNode {
       backdrop={
         result && (
           <Glow
-            color={palette.status[result].ink}
+            color={skin.status[result].ink}
             x={isSideBySide ? 70 : 10}
             y={45}
             strength={0.18}
@@ -90,7 +90,7 @@ export function SolveView({ session, exits, ...heading }: Props): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   sideBySide: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,7 +98,7 @@ const useStyles = paletteStyles((palette) => ({
     paddingLeft: space.tight,
   },
   // Above the panel, for a piece that is dragged off the board.
-  frame: { zIndex: 1, alignItems: 'center', borderColor: palette.line, backgroundColor: palette.panel },
+  frame: { zIndex: 1, alignItems: 'center', borderColor: skin.line, backgroundColor: skin.panel },
   band: { borderTopWidth: size.border, borderBottomWidth: size.border },
   card: { borderWidth: size.border, borderRadius: radius.cell },
   side: { maxWidth: SIDE_PANEL_WIDTH, height: '100%', maxHeight: 720 },

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
+import { Button, GlyphButton } from '../../../components/Button';
 import { ask } from '../../../components/Dialog';
 import { layout } from '../../../components/layout';
 import { useFormats } from '../../../i18n/formats';
@@ -20,7 +20,7 @@ interface Props {
 
 function FlatAction(action: Action): ReactNode {
   return useLargeText() ? (
-    <IconButton {...action} style={styles.flat} />
+    <GlyphButton {...action} style={styles.flat} />
   ) : (
     <Button {...action} kind="secondary" style={styles.flat} />
   );

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
-import { formatDuration, useFormats } from '../../../i18n/formats';
-import { usePalette } from '../../../theme/palette';
+import { stopwatchText, useFormats } from '../../../i18n/formats';
+import { useSkin } from '../../../theme/skin';
 import type { Ticket } from '../../../training/scoring';
 
 export const StakeCard = memo(function StakeCard({ ticket }: { readonly ticket: Ticket }): ReactNode {
   const { t } = useTranslation('solve');
-  const { solved, failed } = usePalette().status;
+  const { solved, failed } = useSkin().status;
   const formats = useFormats();
   const { stake, rating, bestMs, puzzle } = ticket;
-  const bestTime = bestMs !== undefined && t('bestTime', { time: formatDuration(bestMs) });
+  const bestTime = bestMs !== undefined && t('bestTime', { time: stopwatchText(bestMs) });
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
-import { showToast } from '../../../components/Toast';
+import { Button, GlyphButton } from '../../../components/Button';
+import { remark } from '../../../components/Remark';
 import { useKey } from '../../../device/input';
 import { size } from '../../../theme/tokens';
 import { nextChoiceOfDefence, type Study } from '../../../training/solving/study';
@@ -25,11 +25,11 @@ export function StudyTools({ session, study, hasMistake }: Props): ReactNode {
   useKey('ArrowRight', stepOn);
   const inviteDefence = (choice: number): void => {
     session.stepTo(choice);
-    showToast(t('whatIf.invite'));
+    remark(t('whatIf.invite'));
   };
   return (
     <View style={styles.tools}>
-      <IconButton
+      <GlyphButton
         icon="chevron-back"
         label={t('moves.previous')}
         testID="step-back"
@@ -37,7 +37,7 @@ export function StudyTools({ session, study, hasMistake }: Props): ReactNode {
         style={styles.step}
         onPress={stepBack}
       />
-      <IconButton
+      <GlyphButton
         icon="chevron-forward"
         label={t('moves.next')}
         testID="step-on"
@@ -66,14 +66,14 @@ export function StudyTools({ session, study, hasMistake }: Props): ReactNode {
         />
       )}
       {view === 'solution' && hasMistake && (
-        <IconButton
+        <GlyphButton
           label={t('moves.yours')}
           icon="arrow-undo-outline"
           testID="solve-mistake"
           onPress={session.showMistake}
         />
       )}
-      <IconButton icon="swap-vertical" label={t('flipBoard')} testID="solve-flip" onPress={session.flip} />
+      <GlyphButton icon="swap-vertical" label={t('flipBoard')} testID="solve-flip" onPress={session.flip} />
     </View>
   );
 }

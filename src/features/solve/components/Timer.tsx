@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
-import { BAR_TEXT } from '../../../components/TopBar';
-import { formatDuration } from '../../../i18n/formats';
-import { paletteStyles } from '../../../theme/palette';
+import { BAR_TEXT } from '../../../components/TitleBar';
+import { stopwatchText } from '../../../i18n/formats';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
 import type { Session } from '../session';
 
@@ -15,13 +15,13 @@ const TICK_MS = 200;
 /** Ticks by itself, so that the passing time renders nothing else. */
 export function Timer({ session }: { readonly session: Session }): ReactNode {
   const { t } = useTranslation('solve');
-  const styles = useStyles();
+  const styles = useSheet();
   const [, setSeconds] = useState(0);
   useEffect(() => {
     const ticker = setInterval(() => setSeconds(Math.floor(session.activeMs() / 1000)), TICK_MS);
     return () => clearInterval(ticker);
   }, [session]);
-  const time = formatDuration(session.activeMs());
+  const time = stopwatchText(session.activeMs());
   return (
     <View accessible role="timer" aria-label={t('time', { time })} style={[layout.tightRow, styles.timer]}>
       <Icon name="stopwatch-outline" size={16} tone="inkSoft" />
@@ -32,12 +32,12 @@ export function Timer({ session }: { readonly session: Session }): ReactNode {
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   timer: {
     height: size.touch,
     paddingHorizontal: 12,
     borderRadius: radius.control,
     borderWidth: size.border,
-    borderColor: palette.line,
+    borderColor: skin.line,
   },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/Toast';
+import { remark } from '../../../components/Remark';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useApp, useAppStore } from '../../../state/useApp';
 import { nextPuzzle } from '../../../training/next';
@@ -26,7 +26,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
     const { player, clock } = store.getState();
     const next = player && nextPuzzle(player, place, clock.now(), puzzle);
     if (next) open(next);
-    else showToast(t(`common:noneLeft.${place.kind}`));
+    else remark(t(`common:noneLeft.${place.kind}`));
   };
   const returnToPlace = (): void => {
     if (place.kind === 'group') navigation.popTo('PuzzleMap', { level: place.level, theme: place.theme });

@@ -7,7 +7,7 @@ import { Tick } from '../../../components/Choice';
 import { layout } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Player } from '../../../training/player';
 import { countsOf } from '../../../training/progress';
@@ -21,7 +21,7 @@ interface Props {
 
 export function SourceChoice({ player: { profile, progress }, value, onChange }: Props): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
-  const { cardAccent } = usePalette();
+  const { cardAccent } = useSkin();
   const isStacked = useLargeText();
   const sources = {
     mistakes: {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
 import type { Test } from '../../../training/tests';
 
 /** A failed puzzle is hollow as well as red. */
 export function TestProgressBar({ test: { puzzles, answers, correct } }: { readonly test: Test }): ReactNode {
   const { t } = useTranslation('tests');
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <View
       accessible
@@ -32,13 +32,13 @@ export function TestProgressBar({ test: { puzzles, answers, correct } }: { reado
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   bar: { flexDirection: 'row', gap: 3, marginBottom: 6 },
-  step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: palette.line },
-  solved: { backgroundColor: palette.status.solved.ink },
+  step: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: skin.line },
+  solved: { backgroundColor: skin.status.solved.ink },
   failed: {
     borderWidth: size.border,
-    borderColor: palette.status.failed.ink,
-    backgroundColor: palette.status.failed.wash,
+    borderColor: skin.status.failed.ink,
+    backgroundColor: skin.status.failed.wash,
   },
 }));

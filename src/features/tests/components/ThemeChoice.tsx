@@ -10,7 +10,7 @@ import { LevelBars } from '../../../components/LevelBars';
 import { Section } from '../../../components/Section';
 import { ThemeTile } from '../../../components/Tile';
 import { Touchable } from '../../../components/Touchable';
-import { paletteStyles } from '../../../theme/palette';
+import { skinnedSheet } from '../../../theme/skin';
 import { size, space } from '../../../theme/tokens';
 import type { Player } from '../../../training/player';
 import { countsOf } from '../../../training/progress';
@@ -30,7 +30,7 @@ export function ThemeChoice({
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
-  const styles = useStyles();
+  const styles = useSheet();
   return (
     <Section label={t('themes')} note={t(`common:levels.${level}`)} noteIcon={<LevelBars level={level} />}>
       <Card style={styles.card}>
@@ -63,8 +63,8 @@ export function ThemeChoice({
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   card: { paddingVertical: 0 },
   row: { paddingVertical: space.tight },
-  divided: { borderTopWidth: size.border, borderColor: palette.line },
+  divided: { borderTopWidth: size.border, borderColor: skin.line },
 }));

@@ -8,7 +8,7 @@ import { ask } from '../../../components/Dialog';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
@@ -61,7 +61,7 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
   return (
     <Screen
       top={
-        <TopBar eyebrow={t('tests')} title={t('build')}>
+        <TitleBar overline={t('tests')} title={t('build')}>
           <Button
             kind="secondary"
             icon="time-outline"
@@ -70,7 +70,7 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
             style={styles.history}
             onPress={() => navigation.navigate('TestHistory')}
           />
-        </TopBar>
+        </TitleBar>
       }
       footer={
         <>

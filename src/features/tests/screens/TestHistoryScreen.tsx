@@ -7,21 +7,21 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { usePlayer } from '../../../state/useApp';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 
 export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
-  const accent = usePalette().cardAccent.tests;
+  const accent = useSkin().cardAccent.tests;
   const formats = useFormats();
   const history = usePlayer((player) => player.tests.history);
   return (
     <Screen
       selfScrolling={history.length > 0}
-      top={<TopBar eyebrow={t('tests')} title={t('history.title')} />}
+      top={<TitleBar overline={t('tests')} title={t('history.title')} />}
     >
       {history.length === 0 ? (
         <Notice

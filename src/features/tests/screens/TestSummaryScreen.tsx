@@ -13,24 +13,24 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { STATUS_ICONS } from '../../../components/statusIcons';
 import { IconTile } from '../../../components/Tile';
-import { TopBar } from '../../../components/TopBar';
+import { TitleBar } from '../../../components/TitleBar';
 import { TrendPill } from '../../../components/TrendPill';
-import { formatDuration, useFormats } from '../../../i18n/formats';
+import { stopwatchText, useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
-import { usePalette } from '../../../theme/palette';
+import { useSkin } from '../../../theme/skin';
 import { radius, space } from '../../../theme/tokens';
 import { TestProgressBar } from '../components/TestProgressBar';
 import { useTest } from '../useTest';
 
 export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummary'>): ReactNode {
   const { t } = useTranslation(['tests', 'common', 'solve']);
-  const palette = usePalette();
+  const skin = useSkin();
   const formats = useFormats();
   const test = useTest(route.params.testId);
   const totalMs = test.answers.reduce((sum, { activeMs }) => sum + activeMs, 0);
   return (
     <Screen
-      top={<TopBar eyebrow={formats.dateAndTime(test.createdAt)} title={t('summary.title')} />}
+      top={<TitleBar overline={formats.dateAndTime(test.createdAt)} title={t('summary.title')} />}
       footer={
         <Button
           label={t('summary.done')}
@@ -41,7 +41,7 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
       }
     >
       <Card style={styles.score}>
-        <Glow color={palette.cardAccent.tests} y={0} strength={0.2} />
+        <Glow color={skin.cardAccent.tests} y={0} strength={0.2} />
         <View style={layout.centre}>
           <AppText variant="label" tone="inkSoft">
             {t('summary.score')}
@@ -54,8 +54,8 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
         <View style={[layout.wrap, layout.centre]}>
           <Pill
             icon="stopwatch-outline"
-            label={t('solve:time', { time: formatDuration(totalMs) })}
-            accent={palette.inkSoft}
+            label={t('solve:time', { time: stopwatchText(totalMs) })}
+            accent={skin.inkSoft}
           />
           {test.answers.some(({ rated }) => rated) && <TrendPill change={test.ratingDelta} />}
         </View>
@@ -63,12 +63,12 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
       <Section label={t(`source.${test.source}`)} note={t('summary.reviewHint')}>
         {test.answers.map(({ puzzle, solved, activeMs, rated, ratingDelta }) => {
           const status = solved ? 'solved' : 'failed';
-          const facts = [t(`common:status.${status}`), formatDuration(activeMs)];
+          const facts = [t(`common:status.${status}`), stopwatchText(activeMs)];
           if (rated) facts.push(formats.ratingChange(ratingDelta, !solved));
           return (
             <Row
               key={puzzle.id}
-              leading={<IconTile icon={STATUS_ICONS[status]} accent={palette.status[status].ink} />}
+              leading={<IconTile icon={STATUS_ICONS[status]} accent={skin.status[status].ink} />}
               title={`${t('common:mateIn', { length: mateLength(puzzle) })} · ${t('common:puzzleNumber', { number: puzzle.indexInGroup })}`}
               caption={facts.join(' · ')}
               testID="test-answer"

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { paletteStyles } from '../theme/palette';
+import { skinnedSheet } from '../theme/skin';
 import { space } from '../theme/tokens';
 import { useAnnouncement } from './Announcement';
 import { AppText } from './AppText';
@@ -12,42 +12,42 @@ import { layout } from './layout';
 
 const SHOWN_MS = 4000;
 
-const useToast = create<{ readonly message?: string }>(() => ({}));
+const useLastRemark = create<{ readonly message?: string }>(() => ({}));
 
-export function showToast(message: string): void {
-  useToast.setState({ message });
+export function remark(message: string): void {
+  useLastRemark.setState({ message });
 }
 
 /** Lies over the top bar, where it hides neither the board nor the main button, and lets touches through. */
-export function ToastHost(): ReactNode {
-  const styles = useStyles();
+export function RemarkHost(): ReactNode {
+  const styles = useSheet();
   const insets = useSafeAreaInsets();
-  const toast = useToast();
-  useAnnouncement(toast.message);
+  const lastRemark = useLastRemark();
+  useAnnouncement(lastRemark.message);
   useEffect(() => {
-    if (!toast.message) return;
-    const timer = setTimeout(() => useToast.setState({ message: undefined }), SHOWN_MS);
+    if (!lastRemark.message) return;
+    const timer = setTimeout(() => useLastRemark.setState({ message: undefined }), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
-  if (!toast.message) return null;
+  }, [lastRemark]);
+  if (!lastRemark.message) return null;
   return (
     <View style={[layout.column, styles.host, { top: insets.top + space.hair }]}>
-      <Card role="alert" style={[layout.roomyRow, styles.toast]}>
+      <Card role="alert" style={[layout.roomyRow, styles.card]}>
         <Icon name="information-circle-outline" tone="actionInk" />
         <AppText variant="control" style={layout.fill}>
-          {toast.message}
+          {lastRemark.message}
         </AppText>
       </Card>
     </View>
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
+const useSheet = skinnedSheet((skin) => ({
   host: { position: 'absolute', pointerEvents: 'none' },
-  toast: {
+  card: {
     minHeight: 56,
     paddingVertical: space.tight,
-    backgroundColor: palette.lifted,
-    borderColor: palette.lineStrong,
+    backgroundColor: skin.lifted,
+    borderColor: skin.lineStrong,
   },
 }));

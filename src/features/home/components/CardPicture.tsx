@@ -2,9 +2,9 @@ import { memo, type ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { PieceShapes } from '../../../board/PieceShapes';
 import { Role } from '../../../chess/piece';
-import { type Palette, usePalette } from '../../../theme/palette';
+import { type Skin, useSkin } from '../../../theme/skin';
 
-export type CardName = keyof Palette['cardAccent'];
+export type CardName = keyof Skin['cardAccent'];
 
 const PIECE_FOOT = { x: 50, y: 91 };
 
@@ -19,7 +19,7 @@ function standing(role: Role, x: number, y: number, scale: number, tilt = 0): Re
   );
 }
 
-const SCENES: Record<CardName, (accent: string, palette: Palette) => ReactNode> = {
+const SCENES: Record<CardName, (accent: string, skin: Skin) => ReactNode> = {
   themes: () => (
     <>
       {standing(Role.Rook, 40, 82, 0.66)}
@@ -33,7 +33,7 @@ const SCENES: Record<CardName, (accent: string, palette: Palette) => ReactNode> 
       {standing(Role.King, 110, 58, 0.8, -78)}
     </>
   ),
-  tests: (accent, palette) => (
+  tests: (accent, skin) => (
     <>
       {standing(Role.Knight, 45, 82, 0.74)}
       <Rect x={80} y={20} width={18} height={18} rx={6} fill={accent} />
@@ -42,7 +42,7 @@ const SCENES: Record<CardName, (accent: string, palette: Palette) => ReactNode> 
       <Path
         d="M85 29l3 3l5 -6M85 51l3 3l5 -6"
         fill="none"
-        stroke={palette.canvas}
+        stroke={skin.canvas}
         strokeWidth={2.2}
         strokeLinecap="round"
       />
@@ -76,11 +76,11 @@ const SCENES: Record<CardName, (accent: string, palette: Palette) => ReactNode> 
   ),
 };
 
-export const CardArt = memo(function CardArt({ name }: { readonly name: CardName }): ReactNode {
-  const palette = usePalette();
+export const CardPicture = memo(function CardPicture({ name }: { readonly name: CardName }): ReactNode {
+  const skin = useSkin();
   return (
     <Svg width={160} height={96} aria-hidden>
-      {SCENES[name](palette.cardAccent[name], palette)}
+      {SCENES[name](skin.cardAccent[name], skin)}
     </Svg>
   );
 });

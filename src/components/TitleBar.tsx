@@ -3,29 +3,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { IconButton } from './Button';
+import { GlyphButton } from './Button';
 import { layout } from './layout';
 
-export const TOP_BAR_HEIGHT = 64;
+export const TITLE_BAR_HEIGHT = 64;
 
 /** Bars never scroll away, so their text grows less than the rest. */
 export const BAR_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
 
 interface Props {
-  readonly eyebrow: string;
+  readonly overline: string;
   readonly title: string;
   /** Stands where the back button would. */
   readonly leading?: ReactNode;
   readonly children?: ReactNode;
 }
 
-export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode {
+export function TitleBar({ overline, title, leading, children }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={[layout.roomyRow, styles.bar]}>
       {leading ?? (
-        <IconButton
+        <GlyphButton
           icon="chevron-back"
           label={t('back')}
           testID="back"
@@ -34,7 +34,7 @@ export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode 
       )}
       <View style={layout.fill}>
         <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
-          {eyebrow}
+          {overline}
         </AppText>
         <AppText variant="title" role="heading" {...BAR_TEXT} numberOfLines={2}>
           {title}
@@ -46,5 +46,5 @@ export function TopBar({ eyebrow, title, leading, children }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: TOP_BAR_HEIGHT },
+  bar: { minHeight: TITLE_BAR_HEIGHT },
 });
