@@ -32,8 +32,8 @@ function flecksOf(color: number, colors: number): string {
 
 /** Paper flecks that spread from the middle once, and settle. */
 function Flecks(): ReactNode {
-  const { cardAccent, themeAccent } = useSkin();
-  const colors = [cardAccent.star, cardAccent.learn, themeAccent.M2, themeAccent.M5P];
+  const { star, status, themeAccent } = useSkin();
+  const colors = [star, status.solved.ink, themeAccent.M2, themeAccent.M5P];
   const spread = useSharedValue(0);
   useEffect(() => {
     spread.set(withTiming(1, { duration: SETTLE_MS, easing: Easing.out(Easing.cubic) }));

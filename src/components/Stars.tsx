@@ -20,7 +20,7 @@ interface Props {
 export function Stars({ count, size = 15 }: Props): ReactNode {
   const { t } = useTranslation();
   const skin = useSkin();
-  const gold = skin.cardAccent.star;
+  const gold = skin.star;
   return (
     <View accessible role="img" aria-label={t('stars', { earned: count })}>
       <Svg width={size * 3} height={size} viewBox={`0 0 ${SIDE * 3} ${SIDE}`} aria-hidden>
