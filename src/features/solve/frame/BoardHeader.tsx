@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { GlyphButton } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+import { TitleBar } from '../../../components/TitleBar';
+import { HEADER_HEIGHT } from './arrangement';
+import { Caption } from './Caption';
+import { FittedLine } from './FittedLine';
+import { useArrangement } from './useArrangement';
+
+const STRIP_HEIGHT = 4;
+/** The mono face at the size of a figure. */
+const FIGURE_GLYPH_WIDTH = 8.5;
+
+/** What stands at the end of the headline, such as "Mate in 2" or the change of rating. */
+export interface KeyFigure {
+  /** All that one header row has room for. */
+  readonly text: string;
+  readonly color: string;
+  readonly testID?: string;
+  /** How two header rows show it. */
+  readonly inFull: ReactNode;
+}
+
+export interface BoardHeaderProps {
+  readonly overline: string;
+  readonly title: string;
+  /** Stands for the overline and the title in one header row. The title, unless given. */
+  readonly briefTitle?: string;
+  /** Stands where the back button would. */
+  readonly leading?: ReactNode;
+  /** At the end of the title bar: a clock, or up to two square buttons. */
+  readonly controls?: ReactNode;
+  /** A `StepStrip`. Its place is always kept. */
+  readonly strip?: ReactNode;
+  readonly emblem: ReactNode;
+  readonly headline: string;
+  /** It may end in a tagged move, as in a note. */
+  readonly caption: string;
+  /** Stands before the caption. */
+  readonly time?: string;
+  readonly figure?: KeyFigure;
+}
+
+/** The title bar and the headline, at a height that no content changes. */
+export function BoardHeader(props: BoardHeaderProps): ReactNode {
+  const { overline, title, briefTitle = title, leading, controls, emblem, headline, figure } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasOneHeaderRow, panelWidth } = useArrangement();
+  const [room, setRoom] = useState(panelWidth);
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
+    // A browser gives a covered screen no width.
+    if (nativeEvent.layout.width > 0) setRoom(nativeEvent.layout.width);
+  };
+  const strip = <View style={styles.strip}>{props.strip}</View>;
+
+  if (hasOneHeaderRow) {
+    const figureWidth = figure ? (figure.text.length + 1) * FIGURE_GLYPH_WIDTH : 0;
+    return (
+      <View style={styles.oneRow}>
+        <View style={[layout.row, layout.fill]}>
+          {leading ?? (
+            <GlyphButton icon="chevron-back" label={t('back')} testID="back" onPress={navigation.goBack} />
+          )}
+          <View style={layout.fill} onLayout={measure}>
+            <FittedLine text={briefTitle} room={room} variant="micro" tone="inkQuiet" role="heading" />
+            <View style={[layout.row, styles.closeSet]}>
+              <FittedLine text={headline} room={room - figureWidth} variant="title" testID="solve-title" />
+              {figure && (
+                <AppText
+                  variant="figure"
+                  color={figure.color}
+                  testID={figure.testID}
+                  allowFontScaling={false}
+                >
+                  {figure.text}
+                </AppText>
+              )}
+            </View>
+            <Caption text={props.caption} time={props.time} room={room} variant="micro" />
+          </View>
+          {controls && <View style={layout.tightRow}>{controls}</View>}
+        </View>
+        {strip}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.twoRows}>
+      <View style={styles.bar}>
+        <TitleBar overline={overline} title={title} leading={leading}>
+          {controls}
+        </TitleBar>
+      </View>
+      {strip}
+      <View style={[layout.row, layout.fill]}>
+        {emblem}
+        <View style={[layout.fill, styles.underTitle]} onLayout={measure}>
+          <FittedLine text={headline} room={room} variant="headline" testID="solve-title" />
+          <Caption text={props.caption} time={props.time} room={room} variant="caption" />
+        </View>
+        {figure?.inFull}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  oneRow: { height: HEADER_HEIGHT.oneRow, paddingBottom: 1 },
+  twoRows: { height: HEADER_HEIGHT.twoRows },
+  bar: { height: 54, justifyContent: 'center' },
+  strip: { height: STRIP_HEIGHT },
+  closeSet: { marginVertical: -2 },
+  underTitle: { marginLeft: 4 },
+});

@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Announcement } from '../../../components/Announcement';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { spokenMove } from '../../../i18n/notation';
+import { skinnedSheet } from '../../../theme/skin';
+import { radius } from '../../../theme/tokens';
+import { NoteText } from '../../coach/components/NoteText';
+import { type Note, plainText } from '../../coach/note';
+import { NoteHead, type NoteHeadProps } from './NoteHead';
+import { useArrangement } from './useArrangement';
+import { useOverflow } from './useOverflow';
+
+interface Props extends NoteHeadProps {
+  readonly testID?: string;
+}
+
+export function NoteAnnouncement({ note }: { readonly note: Note }): ReactNode {
+  const { t } = useTranslation();
+  return <Announcement message={plainText(note.text, (san) => spokenMove(san, t))} />;
+}
+
+/** Takes the height that the panel has left. A screen reader says each new note. */
+export function NoteCard({ note, action, onPattern, testID = 'note' }: Props): ReactNode {
+  const styles = useSheet();
+  const { isTight } = useArrangement();
+  const { hasMoreAfter, watchers } = useOverflow('height');
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [note.text]);
+  const hasPatterns = Boolean(note.patterns?.length);
+  const hasHead = !isTight && (hasPatterns || Boolean(note.pill ?? note.label ?? action));
+  return (
+    <Card style={styles.card} testID="note-card">
+      <ScrollView ref={scroller} tabIndex={0} {...watchers} contentContainerStyle={styles.content}>
+        {hasHead && <NoteHead note={note} action={action} onPattern={onPattern} />}
+        <View style={hasHead ? styles.underHead : styles.alone}>
+          <NoteText text={note.text} testID={testID} />
+        </View>
+        {isTight && hasPatterns && (
+          <View style={styles.foot}>
+            <NoteHead note={{ text: note.text, patterns: note.patterns }} onPattern={onPattern} />
+          </View>
+        )}
+      </ScrollView>
+      {hasMoreAfter && (
+        <View style={styles.more} testID="note-more">
+          <Icon name="chevron-down" size={14} tone="actionInk" />
+        </View>
+      )}
+      <NoteAnnouncement note={note} />
+    </Card>
+  );
+}
+
+const useSheet = skinnedSheet((skin) => ({
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  content: { flexGrow: 1, paddingLeft: 12, paddingRight: 8 },
+  underHead: { marginTop: -3, paddingBottom: 6 },
+  alone: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
+  foot: { marginTop: -10 },
+  more: {
+    position: 'absolute',
+    right: 4,
+    bottom: 4,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: skin.lifted,
+    pointerEvents: 'none',
+  },
+}));

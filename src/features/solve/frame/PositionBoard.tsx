@@ -1,0 +1,73 @@
+import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { View } from 'react-native';
+import { Board } from '../../../board/Board';
+import type { Mark } from '../../../board/types';
+import type { Ply } from '../../../chess/line';
+import type { Move } from '../../../chess/move';
+import { Color, opposite } from '../../../chess/piece';
+import type { Position } from '../../../chess/position';
+import type { Square } from '../../../chess/square';
+import { marksOfPly } from '../../../components/plyMarks';
+import { usePlayer } from '../../../state/useApp';
+import { offersIn } from '../boardContents';
+import { PositionInWords } from './PositionInWords';
+import { useArrangement } from './useArrangement';
+import { type BoardResult, useBoardFeedback } from './useBoardFeedback';
+
+export interface PositionBoardProps {
+  readonly position: Position;
+  /** The move that led to the position. It is marked, and slides and sounds when it is new. */
+  readonly lastPly?: Ply;
+  /** Besides those of the last move and the check. */
+  readonly marks?: readonly Mark[];
+  /** The player's side, which is at the bottom if their settings say so. */
+  readonly side: Color;
+  readonly isFlipped?: boolean;
+  /** Given while the side to move may move. */
+  readonly onMove?: (move: Move) => void;
+  /** The other side is about to move. The player may already take up a piece. */
+  readonly isWaiting?: boolean;
+  /** Is heard and felt when it arrives. */
+  readonly result?: BoardResult;
+  readonly onPromoting?: (square: Square) => void;
+}
+
+const ignore = (): void => {};
+
+/** Any position, with the rules of chess and the player's settings, at the size that the window gives. */
+export function PositionBoard(props: PositionBoardProps): ReactNode {
+  const { position, lastPly, marks, side, isFlipped, onMove, result, onPromoting = ignore } = props;
+  const { autoFlip, coordinates, input } = usePlayer((player) => player.settings);
+  const { squareSize } = useArrangement();
+  const expectOwnMove = useBoardFeedback(lastPly, result);
+  const canMove = onMove !== undefined;
+  const offers = useMemo(() => (canMove ? offersIn(position) : []), [canMove, position]);
+  const allMarks = useMemo(() => {
+    const isMarkedWrong = marks?.some(({ kind }) => kind === 'wrong');
+    return [...(lastPly && !isMarkedWrong ? marksOfPly(lastPly) : []), ...(marks ?? [])];
+  }, [lastPly, marks]);
+  const play = useCallback(
+    (move: Move) => {
+      expectOwnMove();
+      onMove?.(move);
+    },
+    [expectOwnMove, onMove],
+  );
+  const bottom = autoFlip ? side : Color.White;
+  return (
+    <View>
+      <PositionInWords position={useDeferredValue(position)} />
+      <Board
+        pieces={position.board}
+        offers={offers}
+        marks={allMarks}
+        bottom={isFlipped ? opposite(bottom) : bottom}
+        squareSize={squareSize}
+        coordinates={coordinates}
+        input={input}
+        onMove={play}
+        onPromoting={onPromoting}
+      />
+    </View>
+  );
+}
