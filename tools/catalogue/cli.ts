@@ -4,6 +4,7 @@ import { compareCommand } from './commands/compare';
 import { importCommand } from './commands/import';
 import { mineCommand } from './commands/mine';
 import { rateCommand } from './commands/rate';
+import { retagCommand } from './commands/retag';
 import { tagCommand } from './commands/tag';
 import { trainCommand } from './commands/train';
 import { verifyCommand } from './commands/verify';
@@ -18,6 +19,7 @@ const verbs = [
   trainCommand,
   rateCommand,
   tagCommand,
+  retagCommand,
   importCommand,
 ];
 for (const verb of verbs) program.addCommand(verb);

@@ -11,8 +11,20 @@ export const NAMED_MATES = [
   'epauletteMate',
   'swallowstailMate',
   'operaMate',
+  'pillsburysMate',
+  'morphysMate',
+  'cornerMate',
+  'killBoxMate',
+  'triangleMate',
+  'vukovicMate',
+  'blindSwineMate',
+  'balestraMate',
   'damianoMate',
   'ladderMate',
+  'lolliMate',
+  'grecoMate',
+  'anderssenMate',
+  'blackburneMate',
 ] as const;
 
 export const MOTIFS = ['sacrifice', 'quietMove', 'discoveredCheck', 'doubleCheck', 'promotion'] as const;

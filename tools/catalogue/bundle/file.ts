@@ -72,7 +72,7 @@ export function readRecords(path: string): Records {
 }
 
 /** One record a line. The rename means that an interrupted build leaves the old bundle whole. */
-export function writeBundle(path: string, puzzles: readonly Puzzle[]): void {
+export function writeBundle(path: string, puzzles: readonly PuzzleRecord[]): void {
   const draft = `${path}.draft`;
   writeFileSync(draft, `[\n${puzzles.map((puzzle) => JSON.stringify(puzzle)).join(',\n')}\n]\n`);
   renameSync(draft, path);
