@@ -22,6 +22,7 @@ const SCREEN_LAYERS = [
   'i18n',
   'board',
   'components',
+  'navigation',
   'features',
   'startup',
 ];
@@ -42,7 +43,7 @@ function importRules(layer) {
   if (above.length > 0) patterns.push({ regex: importsFrom(above), message: `It lies above ${layer}/.` });
   if (RULE_LAYERS.includes(layer)) {
     patterns.push({
-      regex: '^(react|@?expo|zustand|@react-navigation)|/navigation/',
+      regex: '^(react|@?expo|zustand|@react-navigation)',
       message: 'Rules hold no React.',
     });
   }
@@ -89,8 +90,7 @@ module.exports = [
   },
   ...LAYERS.map((layer) => ({
     files: [`src/${layer}/**`],
-    // The locale registry gathers the strings of every feature.
-    ignores: [...TESTS, 'src/i18n/resources.ts'],
+    ignores: TESTS,
     rules: importRules(layer),
   })),
 ];

@@ -8,8 +8,9 @@ import { type SavedPlayer, withoutHistory } from '../src/training/player';
 import { newProfile, type Profile } from '../src/training/profile';
 import { stakeFor } from '../src/training/rating';
 import { ratingChange } from '../src/training/scoring';
-import { planContents } from '../src/training/testBuilder';
-import type { TestPlan } from '../src/training/tests';
+import { testOf } from '../src/training/testBuilder';
+import { mapOf } from '../src/training/practiceSource';
+import type { RunPlan } from '../src/training/runPlan';
 import { randomId, seededRandom } from '../test/fakes/seeded';
 
 export interface HistoryOptions {
@@ -87,15 +88,19 @@ function playOut(plays: readonly Play[], profile: Profile, now: number, random: 
       result,
     );
     rating += change.ratingDelta;
+    const startedAt = Math.round(profile.createdAt + (index + 1) * interval);
+    const activeMs = Math.round(puzzle.mateIn * (4_000 + 30_000 * random() ** 2));
     return {
       id: randomId(random),
       puzzleId: puzzle.id,
-      startedAt: Math.round(profile.createdAt + (index + 1) * interval),
-      activeMs: Math.round(puzzle.mateIn * (4_000 + 30_000 * random() ** 2)),
+      startedAt,
+      endedAt: startedAt + activeMs,
+      activeMs,
       result,
       hinted: false,
       ...change,
-      testId: undefined,
+      runId: undefined,
+      wrongMove: undefined,
     };
   });
 }
@@ -131,19 +136,22 @@ export function generateHistory(catalogue: Catalogue, options: HistoryOptions): 
   const attempts = playOut(plays, profile, now, random);
 
   const rated = attempts.filter((attempt) => attempt.rated);
-  const plans = testStarts(firstTries, options).map((start): TestPlan => ({
+  const plans = testStarts(firstTries, options).map((start): RunPlan => ({
     id: randomId(random),
-    ...planContents('new', order.slice(start, start + TEST_SIZE)),
+    ...testOf('new', order.slice(start, start + TEST_SIZE)),
     createdAt: rated[start]?.startedAt ?? now,
   }));
   const testIds = new Map(plans.flatMap((plan) => plan.puzzleIds.map((id) => [id, plan.id] as const)));
   const upcoming = order[firstTries + (options.openTest ? TEST_SIZE : 0)];
   return {
     ...withoutHistory({ ...profile, avatar: slot, level: upcoming?.level ?? profile.level }),
-    bookmark: upcoming && firstTries > 0 ? { puzzleId: upcoming.id, results: 0 } : undefined,
+    bookmarks:
+      upcoming && firstTries > 0
+        ? [{ source: mapOf(upcoming), level: upcoming.level, puzzleId: upcoming.id, results: 0 }]
+        : [],
     attempts: attempts.map((attempt) =>
-      attempt.rated ? { ...attempt, testId: testIds.get(attempt.puzzleId) } : attempt,
+      attempt.rated ? { ...attempt, runId: testIds.get(attempt.puzzleId) } : attempt,
     ),
-    testEvents: plans,
+    runEvents: plans,
   };
 }

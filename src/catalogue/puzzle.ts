@@ -7,21 +7,27 @@ export const LEVELS = ['INT', 'ADV', 'HIGH'] as const;
 export type Theme = (typeof THEMES)[number];
 export type Level = (typeof LEVELS)[number];
 
-export interface Puzzle {
+/** A mate to find: a puzzle of the catalogue, or an exercise. */
+export interface Problem {
   readonly id: string;
   /** The position before the opponent's set-up move. */
   readonly fen: string;
   /** In UCI; the first is the opponent's set-up move. */
   readonly moves: readonly string[];
+  readonly difficulty: number;
+  /** Absent when it shows no named mate or motif. */
+  readonly tags?: readonly Tag[];
+}
+
+export interface Puzzle extends Problem {
   /** Capped at 6: `mateLength` gives the true length. */
   readonly mateIn: number;
-  readonly difficulty: number;
   readonly theme: Theme;
   readonly level: Level;
   readonly indexInGroup: number;
-  /** Absent when the puzzle shows no named mate or motif. */
-  readonly tags?: readonly Tag[];
 }
+
+export const isPuzzle = (problem: Problem): problem is Puzzle => 'indexInGroup' in problem;
 
 export const LEVEL_BANDS: Readonly<Record<Level, { readonly from: number; readonly to: number }>> = {
   INT: { from: 1200, to: 1799 },

@@ -1,14 +1,22 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { flatten } from '../../test/flatten';
 import { stopwatchText, formatsFor } from './formats';
 import { languageFor } from './language';
 import { spokenMove } from './notation';
-import { RESOURCES } from './resources';
 import { createTranslator } from './translator';
 
 const [english, spanish] = ['en', 'es'].map((language) => {
   const { t } = createTranslator(language);
   return { t, ...formatsFor(language, t) };
 });
+
+const stringsIn = (language: string) =>
+  Object.fromEntries(
+    readdirSync('src', { recursive: true, encoding: 'utf8' })
+      .filter((file) => new RegExp(`\\b${language}\\.json$`).test(file))
+      .map((file) => [file.replace(/..\.json$/, ''), JSON.parse(readFileSync(`src/${file}`, 'utf8'))]),
+  );
+const RESOURCES = { en: stringsIn('en'), es: stringsIn('es') };
 
 const variablesByKey = (strings) =>
   Object.fromEntries(

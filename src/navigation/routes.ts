@@ -1,39 +1,25 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Puzzle } from '../catalogue/puzzle';
-import type { Group } from '../training/nearest';
-import type { Place } from '../training/next';
-import type { TestSource } from '../training/tests';
+import type { ComponentType } from 'react';
 
-export type Routes = {
-  Profiles: undefined;
-  ProfileEditor: { profileId?: string };
-  Home: undefined;
-  Level: undefined;
-  Themes: undefined;
-  PuzzleMap: Group;
-  Practice: { puzzleId: string; place: Place };
-  Mistakes: undefined;
-  TestBuilder: { source: TestSource };
-  TestRunner: { testId: string };
-  TestSummary: { testId: string };
-  TestReview: { testId: string; index: number };
-  TestHistory: undefined;
-  Progress: undefined;
-  Settings: undefined;
-  About: undefined;
-  Licences: undefined;
-};
+/** Each screen's parameters by its name. A feature adds its own, in its `feature.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by declaration merging
+export interface Routes {}
 
-export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type RouteList = { [Name in keyof Routes]: Routes[Name] };
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RouteList, Name>;
+
+export type Screens = { readonly [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+
+export interface ScreenSet {
+  readonly screens?: Screens;
+  /** On these, a drag from the edge file must not start the back swipe. */
+  readonly boardScreens?: Screens;
+}
 
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation is given its types
     interface RootParamList extends Routes {}
   }
-}
-
-/** Opens a puzzle as part of its own group. */
-export function inItsGroup({ id, level, theme }: Puzzle): Routes['Practice'] {
-  return { puzzleId: id, place: { kind: 'group', level, theme } };
 }

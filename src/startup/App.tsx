@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { boardLocales } from '../board/locales';
+import { FEATURES } from '../features/registry';
 import { DeviceContext, type DeviceServices } from '../features/solve/deviceServices';
 import { createTranslator } from '../i18n/translator';
 import { createAppStore } from '../state/appStore';
@@ -11,9 +13,11 @@ import { Shell } from './Shell';
 /** All that the app takes from the world outside it. */
 export type Services = StoreServices & DeviceServices;
 
+const LOCALES = [boardLocales, ...FEATURES.map(({ locales }) => locales)];
+
 export function App({ services }: { readonly services: Services }): ReactNode {
   const [store] = useState(() => createAppStore(services));
-  const [translator] = useState(() => createTranslator(services.device.locale));
+  const [translator] = useState(() => createTranslator(services.device.locale, LOCALES));
   return (
     <AppStoreContext value={store}>
       <DeviceContext value={services}>

@@ -9,6 +9,7 @@ import { remark, RemarkHost } from '../components/Remark';
 import { CrashGuard } from '../features/recovery/components/CrashGuard';
 import { RepairReportScreen } from '../features/recovery/screens/RepairReportScreen';
 import { RepairScreen } from '../features/recovery/screens/RepairScreen';
+import { FEATURES } from '../features/registry';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useApp } from '../state/useApp';
 import { SkinContext } from '../theme/skin';
@@ -19,8 +20,13 @@ import { useChosenSkin } from './useChosenSkin';
 function Content(): ReactNode {
   const phase = useApp((state) => state.phase);
   const report = useApp((state) => state.repairReport);
+  const hasPlayer = useApp((state) => state.player !== undefined);
   if (phase !== 'ready') return <RepairScreen />;
-  return report ? <RepairReportScreen report={report} /> : <AppNavigator />;
+  return report ? (
+    <RepairReportScreen report={report} />
+  ) : (
+    <AppNavigator sets={FEATURES} firstScreen={hasPlayer ? 'Home' : 'Profiles'} />
+  );
 }
 
 /** Keeps the splash screen up until the storage and the fonts are in. */

@@ -1,10 +1,14 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { launch, type LaunchedApp, relaunch } from '../../test/storage/launch';
 import { indexCatalogue } from '../catalogue/catalogue';
-import { continuePuzzle } from '../training/continue';
+import { continuation } from '../training/continue';
 import { countsOf } from '../training/progress';
 import type { TestRequest } from '../training/testBuilder';
-import { findTest } from '../training/tests';
+import { PRACTICE } from '../../test/fakes/fakePlayer';
+import { scoreOf } from '../training/attempt';
+import { mapOf } from '../training/practiceSource';
+import { awaitedIn } from '../training/runs';
+import { finishedTests, openTest } from '../training/tests';
 
 const catalogue = fakeCatalogue(4);
 const [easy, , , even] = catalogue.group('INT', 'M1');
@@ -45,11 +49,11 @@ describe('profiles', () => {
     const benId = app.addProfile('Ben');
     app.actions.chooseProfile(benId);
     app.play(easy, 'solved');
-    const ticket = app.actions.beginAttempt(even);
+    const open = app.actions.beginAttempt(even, PRACTICE);
     await app.store.flush();
 
     app.actions.deleteProfile(benId);
-    app.actions.recordAttempt(ticket, { result: 'abandoned', activeMs: 1 });
+    app.actions.recordAttempt(open, { result: 'abandoned', activeMs: 1 });
     await app.store.flush();
 
     expect(app.player()).toBeUndefined();
@@ -59,54 +63,57 @@ describe('profiles', () => {
 
 describe('attempts', () => {
   test('the first is rated by its stake, and a repeat only sets a better time', () => {
-    expect(app.actions.beginAttempt(even)).toMatchObject({
+    expect(app.actions.beginAttempt(even, PRACTICE)).toMatchObject({
       stake: { gain: 100, loss: 100 },
       hintsAllowed: false,
     });
     expect(app.play(even, 'solved', 40_000.4)).toEqual({
-      rated: true,
-      ratingDelta: 100,
+      attempt: expect.objectContaining({ rated: true, ratingDelta: 100 }),
       rating: 15_100,
       bestMs: 40_000,
       newBest: false,
     });
 
-    expect(app.actions.beginAttempt(even)).toMatchObject({
+    expect(app.actions.beginAttempt(even, PRACTICE)).toMatchObject({
       stake: undefined,
       bestMs: 40_000,
       hintsAllowed: true,
     });
-    expect(app.actions.beginAttempt(even, 'a test').hintsAllowed).toBe(false);
+    expect(app.actions.beginAttempt(even, { rated: true, hints: false }).hintsAllowed).toBe(false);
     expect(app.play(even, 'solved', 25_000)).toEqual({
-      rated: false,
-      ratingDelta: 0,
+      attempt: expect.objectContaining({ rated: false, ratingDelta: 0 }),
       rating: 15_100,
       bestMs: 25_000,
       newBest: true,
     });
     expect(app.play(even, 'solved', 30_000)).toMatchObject({ bestMs: 25_000, newBest: false });
+    app.play(even, 'solved', 20_900);
+    expect(app.play(even, 'solved', 20_100)).toMatchObject({ bestMs: 20_100, newBest: false });
   });
 
-  test('a ticket ends once, and a second one for the same puzzle is not rated', async () => {
-    const [ticket, spare] = [app.actions.beginAttempt(even), app.actions.beginAttempt(even)];
-    const outcome = app.actions.recordAttempt(ticket, { result: 'solved', activeMs: 1 });
+  test('an attempt ends once, and a second one for the same puzzle is not rated', async () => {
+    const [open, spare] = [
+      app.actions.beginAttempt(even, PRACTICE),
+      app.actions.beginAttempt(even, PRACTICE),
+    ];
+    const outcome = app.actions.recordAttempt(open, { result: 'solved', activeMs: 1 });
 
-    expect(app.actions.recordAttempt(ticket, { result: 'abandoned', activeMs: 2 })).toBe(outcome);
-    expect(app.actions.recordAttempt(spare, { result: 'failed', activeMs: 3 }).rated).toBe(false);
+    expect(app.actions.recordAttempt(open, { result: 'abandoned', activeMs: 2 })).toBe(outcome);
+    expect(app.actions.recordAttempt(spare, { result: 'failed', activeMs: 3 }).attempt.rated).toBe(false);
     await app.store.flush();
     expect(await app.store.open()).toMatchObject({ data: { players: [{ attempts: { length: 2 } }] } });
   });
 
   test('an attempt goes to the profile that began it', () => {
-    const ticket = app.actions.beginAttempt(even);
+    const open = app.actions.beginAttempt(even, PRACTICE);
     app.actions.chooseProfile(app.addProfile('Ben'));
-    app.actions.recordAttempt(ticket, { result: 'failed', activeMs: 1 });
+    app.actions.recordAttempt(open, { result: 'failed', activeMs: 1 });
     expect(app.state().players.map(({ progress }) => progress.rating)).toEqual([14_900, 15_000]);
   });
 
   test('the puzzle in hand survives a kill', async () => {
-    app.actions.rememberPuzzle(easy);
-    expect(continuePuzzle((await relaunch(app)).player())).toBe(easy);
+    app.actions.rememberPuzzle(easy, mapOf(easy));
+    expect(continuation((await relaunch(app)).player())?.puzzle).toBe(easy);
   });
 
   test('progress on a puzzle that the catalogue lacks is ignored, and kept with its rating change', async () => {
@@ -126,64 +133,64 @@ describe('attempts', () => {
 });
 
 describe('tests', () => {
+  const open = () => openTest(app.player().runs)!;
+  function startTest() {
+    const { id, puzzleIds } = app.actions.startTest(REQUEST)!.plan;
+    return { id, puzzles: puzzleIds.map((each) => catalogue.find(each)!) };
+  }
+
   test('a test starts once, resumes where it was and ends in the history with its score', async () => {
-    const { id, puzzles } = app.actions.startTest(REQUEST)!;
-    expect(app.actions.startTest(REQUEST)?.id).toBe(id);
+    const { id, puzzles } = startTest();
+    expect(app.actions.startTest(REQUEST)?.plan.id).toBe(id);
     app.answer('solved');
     expect(countsOf(app.player().progress, 'INT', puzzles[0].theme).solved).toBe(1);
     app.answer('failed');
     app.answer('abandoned');
 
     app = await relaunch(app);
-    expect(findTest(app.player().tests, id)?.current).toBe(puzzles[2]);
+    expect(awaitedIn(open())).toBe(puzzles[2].id);
     for (let left = 3; left > 0; left--) app.answer('solved');
 
-    const { tests, progress } = app.player();
-    expect(tests).toMatchObject({
-      open: undefined,
-      history: [{ id, correct: 4, ratingDelta: progress.rating - 15_000 }],
-    });
-    expect(findTest(tests, id)?.answers.map((answer) => answer.solved)).toEqual([
-      true,
-      false,
-      true,
-      true,
-      true,
-    ]);
+    const { runs, progress } = app.player();
+    const [{ plan, answers }] = finishedTests(runs);
+    expect([open(), plan.id]).toEqual([undefined, id]);
+    expect(scoreOf(answers)).toMatchObject({ solved: 4, ratingDelta: progress.rating - 15_000 });
+    expect(answers.map(({ result }) => result)).toEqual(['solved', 'failed', 'solved', 'solved', 'solved']);
   });
 
   test('a puzzle cannot be answered twice, and one that was rated meanwhile is answered unrated', () => {
-    const { id, puzzles } = app.actions.startTest(REQUEST)!;
+    const { id, puzzles } = startTest();
     app.answer('failed');
     app.play(puzzles[0], 'solved', 1, id);
     app.play(puzzles[1], 'failed');
     app.answer('solved');
 
-    expect(app.player().tests.open?.answers).toMatchObject([
-      { solved: false, rated: true },
-      { solved: true, rated: false },
+    expect(open()?.answers).toMatchObject([
+      { result: 'failed', rated: true },
+      { result: 'solved', rated: false },
     ]);
   });
 
   test('discarding keeps the answers given, and discarding again spares the next test', async () => {
-    const { id } = app.actions.startTest(REQUEST)!;
+    const { id } = startTest();
     app.answer('solved');
-    app.actions.discardTest(id);
+    app.actions.closeRun(id);
     expect((await relaunch(app)).player()).toMatchObject({
-      tests: { open: undefined, history: [] },
+      runs: [{ isClosed: true }],
       progress: { results: 1 },
     });
 
     const next = app.actions.startTest(REQUEST);
-    app.actions.discardTest(id);
-    expect(app.player().tests.open).toBe(next);
+    app.actions.closeRun(id);
+    expect(open()).toBe(next);
   });
 
   test('an open test goes on without the puzzles that the catalogue has lost', async () => {
-    const { puzzles } = app.actions.startTest(REQUEST)!;
+    const { puzzles } = startTest();
     const kept = (puzzle: (typeof puzzles)[number]) => puzzle.theme !== puzzles[0].theme;
     app = await relaunch(app, indexCatalogue(catalogue.puzzles.filter(kept)));
-    expect(app.player().tests.open).toMatchObject({ puzzles: puzzles.filter(kept), current: puzzles[1] });
+    expect(open().plan.puzzleIds).toEqual(puzzles.filter(kept).map(({ id }) => id));
+    expect(awaitedIn(open())).toBe(puzzles[1].id);
   });
 });
 
@@ -193,7 +200,7 @@ describe('two browser tabs', () => {
     app.play(even, 'solved');
     await app.store.flush();
     other.play(even, 'solved');
-    const { ratingDelta } = other.play(easy, 'failed');
+    const { ratingDelta } = other.play(easy, 'failed').attempt;
     await other.actions.refresh();
     await app.actions.refresh();
 

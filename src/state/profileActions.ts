@@ -1,4 +1,5 @@
 import type { Level } from '../catalogue/puzzle';
+import { withoutDetour } from '../training/bookmarks';
 import { type Player, restorePlayer, withoutHistory } from '../training/player';
 import {
   checkProfileForm,
@@ -64,7 +65,10 @@ export function profileActions({ get, set, store, clock, newId }: ActionContext)
 
     setLevel(level) {
       const { player } = get();
-      if (player && player.profile.level !== level) edit(player, { level });
+      if (!player || player.profile.level === level) return;
+      const bookmarks = withoutDetour(player.bookmarks);
+      if (bookmarks.length < player.bookmarks.length) store.saveBookmarks(player.profile.id, bookmarks);
+      edit({ ...player, bookmarks }, { level });
     },
 
     changeSettings(change) {

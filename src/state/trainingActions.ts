@@ -1,73 +1,89 @@
-import type { Puzzle } from '../catalogue/puzzle';
-import { bookmarkAt } from '../training/continue';
-import { type Ending, issueTicket, type Outcome, scoreAttempt, type Ticket } from '../training/scoring';
+import type { Problem, Puzzle } from '../catalogue/puzzle';
+import { bookmarksAfterOpening } from '../training/bookmarks';
+import type { PracticeSource } from '../training/practiceSource';
+import type { RunEvent, RunRequest } from '../training/runPlan';
+import { findRun, type Run, withRunEvent } from '../training/runs';
+import {
+  closeAttempt,
+  type Ending,
+  type OpenAttempt,
+  openAttempt,
+  type Outcome,
+  type Rules,
+  scoreAttempt,
+} from '../training/scoring';
 import { drawTest, type TestRequest } from '../training/testBuilder';
-import { beginTest, type Test } from '../training/tests';
+import { openTest } from '../training/tests';
+import type { Player } from '../training/player';
 import { type ActionContext, findPlayer, withPlayer } from './appData';
 
 export interface TrainingActions {
-  /** Stores the puzzle as the one that Continue returns to. For practice, not for tests. */
-  rememberPuzzle(puzzle: Puzzle): void;
-  /** Changes nothing, so a state initialiser may call it. Retry takes a new ticket. */
-  beginAttempt(puzzle: Puzzle, testId?: string): Ticket;
-  /** A ticket ends once: later calls, such as "abandoned" on leaving, only return the same outcome. */
-  recordAttempt(ticket: Ticket, ending: Ending): Outcome;
-  /** While a test is open it returns that one. Undefined when no test can be built. */
-  startTest(request: TestRequest): Test | undefined;
-  /** The test's answers so far keep their effect on the puzzles and the rating. */
-  discardTest(testId: string): void;
+  /** Stores the puzzle as the one that Continue, and its source, return to. */
+  rememberPuzzle(puzzle: Puzzle, source: PracticeSource): void;
+  /** Changes nothing, so a state initialiser may call it. Retry begins a new one. */
+  beginAttempt(problem: Problem, rules: Rules): OpenAttempt;
+  /** An attempt ends once: later calls, such as "abandoned" on leaving, only return the same outcome. */
+  recordAttempt(open: OpenAttempt, ending: Ending): Outcome;
+  /** `draw` plans it for the active player. Undefined when that finds nothing to play. */
+  startRun(draw: (player: Player, random: () => number) => RunRequest | undefined): Run | undefined;
+  /** Its answers so far keep their effect on the puzzles and the rating. */
+  closeRun(runId: string): void;
+  /** While a test is open it returns that one. */
+  startTest(request: TestRequest): Run | undefined;
 }
 
 export function trainingActions({ get, set, store, clock, newId, random }: ActionContext): TrainingActions {
-  const outcomes = new WeakMap<Ticket, Outcome>();
+  const outcomes = new WeakMap<OpenAttempt, Outcome>();
+
+  function addRunEvent(player: Player, event: RunEvent): Run {
+    const runs = withRunEvent(player.runs, event, get().catalogue);
+    store.addRunEvent(player.profile.id, event);
+    set(withPlayer(get(), { ...player, runs }));
+    return runs[0];
+  }
+
+  const startRun: TrainingActions['startRun'] = (draw) => {
+    const { player } = get();
+    const request = player && draw(player, random);
+    return request && addRunEvent(player, { id: newId(), createdAt: clock.now(), ...request });
+  };
 
   return {
-    rememberPuzzle(puzzle) {
+    rememberPuzzle(puzzle, source) {
       const { player } = get();
       if (!player) return;
-      const bookmark = bookmarkAt(player.progress, puzzle);
-      if (player.bookmark?.puzzleId === puzzle.id && player.bookmark.results === bookmark.results) return;
-      store.saveBookmark(player.profile.id, bookmark);
-      set(withPlayer(get(), { ...player, bookmark }));
+      const bookmarks = bookmarksAfterOpening(player, puzzle, source);
+      store.saveBookmarks(player.profile.id, bookmarks);
+      set(withPlayer(get(), { ...player, bookmarks }));
     },
 
-    beginAttempt(puzzle, testId) {
+    beginAttempt(problem, rules) {
       const { player } = get();
       if (!player) throw new Error('An attempt needs an active profile');
-      return issueTicket(player, { id: newId(), puzzle, testId, startedAt: clock.now() });
+      return openAttempt(player, { id: newId(), problem, startedAt: clock.now() }, rules);
     },
 
-    recordAttempt(ticket, ending) {
-      const known = outcomes.get(ticket);
+    recordAttempt(open, ending) {
+      const known = outcomes.get(open);
       if (known) return known;
-      // Solve may unmount after its profile has been left or deleted.
-      const owner = findPlayer(get().players, ticket.profileId);
-      if (!owner)
-        return { rated: false, ratingDelta: 0, rating: ticket.rating, bestMs: undefined, newBest: false };
-      const { attempt, player, outcome } = scoreAttempt(owner, ticket, ending);
-      outcomes.set(ticket, outcome);
-      store.addAttempt(ticket.profileId, attempt);
-      if (attempt.result !== 'abandoned') set(withPlayer(get(), player));
+      // Solve may be left after its profile has been left or deleted.
+      const owner = findPlayer(get().players, open.profileId);
+      if (!owner) return { ...open, attempt: closeAttempt(open, ending, clock.now()), newBest: false };
+      const { player, outcome } = scoreAttempt(owner, open, ending, clock.now());
+      outcomes.set(open, outcome);
+      store.addAttempt(open.profileId, outcome.attempt);
+      if (player !== owner) set(withPlayer(get(), player));
       return outcome;
     },
 
-    startTest(request) {
-      const { player, catalogue } = get();
-      if (!player || player.tests.open) return player?.tests.open;
-      const drawn = drawTest(player, request, random);
-      if (!drawn) return undefined;
-      const plan = { id: newId(), ...drawn, createdAt: clock.now() };
-      const open = beginTest(plan, catalogue);
-      store.addTestEvent(player.profile.id, plan);
-      set(withPlayer(get(), { ...player, tests: { ...player.tests, open } }));
-      return open;
+    startRun,
+
+    closeRun(runId) {
+      const { player } = get();
+      if (player && findRun(player.runs, runId)?.isClosed === false) addRunEvent(player, { closed: runId });
     },
 
-    discardTest(testId) {
-      const { player } = get();
-      if (!player || player.tests.open?.id !== testId) return;
-      store.addTestEvent(player.profile.id, { discarded: testId });
-      set(withPlayer(get(), { ...player, tests: { ...player.tests, open: undefined } }));
-    },
+    startTest: (request) =>
+      openTest(get().player?.runs ?? []) ?? startRun((player) => drawTest(player, request, random)),
   };
 }

@@ -1,3 +1,4 @@
+import { Bookmarks } from '../training/bookmarks';
 import type { SavedPlayer } from '../training/player';
 import { compareProfiles, DEFAULT_ELO, newProfile, type Profile } from '../training/profile';
 import { type Appearance, DEFAULT_APPEARANCE, DEFAULT_SETTINGS } from '../training/settings';
@@ -6,7 +7,7 @@ import type { Contents, Write } from './keyValueStorage';
 import { ATTEMPT_LOG, TEST_LOG } from './logs';
 import { readLog } from './pages';
 import { ABSENT, bookmarkWrite, deviceWrite, profileWrites, settingsWrite } from './records';
-import { BookmarkRecord, Device, parseStored, ProfileRecord, SettingsRecord } from './schemas';
+import { Device, parseStored, ProfileRecord, SettingsRecord } from './schemas';
 
 const LOSSES = ['details', 'settings', 'lastPuzzle', 'attempts', 'tests'] as const;
 
@@ -74,7 +75,7 @@ function inspectPlayer(contents: Contents, profile: Profile): PlayerInspection {
   const record = readProfile(contents, id, 'record');
   const spare = readProfile(contents, id, 'spare');
   const settings = parseStored(SettingsRecord, contents.get(profileKey(id, 'settings')));
-  const bookmark = parseStored(BookmarkRecord, contents.get(profileKey(id, 'bookmark')));
+  const bookmark = parseStored(Bookmarks, contents.get(profileKey(id, 'bookmark')));
   const attempts = readLog(contents, id, ATTEMPT_LOG);
   const tests = readLog(contents, id, TEST_LOG);
   const isLost: Record<Loss, boolean> = {
@@ -88,15 +89,15 @@ function inspectPlayer(contents: Contents, profile: Profile): PlayerInspection {
     player: {
       profile,
       settings: settings ?? DEFAULT_SETTINGS,
-      bookmark: bookmark?.last ?? undefined,
+      bookmarks: bookmark ?? [],
       attempts: attempts.entries,
-      testEvents: tests.entries,
+      runEvents: tests.entries,
     },
     report: { profile, attemptsKept: attempts.entries.length, lost: LOSSES.filter((loss) => isLost[loss]) },
     mends: [
       ...(record && spare ? [] : profileWrites(profile)),
       ...(settings ? [] : [settingsWrite(id, DEFAULT_SETTINGS)]),
-      ...(bookmark ? [] : [bookmarkWrite(id, undefined)]),
+      ...(bookmark ? [] : [bookmarkWrite(id, [])]),
       ...tests.mends,
       ...attempts.mends,
     ],

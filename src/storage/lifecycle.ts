@@ -13,8 +13,8 @@ export async function writeProfileKeys(storage: KeyValueStorage, player: SavedPl
   await writeInOrder(storage, [
     absenceWrite(id),
     settingsWrite(id, player.settings),
-    bookmarkWrite(id, player.bookmark),
-    ...wholeLogWrites(id, TEST_LOG, player.testEvents),
+    bookmarkWrite(id, player.bookmarks),
+    ...wholeLogWrites(id, TEST_LOG, player.runEvents),
     ...wholeLogWrites(id, ATTEMPT_LOG, player.attempts),
     ...profileWrites(player.profile),
   ]);

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import type { Attempt } from '../training/attempt';
-import type { TestEvent } from '../training/tests';
+import { RunEvent } from '../training/runPlan';
 import type { LogName } from './keys';
-import { AttemptRow, TestRow } from './schemas';
+import { AttemptRow } from './schemas';
 
 /** How the entries of an append-only list become rows of JSON, and back. */
 export interface Log<Entry> {
@@ -26,22 +26,36 @@ function attemptFrom(row: v.InferOutput<typeof AttemptRow>): Attempt {
     hinted: row[4] === HINTED_SOLVE_CODE,
     rated: row[5] !== null,
     ratingDelta: row[5] ?? 0,
-    testId: row[6],
+    endedAt: row[6],
+    runId: row[7] ?? undefined,
+    wrongMove: row[8] ?? undefined,
   };
 }
 
 export const ATTEMPT_LOG: Log<Attempt> = {
   name: 'attempts',
   rows: v.pipe(v.array(AttemptRow), v.nonEmpty(), v.mapItems(attemptFrom)),
-  toRow({ id, puzzleId, startedAt, activeMs, result, hinted, rated, ratingDelta, testId }) {
+  toRow({
+    id,
+    puzzleId,
+    startedAt,
+    activeMs,
+    result,
+    hinted,
+    rated,
+    ratingDelta,
+    endedAt,
+    runId,
+    wrongMove,
+  }) {
     const code = hinted ? HINTED_SOLVE_CODE : RESULT_BY_CODE.indexOf(result);
     const row = [id, puzzleId, startedAt, activeMs, code, rated ? ratingDelta : null];
-    return testId ? [...row, testId] : row;
+    return [...row, endedAt, runId ?? null, wrongMove ?? null];
   },
 };
 
-export const TEST_LOG: Log<TestEvent> = {
+export const TEST_LOG: Log<RunEvent> = {
   name: 'tests',
-  rows: v.pipe(v.array(TestRow), v.nonEmpty()),
+  rows: v.pipe(v.array(RunEvent), v.nonEmpty()),
   toRow: (event) => event,
 };

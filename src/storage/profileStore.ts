@@ -1,8 +1,9 @@
 import type { Attempt } from '../training/attempt';
-import type { Bookmark, SavedPlayer } from '../training/player';
+import type { Bookmarks } from '../training/bookmarks';
+import type { SavedPlayer } from '../training/player';
 import type { Profile } from '../training/profile';
 import type { Appearance, Settings } from '../training/settings';
-import type { TestEvent } from '../training/tests';
+import type { RunEvent } from '../training/runPlan';
 import { inspect, type RepairReport, type SavedData } from './inspect';
 import { DEVICE_KEY } from './keys';
 import { type Contents, type KeyValueStorage, writeInOrder } from './keyValueStorage';
@@ -28,9 +29,9 @@ export interface ProfileStore {
   updateProfile(profile: Profile): void;
   deleteProfile(profileId: string): void;
   saveSettings(profileId: string, settings: Settings): void;
-  saveBookmark(profileId: string, bookmark: Bookmark): void;
+  saveBookmarks(profileId: string, bookmarks: Bookmarks): void;
   addAttempt(profileId: string, attempt: Attempt): void;
-  addTestEvent(profileId: string, event: TestEvent): void;
+  addRunEvent(profileId: string, event: RunEvent): void;
   saveAppearance(appearance: Appearance): void;
   /** Tries the waiting writes now, and tells whether all of them landed. */
   flush(): Promise<boolean>;
@@ -87,9 +88,9 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     // It goes ahead of waiting writes, because on a full disk it is what makes room for them.
     deleteProfile: (id) => queue.supersede(id, () => removeProfileKeys(storage, id)),
     saveSettings: (id, settings) => change(id, () => storage.setItem(...settingsWrite(id, settings))),
-    saveBookmark: (id, bookmark) => change(id, () => storage.setItem(...bookmarkWrite(id, bookmark))),
+    saveBookmarks: (id, bookmark) => change(id, () => storage.setItem(...bookmarkWrite(id, bookmark))),
     addAttempt: (id, attempt) => change(id, () => appendToLog(storage, id, ATTEMPT_LOG, attempt)),
-    addTestEvent: (id, event) => change(id, () => appendToLog(storage, id, TEST_LOG, event)),
+    addRunEvent: (id, event) => change(id, () => appendToLog(storage, id, TEST_LOG, event)),
     saveAppearance: (appearance) => queue.add(DEVICE_KEY, () => storage.setItem(...deviceWrite(appearance))),
     flush: queue.flush,
     watchSaves: (listener) => void listeners.push(listener),

@@ -1,4 +1,4 @@
-import type { Bookmark } from '../training/player';
+import type { Bookmarks } from '../training/bookmarks';
 import type { Profile } from '../training/profile';
 import type { Appearance, Settings } from '../training/settings';
 import { DEVICE_KEY, type LogName, profileKey } from './keys';
@@ -29,8 +29,8 @@ export function settingsWrite(profileId: string, settings: Settings): Write {
   return [profileKey(profileId, 'settings'), JSON.stringify(settings)];
 }
 
-export function bookmarkWrite(profileId: string, bookmark: Bookmark | undefined): Write {
-  return [profileKey(profileId, 'bookmark'), JSON.stringify({ last: bookmark ?? null })];
+export function bookmarkWrite(profileId: string, bookmarks: Bookmarks): Write {
+  return [profileKey(profileId, 'bookmark'), JSON.stringify(bookmarks)];
 }
 
 export function pageCountWrite(profileId: string, log: LogName, pages: number): Write {

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 
-import { LEVELS, THEMES } from '../catalogue/puzzle';
+import { LEVELS } from '../catalogue/puzzle';
 import { ELO_RANGE, MAX_PROFILES } from '../training/profile';
 import { toTenths } from '../training/rating';
 import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../training/settings';
-import { TEST_SOURCES } from '../training/tests';
 import { MAX_PAGES } from './keys';
 
 export const FORMAT = 1;
@@ -33,10 +32,6 @@ export const SettingsRecord = v.object({
   input: v.picklist(INPUT_MODES),
 });
 
-export const BookmarkRecord = v.object({
-  last: v.nullable(v.object({ puzzleId: v.string(), results: v.number() })),
-});
-
 export const PageCount = v.object({ pages: integerWithin(0, MAX_PAGES) });
 
 type AttemptFields = readonly [
@@ -46,7 +41,9 @@ type AttemptFields = readonly [
   activeMs: number,
   resultCode: 0 | 1 | 2 | 3,
   ratingDelta: number | null,
-  testId?: string,
+  endedAt: number,
+  runId: string | null,
+  wrongMove: { step: number; uci: string } | null,
 ];
 
 /** One check for the whole row: a launch reads tens of thousands, and `v.tuple` allocates for every field. */
@@ -59,19 +56,8 @@ export const AttemptRow = v.custom<AttemptFields>(
     typeof row[3] === 'number' &&
     (row[4] === 0 || row[4] === 1 || row[4] === 2 || row[4] === 3) &&
     (row[5] === null || typeof row[5] === 'number') &&
-    (row.length === 6 || typeof row[6] === 'string'),
+    typeof row[6] === 'number',
 );
-
-export const TestRow = v.union([
-  v.object({
-    id: v.string(),
-    source: v.picklist(TEST_SOURCES),
-    themes: v.array(v.picklist(THEMES)),
-    puzzleIds: v.array(v.string()),
-    createdAt: v.number(),
-  }),
-  v.object({ discarded: v.string() }),
-]);
 
 /** Undefined when the text is missing, is not JSON or has another shape. */
 export function parseStored<Value>(

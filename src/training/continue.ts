@@ -1,34 +1,59 @@
 import { type Puzzle, themesAt } from '../catalogue/puzzle';
+import { type Bookmark, resultsOn, withoutDetour } from './bookmarks';
 import { type Group, nearestUnsolved } from './nearest';
-import { nextUnsolved } from './next';
-import type { Bookmark, Player } from './player';
-import { type Progress, progressOn } from './progress';
+import { nextPuzzle, nextUnsolved } from './next';
+import type { Player } from './player';
+import { mapOf, type PracticeSource } from './practiceSource';
 
-export function bookmarkAt(progress: Progress, puzzle: Puzzle): Bookmark {
-  return { puzzleId: puzzle.id, results: progressOn(progress, puzzle)?.results ?? 0 };
+export interface Continuation {
+  readonly puzzle: Puzzle;
+  readonly source: PracticeSource;
 }
 
-/** The last puzzle if it is unfinished, else the next unsolved one of its group. */
-function resume({ bookmark, progress }: Player, within: (last: Puzzle) => boolean): Puzzle | undefined {
-  const last = bookmark && progress.catalogue.find(bookmark.puzzleId);
-  if (!last || !within(last)) return undefined;
-  const unfinished = bookmarkAt(progress, last).results === bookmark.results;
-  return unfinished ? last : nextUnsolved(progress, last, last);
+function leftUnfinished({ progress }: Player, bookmark: Bookmark): Continuation | undefined {
+  const puzzle = progress.catalogue.find(bookmark.puzzleId);
+  if (!puzzle || resultsOn(progress, puzzle) !== bookmark.results) return undefined;
+  return { puzzle, source: bookmark.source };
+}
+
+/** The puzzle left there, else the next. A map's last unsolved puzzle follows itself. */
+function goOnFrom(player: Player, bookmark: Bookmark): Continuation | undefined {
+  const unfinished = leftUnfinished(player, bookmark);
+  if (unfinished) return unfinished;
+  const { source } = bookmark;
+  const last = player.progress.catalogue.find(bookmark.puzzleId);
+  if (!last) return undefined;
+  // Only Review asks what day it is, and nobody goes on from a detour.
+  const puzzle =
+    source.kind === 'map' ? nextUnsolved(player.progress, source, last) : nextPuzzle(player, source, 0, last);
+  return puzzle && { puzzle, source };
+}
+
+/** Only play from that map moves it. Undefined when the map is complete. */
+export function placeOnMap(player: Player, group: Group): Puzzle | undefined {
+  const bookmark = player.bookmarks.find(
+    ({ source }) => source.kind === 'map' && source.level === group.level && source.theme === group.theme,
+  );
+  return (bookmark && goOnFrom(player, bookmark)?.puzzle) ?? nearestUnsolved(player.progress, group);
+}
+
+function firstUnfinishedMap(player: Player): Continuation | undefined {
+  const { level } = player.profile;
+  for (const theme of themesAt(level)) {
+    const puzzle = placeOnMap(player, { level, theme });
+    if (puzzle) return { puzzle, source: mapOf(puzzle) };
+  }
+  return undefined;
 }
 
 /** What Home's Continue opens. Undefined when the whole level is solved. */
-export function continuePuzzle(player: Player): Puzzle | undefined {
-  const { level } = player.profile;
-  let puzzle = resume(player, (last) => last.level === level);
-  for (const theme of themesAt(level)) puzzle ??= nearestUnsolved(player.progress, { level, theme });
-  return puzzle;
-}
-
-/** The player's place on a map: puzzle 1 in a group never played, undefined in a complete one. */
-export function continueInGroup(player: Player, group: Group): Puzzle | undefined {
-  const { level, theme } = group;
+export function continuation(player: Player): Continuation | undefined {
+  const isAtLevel = (bookmark: Bookmark): boolean => bookmark.level === player.profile.level;
+  const last = player.bookmarks.slice(0, 1).find(isAtLevel);
+  const chosen = withoutDetour(player.bookmarks).find(isAtLevel);
   return (
-    resume(player, (last) => last.level === level && last.theme === theme) ??
-    nextUnsolved(player.progress, group, player.progress.groups[level][theme].lastPlayed)
+    (last && leftUnfinished(player, last)) ??
+    (chosen && goOnFrom(player, chosen)) ??
+    firstUnfinishedMap(player)
   );
 }

@@ -2,7 +2,8 @@ import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
 import type { Puzzle } from '../catalogue/puzzle';
 import type { AttemptResult } from './attempt';
-import { nextPuzzle, type Place } from './next';
+import { nextPuzzle } from './next';
+import type { PracticeSource } from './practiceSource';
 import type { Player } from './player';
 
 const catalogue = fakeCatalogue(4);
@@ -10,10 +11,16 @@ const [first, second, third, fourth] = catalogue.group('INT', 'M1');
 const fresh = fakePlayer(catalogue);
 
 /** The puzzles served to a player who ends each one alike and taps Next. */
-function walk(start: Player, place: Place, result: AttemptResult, limit: number, now = 0): Puzzle[] {
+function walk(
+  start: Player,
+  source: PracticeSource,
+  result: AttemptResult,
+  limit: number,
+  now = 0,
+): Puzzle[] {
   const served: Puzzle[] = [];
   for (let player = start; served.length < limit;) {
-    const puzzle = nextPuzzle(player, place, now, served.at(-1));
+    const puzzle = nextPuzzle(player, source, now, served.at(-1));
     if (!puzzle) break;
     served.push(puzzle);
     player = afterPlaying(player, result, [puzzle], { startedAt: now });
@@ -22,21 +29,21 @@ function walk(start: Player, place: Place, result: AttemptResult, limit: number,
 }
 
 test('in a group, Next skips solved puzzles, wraps round and never repeats the last one', () => {
-  const place: Place = { kind: 'group', level: 'INT', theme: 'M1' };
+  const source: PracticeSource = { kind: 'map', level: 'INT', theme: 'M1' };
   const player = afterPlaying(afterPlaying(fresh, 'failed', [second]), 'solved', [first, fourth]);
 
-  expect(nextPuzzle(player, place, 0, third)).toBe(second);
-  expect(walk(player, place, 'solved', 9)).toEqual([second, third]);
-  expect(nextPuzzle(afterPlaying(player, 'solved', [third]), place, 0, second)).toBeUndefined();
+  expect(nextPuzzle(player, source, 0, third)).toBe(second);
+  expect(walk(player, source, 'solved', 9)).toEqual([second, third]);
+  expect(nextPuzzle(afterPlaying(player, 'solved', [third]), source, 0, second)).toBeUndefined();
 });
 
 test('in Mistakes, Next goes down the whole list whether they are solved or failed again', () => {
-  const place: Place = { kind: 'mistakes' };
+  const source: PracticeSource = { kind: 'mistakes' };
   const player = afterPlaying(fresh, 'failed', [first, second, third]);
 
-  expect(walk(player, place, 'solved', 9)).toEqual([third, second, first]);
-  expect(walk(player, place, 'failed', 5)).toEqual([third, second, first, third, second]);
-  expect(nextPuzzle(afterPlaying(player, 'solved', [second]), place, 0, second)).toBe(first);
+  expect(walk(player, source, 'solved', 9)).toEqual([third, second, first]);
+  expect(walk(player, source, 'failed', 5)).toEqual([third, second, first, third, second]);
+  expect(nextPuzzle(afterPlaying(player, 'solved', [second]), source, 0, second)).toBe(first);
 });
 
 test('Review serves each due puzzle once', () => {

@@ -1,17 +1,10 @@
-import { type Level, type Puzzle, type Theme, THEMES, themesAt } from '../catalogue/puzzle';
+import { type Puzzle, THEMES, themesAt } from '../catalogue/puzzle';
 import type { Tag } from '../chess/patterns/tags';
 import { distanceFromRating, type Group, nearest, nearestInGroup } from './nearest';
 import type { Player } from './player';
+import type { PracticeSource } from './practiceSource';
 import { dueReviews, type Progress, progressOn, statusOf } from './progress';
 import { isUnseen, isUnsolved, type PuzzleProgress } from './puzzleProgress';
-
-/** Where a player came to a practice puzzle from. Plain data, fit for a navigation parameter. */
-export type Place =
-  | { readonly kind: 'group'; readonly level: Level; readonly theme: Theme }
-  | { readonly kind: 'mistakes' }
-  | { readonly kind: 'review' }
-  | { readonly kind: 'atMyRating' }
-  | { readonly kind: 'pattern'; readonly tag: Tag };
 
 /** A theme takes its turn while its best puzzle is at most this much further off than the best of all. */
 const THEME_MIX_POINTS = 100;
@@ -69,13 +62,18 @@ function nextWithPattern({ profile, progress }: Player, tag: Tag, after?: Puzzle
   return nearest(progress, atLevel) ?? nextMistake(progress, mistakes, after) ?? nearest(progress, unseen);
 }
 
-/** The puzzle that follows `after` in a place, or its first without one. Undefined when no other is left. */
-export function nextPuzzle(player: Player, place: Place, now: number, after?: Puzzle): Puzzle | undefined {
+/** The puzzle that follows `after` in a source, or its first without one. Undefined when no other is left. */
+export function nextPuzzle(
+  player: Player,
+  source: PracticeSource,
+  now: number,
+  after?: Puzzle,
+): Puzzle | undefined {
   const { progress } = player;
   const isOther = (entry: PuzzleProgress): boolean => entry.puzzle.id !== after?.id;
-  switch (place.kind) {
-    case 'group': {
-      const next = nextUnsolved(progress, place, after);
+  switch (source.kind) {
+    case 'map': {
+      const next = nextUnsolved(progress, source, after);
       return next?.id === after?.id ? undefined : next;
     }
     case 'mistakes':
@@ -85,6 +83,6 @@ export function nextPuzzle(player: Player, place: Place, now: number, after?: Pu
     case 'atMyRating':
       return nextAtRating(player, after);
     case 'pattern':
-      return nextWithPattern(player, place.tag, after);
+      return nextWithPattern(player, source.tag, after);
   }
 }

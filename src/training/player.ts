@@ -1,48 +1,49 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import type { Attempt } from './attempt';
+import { type Attempt, hasResult } from './attempt';
+import type { Bookmarks } from './bookmarks';
 import type { Profile } from './profile';
-import { emptyProgress, foldAttempts, type Progress } from './progress';
+import { emptyProgress, foldResults, type Progress } from './progress';
+import type { RunEvent } from './runPlan';
+import { foldRuns, type Runs, withAnswer } from './runs';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
-import { answerOpenTest, foldTests, type TestEvent, type Tests } from './tests';
-
-/** The last puzzle opened in practice. */
-export interface Bookmark {
-  readonly puzzleId: string;
-  /** How many results the puzzle had then. While it has no more, it is unfinished. */
-  readonly results: number;
-}
 
 /** All that is stored of a profile. */
 export interface SavedPlayer {
   readonly profile: Profile;
   readonly settings: Settings;
-  readonly bookmark: Bookmark | undefined;
+  readonly bookmarks: Bookmarks;
   readonly attempts: readonly Attempt[];
-  readonly testEvents: readonly TestEvent[];
+  readonly runEvents: readonly RunEvent[];
 }
 
 /** A profile with all that is derived from its attempts. */
-export interface Player extends Omit<SavedPlayer, 'attempts' | 'testEvents'> {
+export interface Player extends Omit<SavedPlayer, 'attempts' | 'runEvents'> {
+  /** Every attempt that was solved or failed, at puzzles and exercises alike, oldest first. */
+  readonly results: readonly Attempt[];
   readonly progress: Progress;
-  readonly tests: Tests;
+  readonly runs: Runs;
 }
 
 export function withoutHistory(profile: Profile): SavedPlayer {
-  return { profile, settings: DEFAULT_SETTINGS, bookmark: undefined, attempts: [], testEvents: [] };
+  return { profile, settings: DEFAULT_SETTINGS, bookmarks: [], attempts: [], runEvents: [] };
 }
 
-export function restorePlayer({ attempts, testEvents, ...saved }: SavedPlayer, catalogue: Catalogue): Player {
+export function restorePlayer({ attempts, runEvents, ...saved }: SavedPlayer, catalogue: Catalogue): Player {
+  const results = attempts.filter(hasResult);
   return {
     ...saved,
-    progress: foldAttempts(emptyProgress(catalogue, saved.profile.startRating), attempts),
-    tests: foldTests(testEvents, attempts, catalogue),
+    results,
+    progress: foldResults(emptyProgress(catalogue, saved.profile.startRating), results),
+    runs: foldRuns(runEvents, results, catalogue),
   };
 }
 
 export function withAttempt(player: Player, attempt: Attempt): Player {
+  if (!hasResult(attempt)) return player;
   return {
     ...player,
-    progress: foldAttempts(player.progress, [attempt]),
-    tests: answerOpenTest(player.tests, attempt),
+    results: player.results.concat(attempt),
+    progress: foldResults(player.progress, [attempt]),
+    runs: withAnswer(player.runs, attempt),
   };
 }

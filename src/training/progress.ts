@@ -29,7 +29,6 @@ interface GroupProgress {
   entries: (PuzzleProgress | undefined)[];
   solved: number;
   failed: number;
-  lastPlayed: Puzzle | undefined;
 }
 
 /** Immutable: every result gives a new object, and leaves the old one as it was. */
@@ -53,26 +52,21 @@ export function emptyProgress(catalogue: Catalogue, rating: Tenths): Progress {
       entries: new Array<undefined>(catalogue.group(level, theme).length).fill(undefined),
       solved: 0,
       failed: 0,
-      lastPlayed: undefined,
     })),
   );
   return { catalogue, rating, results: 0, groups, mistakes: [], inReview: [], rated: [] };
 }
 
-function place(group: GroupProgress, entry: PuzzleProgress, before: PuzzleProgress | undefined): void {
+function enter(group: GroupProgress, entry: PuzzleProgress, before: PuzzleProgress | undefined): void {
   if (before?.status === 'failed') group.failed--;
   else if (before) group.solved--;
   if (entry.status === 'failed') group.failed++;
   else group.solved++;
   group.entries[entry.puzzle.indexInGroup - 1] = entry;
-  group.lastPlayed = entry.puzzle;
 }
 
-/** Serves one new attempt and a whole history alike: it copies each group that it touches, once. */
-export function foldAttempts(progress: Progress, attempts: readonly Attempt[]): Progress {
-  const decided = attempts.filter((attempt) => attempt.result !== 'abandoned');
-  if (decided.length === 0) return progress;
-
+/** Serves one new result and a whole history alike: it copies each group that it touches, once. */
+export function foldResults(progress: Progress, decided: readonly Attempt[]): Progress {
   const { catalogue } = progress;
   let { rating, results } = progress;
   const groups = recordOf(LEVELS, (level) => ({ ...progress.groups[level] }));
@@ -95,14 +89,14 @@ export function foldAttempts(progress: Progress, attempts: readonly Attempt[]): 
     // Two browser tabs can each store a rated attempt at one puzzle: only the first counts.
     if (attempt.rated && !before) {
       rating = Math.max(RATING_FLOOR, rating + attempt.ratingDelta);
-      rated.push({ puzzle, solved, activeMs: attempt.activeMs, at: attempt.startedAt, rating });
+      rated.push({ puzzle, solved, activeMs: attempt.activeMs, at: attempt.endedAt, rating });
     }
     if (!puzzle || !group) continue;
     results++;
     const entry = solved
       ? afterSolve(puzzle, before, attempt)
       : afterFailure(puzzle, before, attempt, results);
-    place(group, entry, before);
+    enter(group, entry, before);
     if (!solved) failures.push(entry);
     if (entry.review) scheduled.push(entry);
     if (before?.review || before?.status === 'failed') outdated.add(before);

@@ -31,7 +31,7 @@ export function afterFailure(
     status: 'failed',
     results: (before?.results ?? 0) + 1,
     bestMs: before?.bestMs,
-    lastAttemptAt: attempt.startedAt,
+    lastAttemptAt: attempt.endedAt,
     mistakeTurn: before?.status === 'failed' ? before.mistakeTurn : turn,
     review: undefined,
   };
@@ -47,7 +47,7 @@ export function afterSolve(
     status: !before || before.status === 'solved' ? 'solved' : 'failedThenSolved',
     results: (before?.results ?? 0) + 1,
     bestMs: attempt.hinted ? before?.bestMs : Math.min(before?.bestMs ?? attempt.activeMs, attempt.activeMs),
-    lastAttemptAt: attempt.startedAt,
+    lastAttemptAt: attempt.endedAt,
     mistakeTurn: before?.mistakeTurn ?? 0,
     review: before?.status === 'failed' ? firstReview(attempt) : reviewAfter(before?.review, attempt),
   };

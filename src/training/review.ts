@@ -1,31 +1,35 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Attempt } from './attempt';
 
-const INTERVALS_IN_DAYS = [1, 3, 7, 21];
+const GAPS_IN_DAYS = [1, 3, 7, 21];
 
-/** When a mistake that was later solved comes back. */
+/** When a mistake that was later solved comes back. Both moments are local midnights. */
 export interface Review {
   /** How many reviews it has passed. */
   readonly step: number;
+  readonly restsFrom: number;
   readonly dueAt: number;
 }
 
 function schedule(step: number, solve: Attempt): Review | undefined {
-  if (step === INTERVALS_IN_DAYS.length) return undefined;
-  return { step, dueAt: solve.startedAt + INTERVALS_IN_DAYS[step] * millisecondsInDay };
+  if (step === GAPS_IN_DAYS.length) return undefined;
+  const dayAfter = (days: number): number => startOfDay(addDays(solve.endedAt, days)).getTime();
+  return { step, restsFrom: dayAfter(0), dueAt: dayAfter(GAPS_IN_DAYS[step]) };
 }
 
 export function firstReview(solve: Attempt): Review | undefined {
   return schedule(0, solve);
 }
 
+/** A solve dated in the future, by a clock that was wrong, must not hide it until then. */
 export function isDue(review: Review | undefined, now: number): boolean {
-  return review !== undefined && review.dueAt <= now;
+  return review !== undefined && (review.dueAt <= now || now < review.restsFrom);
 }
 
-/** An early solve changes nothing, and a hinted one repeats its interval. */
+/** An early solve changes nothing, and a hinted one repeats its gap. */
 export function reviewAfter(review: Review | undefined, solve: Attempt): Review | undefined {
-  if (!review || !isDue(review, solve.startedAt)) return review;
+  if (!review || !isDue(review, solve.endedAt)) return review;
   return schedule(solve.hinted ? review.step : review.step + 1, solve);
 }

@@ -1,23 +1,33 @@
-import type { Puzzle } from '../catalogue/puzzle';
-import type { Attempt, AttemptResult } from './attempt';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
+import { isPuzzle, type Problem } from '../catalogue/puzzle';
+import type { Attempt, AttemptResult, WrongMove } from './attempt';
 import { type Player, withAttempt } from './player';
 import { type Progress, progressOn } from './progress';
 import { type Stake, stakeFor, type Tenths } from './rating';
+import { findRun, takesAnswerTo } from './runs';
+
+/** What a way to train lays down for its attempts. */
+export interface Rules {
+  /** Even so, only a puzzle's first result is rated, and an exercise never is. */
+  readonly rated: boolean;
+  /** Even so, there is no hint while points are at stake. */
+  readonly hints: boolean;
+  readonly runId?: string;
+}
 
 /** What Solve shows before the first move. */
-interface Terms {
+interface Standing {
   readonly rating: Tenths;
-  /** Undefined on a repeat, which is never rated. */
+  /** Undefined when nothing is at stake. */
   readonly stake: Stake | undefined;
   readonly bestMs: number | undefined;
 }
 
-/** An attempt under way. */
-export interface Ticket extends Terms {
+export interface OpenAttempt extends Standing {
   readonly id: string;
   readonly profileId: string;
-  readonly puzzle: Puzzle;
-  readonly testId: string | undefined;
+  readonly problem: Problem;
+  readonly runId: string | undefined;
   readonly startedAt: number;
   readonly hintsAllowed: boolean;
 }
@@ -26,30 +36,34 @@ export interface Ending {
   readonly result: AttemptResult;
   readonly activeMs: number;
   readonly hinted?: boolean;
+  readonly wrongMove?: WrongMove;
 }
 
 export interface Outcome {
-  readonly rated: boolean;
-  readonly ratingDelta: Tenths;
+  /** As it is stored. */
+  readonly attempt: Attempt;
   /** The rating after the attempt. */
   readonly rating: Tenths;
   readonly bestMs: number | undefined;
-  /** It beat an earlier best time, so never true of a first solve. */
+  /** It beat an earlier best time by the whole seconds that are shown, so never true of a first solve. */
   readonly newBest: boolean;
 }
 
-function termsFor(progress: Progress, puzzle: Puzzle): Terms {
+function standingOn(progress: Progress, problem: Problem): Standing {
   const { rating } = progress;
-  const played = progressOn(progress, puzzle);
-  return { rating, stake: played ? undefined : stakeFor(rating, puzzle.difficulty), bestMs: played?.bestMs };
+  if (!isPuzzle(problem)) return { rating, stake: undefined, bestMs: undefined };
+  const played = progressOn(progress, problem);
+  return { rating, stake: played ? undefined : stakeFor(rating, problem.difficulty), bestMs: played?.bestMs };
 }
 
-export function issueTicket(
+export function openAttempt(
   player: Player,
-  start: Pick<Ticket, 'id' | 'puzzle' | 'testId' | 'startedAt'>,
-): Ticket {
-  const terms = termsFor(player.progress, start.puzzle);
-  return { ...start, ...terms, profileId: player.profile.id, hintsAllowed: !terms.stake && !start.testId };
+  start: Pick<OpenAttempt, 'id' | 'problem' | 'startedAt'>,
+  { rated, hints, runId }: Rules,
+): OpenAttempt {
+  const standing = standingOn(player.progress, start.problem);
+  const stake = rated ? standing.stake : undefined;
+  return { ...start, ...standing, stake, runId, profileId: player.profile.id, hintsAllowed: hints && !stake };
 }
 
 /** The change applied is exactly the stake. */
@@ -62,27 +76,35 @@ export function ratingChange(
   return { rated: true, ratingDelta: result === 'solved' ? stake.gain : 0 - stake.loss };
 }
 
-/** Checks the player's present state, so a stale ticket can neither rate a puzzle nor answer a test again. */
-export function scoreAttempt(
-  before: Player,
-  { id, puzzle, testId, startedAt, stake }: Ticket,
-  { result, activeMs, hinted = false }: Ending,
-): { attempt: Attempt; player: Player; outcome: Outcome } {
-  const terms = termsFor(before.progress, puzzle);
-  const change = ratingChange(terms.stake && stake, result);
-  const test = before.tests.open;
-  const attempt: Attempt = {
-    id,
-    puzzleId: puzzle.id,
-    startedAt,
-    activeMs: Math.max(0, Math.round(activeMs)),
+export function closeAttempt(open: OpenAttempt, ending: Ending, endedAt: number): Attempt {
+  const { result, hinted = false } = ending;
+  return {
+    id: open.id,
+    puzzleId: open.problem.id,
+    startedAt: open.startedAt,
+    endedAt,
+    activeMs: Math.max(0, Math.round(ending.activeMs)),
     result,
     hinted: hinted && result === 'solved',
-    ...change,
-    testId: test?.id === testId && test?.current?.id === puzzle.id ? testId : undefined,
+    ...ratingChange(open.stake, result),
+    runId: open.runId,
+    wrongMove: ending.wrongMove,
   };
+}
+
+/** Checks the player's present state, so a stale attempt can neither rate a puzzle nor answer a run again. */
+export function scoreAttempt(
+  before: Player,
+  open: OpenAttempt,
+  ending: Ending,
+  endedAt: number,
+): { player: Player; outcome: Outcome } {
+  const earlier = standingOn(before.progress, open.problem);
+  const run = findRun(before.runs, open.runId);
+  const runId = run && !run.isClosed && takesAnswerTo(run, open.problem.id) ? open.runId : undefined;
+  const attempt = closeAttempt({ ...open, stake: earlier.stake && open.stake, runId }, ending, endedAt);
   const player = withAttempt(before, attempt);
-  const { rating, bestMs } = termsFor(player.progress, puzzle);
-  const newBest = terms.bestMs !== undefined && bestMs !== terms.bestMs;
-  return { attempt, player, outcome: { ...change, rating, bestMs, newBest } };
+  const { rating, bestMs } = standingOn(player.progress, open.problem);
+  const newBest = millisecondsToSeconds(bestMs ?? 0) < millisecondsToSeconds(earlier.bestMs ?? 0);
+  return { player, outcome: { attempt, rating, bestMs, newBest } };
 }

@@ -3,7 +3,7 @@ import { nearestInGroup } from './nearest';
 import type { Player } from './player';
 import { countsOf, type Progress } from './progress';
 import { isUnseen } from './puzzleProgress';
-import type { TestPlan, TestSource } from './tests';
+import type { RunRequest, TestSource } from './runPlan';
 
 export const TEST_SIZES = [5, 10, 20] as const;
 export type TestSize = (typeof TEST_SIZES)[number];
@@ -54,10 +54,9 @@ function deal(piles: readonly Puzzle[][], size: number, random: () => number): P
   return dealt;
 }
 
-type PlanContents = Omit<TestPlan, 'id' | 'createdAt'>;
-
-export function planContents(source: TestSource, puzzles: readonly Puzzle[]): PlanContents {
+export function testOf(source: TestSource, puzzles: readonly Puzzle[]): RunRequest<'test'> {
   return {
+    kind: 'test',
     source,
     themes: THEMES.filter((theme) => puzzles.some((puzzle) => puzzle.theme === theme)),
     puzzleIds: puzzles.map((puzzle) => puzzle.id),
@@ -69,7 +68,7 @@ export function drawTest(
   player: Player,
   request: TestRequest,
   random: () => number,
-): PlanContents | undefined {
+): RunRequest<'test'> | undefined {
   const { size, problem } = previewTest(player, request);
   if (problem) return undefined;
   const { profile, progress } = player;
@@ -79,5 +78,5 @@ export function drawTest(
       : chosenThemes(request).map((theme) =>
           nearestInGroup(progress, { level: profile.level, theme }, isUnseen, CANDIDATES_PER_THEME),
         );
-  return planContents(request.source, deal(piles, size, random));
+  return testOf(request.source, deal(piles, size, random));
 }

@@ -3,7 +3,9 @@ import type { Puzzle } from '../../src/catalogue/puzzle';
 import type { AttemptResult } from '../../src/training/attempt';
 import { type Player, restorePlayer, withoutHistory } from '../../src/training/player';
 import { newProfile } from '../../src/training/profile';
-import { issueTicket, scoreAttempt } from '../../src/training/scoring';
+import { openAttempt, scoreAttempt } from '../../src/training/scoring';
+
+export const PRACTICE = { rated: true, hints: true };
 
 export function fakePlayer(catalogue: Catalogue, referenceElo = 1500): Player {
   return restorePlayer(
@@ -20,7 +22,7 @@ export function afterPlaying(
   { startedAt = 0, activeMs = 10_000, hinted = false } = {},
 ): Player {
   return puzzles.reduce((before, puzzle) => {
-    const ticket = issueTicket(before, { id: 'attempt', puzzle, testId: undefined, startedAt });
-    return scoreAttempt(before, ticket, { result, activeMs, hinted }).player;
+    const open = openAttempt(before, { id: 'attempt', problem: puzzle, startedAt }, PRACTICE);
+    return scoreAttempt(before, open, { result, activeMs, hinted }, startedAt + activeMs).player;
   }, player);
 }

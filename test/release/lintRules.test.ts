@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { Linter } from 'eslint';
 
 const config: Linter.Config[] = jest.requireActual('../../eslint.config.js');
@@ -47,6 +48,9 @@ test.each([
   ['src/storage/a.ts', '../state/a'],
   ['src/board/A.tsx', '../chess/rules'],
   ['src/components/A.tsx', '../features/home/a'],
+  ['src/components/A.tsx', '../navigation/a'],
+  ['src/navigation/a.ts', '../features/home/a'],
+  ['src/i18n/resources.ts', '../features/home/a'],
 ])('%s may not import %s', (file, source) => {
   expect(restrictionsOn(file, `import '${source}';`)).not.toEqual([]);
 });
@@ -59,4 +63,11 @@ test.each([
   ['src/storage/a.test.ts', '../../test/fakes/a'],
 ])('%s may import %s', (file, source) => {
   expect(restrictionsOn(file, `import '${source}';`)).toEqual([]);
+});
+
+test('every folder of src/ has its place in the order', () => {
+  const free = readdirSync('src').filter(
+    (folder) => restrictionsOn(`src/${folder}/a.ts`, "import '../startup/a';").length === 0,
+  );
+  expect(free).toEqual(['startup']);
 });

@@ -1,3 +1,4 @@
+import { finishedTests, openTest } from '../../src/training/tests';
 import { generateHistory } from '../../dev/demoHistory';
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
@@ -21,12 +22,12 @@ test('the demo profiles open as they are described', async () => {
 
   expect(livedIn.progress.mistakes).toHaveLength(7);
   expect(livedIn.progress.rating).toBeGreaterThan(livedIn.profile.startRating + 500);
-  expect(livedIn.tests.history).toHaveLength(4);
+  expect(finishedTests(livedIn.runs)).toHaveLength(4);
   expect(dueReviews(livedIn.progress, Date.now()).length).toBeGreaterThan(0);
   expect(nearlyNew.progress.results).toBe(3);
   expect(veteran.profile.name).toHaveLength(20);
   expect(veteran.progress.mistakes).toHaveLength(Math.min(2_000, Math.floor(catalogue.puzzles.length / 4)));
-  expect(veteran.tests.open?.answers).toHaveLength(3);
+  expect(openTest(veteran.runs)?.answers).toHaveLength(3);
   await expectConsistent(app);
 });
 

@@ -4,7 +4,9 @@ import { writeDemoProfiles } from '../../dev/demoProfiles';
 import { LEVELS, THEMES } from '../../src/catalogue/puzzle';
 import { ownerOf } from '../../src/storage/keys';
 import { APPEARANCES, NOTATIONS } from '../../src/training/settings';
-import { TEST_SOURCES } from '../../src/training/tests';
+import { mapOf } from '../../src/training/practiceSource';
+import { TEST_SOURCES } from '../../src/training/runPlan';
+import { openTest } from '../../src/training/tests';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { launch, type LaunchedApp } from './launch';
@@ -47,7 +49,7 @@ const requests = fc.record({
 
 const profileIdAt = ({ state }: LaunchedApp, index: number) =>
   state().players[index % state().players.length]?.profile.id;
-const openTestOf = ({ state }: LaunchedApp) => state().player?.tests.open;
+const openTestOf = ({ state }: LaunchedApp) => openTest(state().player?.runs ?? []);
 
 const steps = fc.oneof(
   step('create', 3, fc.tuple(names, elos), (app, [name, elo]) => app.addProfile(name, elo)),
@@ -64,7 +66,7 @@ const steps = fc.oneof(
     app.actions.changeSettings({ notation }),
   ),
   step('appearance', 1, fc.constantFrom(...APPEARANCES), (app, look) => app.actions.setAppearance(look)),
-  step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle)),
+  step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle, mapOf(puzzle))),
   step(
     'play',
     10,
@@ -73,7 +75,7 @@ const steps = fc.oneof(
   ),
   step('start', 4, requests, (app, request) => app.actions.startTest(request)),
   step('answer', 12, results, (app, result) => openTestOf(app) && app.answer(result)),
-  step('discard', 1, fc.constant(null), (app) => app.actions.discardTest(openTestOf(app)?.id ?? '')),
+  step('discard', 1, fc.constant(null), (app) => app.actions.closeRun(openTestOf(app)?.plan.id ?? '')),
 );
 
 /** Earlier sizes lie just short of a full page, so that the steps cross into a new one. */
@@ -108,22 +110,21 @@ export async function expectConsistent(app: LaunchedApp): Promise<void> {
   expect(owners).toEqual(new Set(app.state().players.map(({ profile }) => profile.id)));
 
   opened.data.players.forEach(({ profile, attempts }, index) => {
-    const { progress, tests } = app.state().players[index];
+    const { progress, runs } = app.state().players[index];
     const rated = attempts.filter((attempt) => attempt.rated);
-    const shownTests = [...tests.history, ...(tests.open ? [tests.open] : [])];
     expect({
       attempts: new Set(attempts.map((attempt) => attempt.id)).size,
       rated: new Set(rated.map((attempt) => attempt.puzzleId)).size,
       rating: progress.rating,
-      answers: shownTests.map((test) => test.answers.map((answer) => `${answer.puzzle.id} ${answer.solved}`)),
+      answers: runs.map((test) => test.answers.map((answer) => `${answer.puzzleId} ${answer.result}`)),
     }).toEqual({
       attempts: attempts.length,
       rated: rated.length,
       rating: attempts.reduce((sum, attempt) => sum + attempt.ratingDelta, profile.startRating),
-      answers: shownTests.map((test) =>
+      answers: runs.map((test) =>
         attempts
-          .filter((attempt) => attempt.testId === test.id && attempt.result !== 'abandoned')
-          .map((attempt) => `${attempt.puzzleId} ${attempt.result === 'solved'}`),
+          .filter((attempt) => attempt.runId === test.plan.id && attempt.result !== 'abandoned')
+          .map((attempt) => `${attempt.puzzleId} ${attempt.result}`),
       ),
     });
   });

@@ -2,6 +2,9 @@ import type { Catalogue } from '../../src/catalogue/catalogue';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import { createAppStore } from '../../src/state/appStore';
 import type { AttemptResult } from '../../src/training/attempt';
+import { awaitedIn } from '../../src/training/runs';
+import { openTest } from '../../src/training/tests';
+import { PRACTICE } from '../fakes/fakePlayer';
 import { createFakeServices } from '../fakes/fakeServices';
 import { MemoryStorage } from '../fakes/memoryStorage';
 
@@ -15,8 +18,8 @@ export async function launch(catalogue: Catalogue, storage = new MemoryStorage()
   await actions.open();
 
   const player = () => state().player!;
-  const play = (puzzle: Puzzle, result: AttemptResult, activeMs = 12_345, testId?: string) =>
-    actions.recordAttempt(actions.beginAttempt(puzzle, testId), { result, activeMs });
+  const play = (puzzle: Puzzle, result: AttemptResult, activeMs = 12_345, runId?: string) =>
+    actions.recordAttempt(actions.beginAttempt(puzzle, { ...PRACTICE, runId }), { result, activeMs });
 
   return {
     ...services,
@@ -25,8 +28,8 @@ export async function launch(catalogue: Catalogue, storage = new MemoryStorage()
     player,
     play,
     answer(result: AttemptResult) {
-      const test = player().tests.open!;
-      return play(test.current!, result, undefined, test.id);
+      const test = openTest(player().runs)!;
+      return play(catalogue.find(awaitedIn(test)!)!, result, undefined, test.plan.id);
     },
     addProfile(name: string, elo = '1500') {
       const form = { ...actions.draftProfile(), name, elo };

@@ -1,3 +1,4 @@
+import { openTest } from '../../src/training/tests';
 import * as fc from 'fast-check';
 
 import { catalogue, expectConsistent, histories, killsDuring, launchAfter } from './histories';
@@ -31,7 +32,7 @@ test('a kill after any write leaves each action whole or undone, and one write c
         if (name === 'play' && kills.length > 1 && app.player().progress.results > 100) seen.newPage++;
         if (name === 'delete' && kills.length > 1) seen.halfDeleted++;
         if (name === 'create' && kills.length > 1) seen.halfCreated++;
-        if (name === 'answer' && kills.length > 0 && !app.player().tests.open) seen.finishedTest++;
+        if (name === 'answer' && kills.length > 0 && !openTest(app.player().runs)) seen.finishedTest++;
       }
     }),
     { seed: 1, numRuns: 15 },

@@ -6,7 +6,7 @@ import type { Ply } from '../../chess/line';
 import type { Move } from '../../chess/move';
 import type { Position } from '../../chess/position';
 import type { Clock } from '../../state/services';
-import type { Ending, Outcome, Ticket } from '../../training/scoring';
+import type { Ending, Outcome, OpenAttempt } from '../../training/scoring';
 import {
   giveUp,
   movesLeftAfter,
@@ -36,7 +36,7 @@ export interface SessionState {
 }
 
 export interface Scoring {
-  readonly ticket: Ticket;
+  readonly ticket: OpenAttempt;
   record(ending: Ending): Outcome;
 }
 

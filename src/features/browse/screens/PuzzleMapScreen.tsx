@@ -7,11 +7,12 @@ import { Button, GlyphButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
-import { inItsGroup, type ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { space } from '../../../theme/tokens';
-import { continueInGroup } from '../../../training/continue';
+import { placeOnMap } from '../../../training/continue';
 import { nearestUnsolved } from '../../../training/nearest';
+import { mapOf } from '../../../training/practiceSource';
 import { MapGrid, type MapGridHandle } from '../components/MapGrid';
 import { MapLegend } from '../components/MapLegend';
 import { RANGE_SIZE, RangeChips } from '../components/RangeChips';
@@ -27,7 +28,7 @@ export function PuzzleMapScreen({
   const { progress } = player;
   const puzzles = progress.catalogue.group(group.level, group.theme);
   const [jumpedTo, setJumpedTo] = useState<Puzzle>();
-  const current = jumpedTo ?? continueInGroup(player, group);
+  const current = jumpedTo ?? placeOnMap(player, group);
   const [range, setRange] = useState(rangeOf(current?.indexInGroup ?? 1));
   const grid = useRef<MapGridHandle>(null);
   useEffect(() => {
@@ -36,7 +37,8 @@ export function PuzzleMapScreen({
 
   const open = useCallback(
     (number: number) => {
-      navigation.navigate('Practice', inItsGroup(puzzles[number - 1]));
+      const puzzle = puzzles[number - 1];
+      navigation.navigate('Practice', { puzzleId: puzzle.id, source: mapOf(puzzle) });
     },
     [navigation, puzzles],
   );

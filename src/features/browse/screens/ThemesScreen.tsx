@@ -10,11 +10,11 @@ import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useOpenPlace } from '../../../navigation/useOpenPlace';
+import { useStartPractice } from '../../practice/useStartPractice';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
-import { continuePuzzle } from '../../../training/continue';
+import { continuation } from '../../../training/continue';
 import { countsOf } from '../../../training/progress';
 import { toPoints } from '../../../training/rating';
 import { bandOf, LevelSection } from '../components/LevelSection';
@@ -26,12 +26,12 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
   const formats = useFormats();
   const { setLevel } = useActions();
   const player = useShownPlayer();
-  const openPlace = useOpenPlace(player);
+  const startPractice = useStartPractice(player);
   const {
     profile: { name, level },
     progress,
   } = player;
-  const next = continuePuzzle(player);
+  const next = continuation(player);
   return (
     <Screen top={<TitleBar overline={`${name} · ${formats.rating(progress.rating)}`} title={t('themes')} />}>
       <LevelSection rating={progress.rating}>
@@ -52,7 +52,7 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
           title={t('atMyRating.title')}
           caption={t('atMyRating.caption', { rating: Math.round(toPoints(progress.rating)) })}
           testID="at-my-rating"
-          onPress={() => openPlace({ kind: 'atMyRating' })}
+          onPress={() => startPractice({ kind: 'atMyRating' })}
         />
       </LevelSection>
       <Section label={t(`common:levels.${level}`)} note={t('solvedOf', { ...countsOf(progress, level) })}>
@@ -61,7 +61,11 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
             key={theme}
             theme={theme}
             counts={countsOf(progress, level, theme)}
-            nextNumber={next?.theme === theme ? next.indexInGroup : undefined}
+            nextNumber={
+              next?.source.kind === 'map' && next.puzzle.theme === theme
+                ? next.puzzle.indexInGroup
+                : undefined
+            }
             onPress={() => navigation.navigate('PuzzleMap', { level, theme })}
           />
         ))}

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { mateLength, type Puzzle, solverOf } from '../../../catalogue/puzzle';
+import { mateLength, solverOf } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
-import { inItsGroup } from '../../../navigation/routes';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius, space, tinted } from '../../../theme/tokens';
 import { useLargeText } from '../../../theme/useLargeText';
+import type { Continuation } from '../../../training/continue';
 
-export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode {
+export function ContinueCard({ puzzle, source }: Continuation): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const styles = useSheet();
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode
   return (
     <Card style={[styles.card, sideBySide && styles.across]}>
       <View style={layout.centre}>
-        <PuzzleThumbnail puzzle={puzzle} size={Math.min(200, Math.floor(width / 19) * 8)} />
+        <PuzzleThumbnail puzzle={puzzle} size={Math.min(160, Math.floor(width / 22) * 8)} />
       </View>
       <View style={[styles.details, sideBySide && layout.fill]}>
         <View style={styles.words}>
@@ -38,7 +38,7 @@ export function ContinueCard({ puzzle }: { readonly puzzle: Puzzle }): ReactNode
           label={t('continue')}
           icon="play"
           testID="home-continue"
-          onPress={() => navigation.navigate('Practice', inItsGroup(puzzle))}
+          onPress={() => navigation.navigate('Practice', { puzzleId: puzzle.id, source })}
         />
       </View>
     </Card>

@@ -1,42 +1,38 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { THEMES, themesAt } from '../../../catalogue/puzzle';
 import { Avatar } from '../../../components/Avatar';
 import { GlyphButton } from '../../../components/Button';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
-import { useFormats } from '../../../i18n/formats';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useOpenPlace } from '../../../navigation/useOpenPlace';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
-import { useApp } from '../../../state/useApp';
+import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
-import { continuePuzzle } from '../../../training/continue';
-import { dueReviews } from '../../../training/progress';
-import { ResumeTestRow } from '../../tests/components/ResumeTestRow';
+import { continuation } from '../../../training/continue';
+import type { Feature, OnHome } from '../../feature';
 import { ContinueCard } from '../components/ContinueCard';
+import { LevelComplete } from '../components/LevelComplete';
 import { RatingSummary } from '../components/RatingSummary';
-import { TrainCard } from '../components/TrainCard';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+export function HomeScreen({ features }: { readonly features: readonly Feature[] }): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const skin = useSkin();
-  const formats = useFormats();
-  const clock = useApp((state) => state.clock);
+  const navigation = useNavigation();
   const player = useShownPlayer();
-  const openPlace = useOpenPlace(player);
-  const { profile, progress, tests } = player;
-  const puzzle = continuePuzzle(player);
-  const reviews = dueReviews(progress, clock.now()).length;
-  const mistakes = progress.mistakes.length;
-  const lastTest = tests.history.at(0);
+  const onHome = { player, today: useToday() };
+  const { profile } = player;
+  const next = continuation(player);
+  const draw = (Part: ComponentType<OnHome> | undefined, index: number): ReactNode =>
+    Part && <Part key={index} {...onHome} />;
+  // Only one row goes above the cards, so that they all stay in view.
+  const [firstRow, ...otherRows] = features
+    .flatMap(({ homeRows = [] }) => homeRows)
+    .flatMap((row, index) => (row.applies(onHome) ? [draw(row.Row, index)] : []));
   return (
     <Screen
       backdrop={<Glow color={skin.action} x={80} y={40} height={320} />}
@@ -63,64 +59,18 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     >
       <View style={layout.stack}>
         <RatingSummary player={player} />
-        {puzzle ? (
-          <ContinueCard puzzle={puzzle} />
-        ) : (
-          <Row
-            leading={<IconTile icon="trophy-outline" accent={skin.status.solved.ink} />}
-            title={t('levelComplete.title')}
-            caption={t('levelComplete.caption')}
-            onPress={() => navigation.navigate('Level')}
-          />
-        )}
-        {tests.open && <ResumeTestRow test={tests.open} />}
-        {reviews > 0 && (
-          <Row
-            leading={<IconTile icon="repeat" accent={skin.status.failedThenSolved.ink} />}
-            title={t('review.title')}
-            caption={t('review.caption', { count: reviews })}
-            testID="home-review"
-            onPress={() => openPlace({ kind: 'review' })}
-          />
-        )}
+        {next ? <ContinueCard {...next} /> : <LevelComplete progress={player.progress} />}
+        {features.map(({ homePanel }) => homePanel).map(draw)}
+        {firstRow}
       </View>
       <Section label={t('train')}>
-        <View style={styles.cards}>
-          <TrainCard
-            name="themes"
-            caption={t('themeRange', { from: THEMES.indexOf(themesAt(profile.level)[0]) + 1 })}
-            onPress={() => navigation.navigate('Themes')}
-          />
-          <TrainCard
-            name="mistakes"
-            badge={mistakes}
-            caption={mistakes > 0 ? t('common:counts.toRetry', { count: mistakes }) : t('noMistakes')}
-            onPress={() => navigation.navigate('Mistakes')}
-          />
-          <TrainCard
-            name="tests"
-            caption={
-              lastTest
-                ? t('lastScore', { correct: lastTest.correct, size: lastTest.puzzles.length })
-                : t('noTests')
-            }
-            onPress={() => navigation.navigate('TestBuilder', { source: 'new' })}
-          />
-          <TrainCard
-            name="progress"
-            caption={
-              progress.rated.length > 0
-                ? t('sinceStart', { change: formats.ratingChange(progress.rating - profile.startRating) })
-                : t('noProgress')
-            }
-            onPress={() => navigation.navigate('Progress')}
-          />
-        </View>
+        <View style={styles.cards}>{features.map(({ homeCard }) => homeCard).map(draw)}</View>
+        {otherRows}
       </Section>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.base },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
 });

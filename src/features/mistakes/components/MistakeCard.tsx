@@ -28,7 +28,7 @@ export const MistakeCard = memo(function MistakeCard({
     <TouchableCard
       testID="mistake"
       style={[layout.roomyRow, styles.card]}
-      onPress={() => navigation.navigate('Practice', { puzzleId: puzzle.id, place: { kind: 'mistakes' } })}
+      onPress={() => navigation.navigate('Practice', { puzzleId: puzzle.id, source: { kind: 'mistakes' } })}
     >
       <PuzzleThumbnail puzzle={puzzle} size={BOARD_SIZE} />
       <View style={[layout.fill, styles.words]}>

@@ -11,7 +11,7 @@ import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
-import { useApp } from '../../../state/useApp';
+import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { mistakesNeeded } from '../../../training/testBuilder';
@@ -22,7 +22,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
   const skin = useSkin();
   const formats = useFormats();
   const { height } = useWindowDimensions();
-  const clock = useApp((state) => state.clock);
+  const today = useToday();
   const { progress } = useShownPlayer();
   const { mistakes } = progress;
   const needed = mistakesNeeded(progress);
@@ -59,7 +59,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
           data={mistakes}
           keyExtractor={({ puzzle }) => puzzle.id}
           renderItem={({ item }) => (
-            <MistakeCard puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, clock.now())} />
+            <MistakeCard puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, today)} />
           )}
           ListHeaderComponent={<Section label={t('newestFirst')} note={t('clearHint')} />}
           ListHeaderComponentStyle={styles.header}

@@ -11,7 +11,7 @@ import { Section } from '../../../components/Section';
 import { TitleBar } from '../../../components/TitleBar';
 import { Touchable } from '../../../components/Touchable';
 import { stopwatchText } from '../../../i18n/formats';
-import { useOpenPlace } from '../../../navigation/useOpenPlace';
+import { useStartPractice } from '../../practice/useStartPractice';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
@@ -23,14 +23,14 @@ export function ProgressScreen(): ReactNode {
   const { t } = useTranslation(['progress', 'common', 'coach']);
   const skin = useSkin();
   const player = useShownPlayer();
-  const openPlace = useOpenPlace(player);
+  const startPractice = useStartPractice(player);
   const { themes, patterns, weakestPattern } = useMemo(
     () => statisticsOf(player.progress),
     [player.progress],
   );
   const untried = TAGS.filter((tag) => patterns.every((pattern) => pattern.tag !== tag));
   const warning = skin.status.failedThenSolved.ink;
-  const drill = (tag: Tag): void => openPlace({ kind: 'pattern', tag });
+  const drill = (tag: Tag): void => startPractice({ kind: 'pattern', tag });
   return (
     <Screen
       top={<TitleBar overline={player.profile.name} title={t('title')} />}

@@ -21,23 +21,23 @@ export function RatingChange({
   const { t } = useTranslation('solve');
   const formats = useFormats();
   const color = useSkin().status[result].ink;
-  const [stepsLeft, setStepsLeft] = useState(useReducedMotion() || !outcome.rated ? 0 : COUNT_STEPS);
+  const [stepsLeft, setStepsLeft] = useState(useReducedMotion() || !outcome.attempt.rated ? 0 : COUNT_STEPS);
   useEffect(() => {
     if (stepsLeft === 0) return;
     const timer = setTimeout(() => setStepsLeft(stepsLeft - 1), MOTION_MS / COUNT_STEPS);
     return () => clearTimeout(timer);
   }, [stepsLeft]);
-  const counted = Math.round(outcome.rating - (outcome.ratingDelta * stepsLeft) / COUNT_STEPS);
+  const counted = Math.round(outcome.rating - (outcome.attempt.ratingDelta * stepsLeft) / COUNT_STEPS);
   return (
     <View style={styles.change}>
       <AppText
-        variant={outcome.rated ? 'figureLarge' : 'strong'}
-        color={outcome.rated ? color : undefined}
+        variant={outcome.attempt.rated ? 'figureLarge' : 'strong'}
+        color={outcome.attempt.rated ? color : undefined}
         testID="solve-change"
         {...BAR_TEXT}
       >
-        {outcome.rated
-          ? formats.ratingChange(outcome.ratingDelta, result === 'failed')
+        {outcome.attempt.rated
+          ? formats.ratingChange(outcome.attempt.ratingDelta, result === 'failed')
           : t('result.practice')}
       </AppText>
       <AppText variant="caption" tone="inkSoft" testID="solve-rating" {...BAR_TEXT}>

@@ -6,7 +6,7 @@ import { ask } from '../../../components/Dialog';
 import { layout } from '../../../components/layout';
 import { useFormats } from '../../../i18n/formats';
 import { useLargeText } from '../../../theme/useLargeText';
-import type { Ticket } from '../../../training/scoring';
+import type { OpenAttempt } from '../../../training/scoring';
 import type { Session } from '../session';
 import { Panel } from './Panel';
 import { type Action, RoundAction } from './RoundAction';
@@ -14,7 +14,7 @@ import { StakeCard } from './StakeCard';
 
 interface Props {
   readonly session: Session;
-  readonly ticket: Ticket;
+  readonly ticket: OpenAttempt;
   readonly isShort: boolean;
 }
 

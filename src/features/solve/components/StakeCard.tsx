@@ -6,13 +6,13 @@ import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useSkin } from '../../../theme/skin';
-import type { Ticket } from '../../../training/scoring';
+import type { OpenAttempt } from '../../../training/scoring';
 
-export const StakeCard = memo(function StakeCard({ ticket }: { readonly ticket: Ticket }): ReactNode {
+export const StakeCard = memo(function StakeCard({ ticket }: { readonly ticket: OpenAttempt }): ReactNode {
   const { t } = useTranslation('solve');
   const { solved, failed } = useSkin().status;
   const formats = useFormats();
-  const { stake, rating, bestMs, puzzle } = ticket;
+  const { stake, rating, bestMs, problem } = ticket;
   const bestTime = bestMs !== undefined && t('bestTime', { time: stopwatchText(bestMs) });
   return (
     <Card style={styles.card}>
@@ -41,7 +41,7 @@ export const StakeCard = memo(function StakeCard({ ticket }: { readonly ticket: 
       )}
       <AppText variant="caption" tone="inkSoft">
         {stake
-          ? t('stake.terms', { rating: formats.rating(rating), difficulty: puzzle.difficulty })
+          ? t('stake.terms', { rating: formats.rating(rating), difficulty: problem.difficulty })
           : t('stake.onlyFirst')}
       </AppText>
     </Card>

@@ -1,22 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/Row';
-import { IconTile } from '../../../components/Tile';
+import { SlimRow } from '../../../components/SlimRow';
 import { useSkin } from '../../../theme/skin';
-import type { Test } from '../../../training/tests';
+import type { Player } from '../../../training/player';
+import { openTest } from '../../../training/tests';
 
-export function ResumeTestRow({ test }: { readonly test: Test }): ReactNode {
+export function ResumeTestRow({ player }: { readonly player: Player }): ReactNode {
   const { t } = useTranslation('tests');
   const skin = useSkin();
   const navigation = useNavigation();
+  const test = openTest(player.runs);
+  if (!test) return null;
   return (
-    <Row
-      leading={<IconTile icon="clipboard-outline" accent={skin.cardAccent.tests} />}
+    <SlimRow
+      icon="clipboard-outline"
+      accent={skin.cardAccent.tests}
       title={t('resume')}
-      caption={t('position', { number: test.answers.length + 1, size: test.puzzles.length })}
+      caption={t('position', { number: test.answers.length + 1, size: test.plan.puzzleIds.length })}
       testID="test-resume"
-      onPress={() => navigation.navigate('TestRunner', { testId: test.id })}
+      onPress={() => navigation.navigate('TestRunner', { runId: test.plan.id })}
     />
   );
 }

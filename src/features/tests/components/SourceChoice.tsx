@@ -11,7 +11,7 @@ import { useSkin } from '../../../theme/skin';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Player } from '../../../training/player';
 import { countsOf } from '../../../training/progress';
-import { TEST_SOURCES, type TestSource } from '../../../training/tests';
+import { TEST_SOURCES, type TestSource } from '../../../training/runPlan';
 
 interface Props {
   readonly player: Player;

@@ -14,14 +14,15 @@ import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
 import { size } from '../../../theme/tokens';
 import { mistakesNeeded, previewTest, TEST_SIZES, type TestRequest } from '../../../training/testBuilder';
-import type { Test } from '../../../training/tests';
+import type { Run } from '../../../training/runs';
+import { openTest } from '../../../training/tests';
 import { ResumeTestRow } from '../components/ResumeTestRow';
 import { SourceChoice } from '../components/SourceChoice';
 import { ThemeChoice } from '../components/ThemeChoice';
 
 export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilder'>): ReactNode {
   const { t } = useTranslation(['tests', 'mistakes']);
-  const { startTest, discardTest } = useActions();
+  const { startTest, closeRun } = useActions();
   const player = useShownPlayer();
   const [request, setRequest] = useState<TestRequest>({
     source: route.params.source,
@@ -29,16 +30,16 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
     size: 10,
   });
   const preview = previewTest(player, request);
-  const { open } = player.tests;
+  const open = openTest(player.runs);
 
-  const run = (test: Test | undefined): void =>
-    test && navigation.navigate('TestRunner', { testId: test.id });
+  const run = (test: Run | undefined): void =>
+    test && navigation.navigate('TestRunner', { runId: test.plan.id });
   const start = (): void => {
     // The first half of a double tap has already started a test.
     if (!navigation.isFocused()) return;
     if (!open) return run(startTest(request));
     const replaceOpenTest = (): void => {
-      discardTest(open.id);
+      closeRun(open.plan.id);
       run(startTest(request));
     };
     ask({
@@ -87,7 +88,7 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
         </>
       }
     >
-      {open && <ResumeTestRow test={open} />}
+      <ResumeTestRow player={player} />
       <SourceChoice
         player={player}
         value={request.source}

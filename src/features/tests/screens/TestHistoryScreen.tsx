@@ -10,14 +10,16 @@ import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
-import { usePlayer } from '../../../state/useApp';
+import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
+import { scoreOf } from '../../../training/attempt';
+import { finishedTests } from '../../../training/tests';
 
 export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
   const accent = useSkin().cardAccent.tests;
   const formats = useFormats();
-  const history = usePlayer((player) => player.tests.history);
+  const history = finishedTests(useShownPlayer().runs);
   return (
     <Screen
       selfScrolling={history.length > 0}
@@ -33,18 +35,19 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
       ) : (
         <FlatList
           data={history}
+          keyExtractor={({ plan }) => plan.id}
           contentContainerStyle={layout.column}
-          renderItem={({ item: test }) => (
+          renderItem={({ item: { plan, answers } }) => (
             <Row
               leading={<IconTile icon="clipboard-outline" accent={accent} />}
-              title={t(`source.${test.source}`)}
-              caption={formats.dateAndTime(test.createdAt)}
+              title={t(`source.${plan.source}`)}
+              caption={formats.dateAndTime(plan.createdAt)}
               testID="past-test"
               style={layout.listItem}
-              onPress={() => navigation.navigate('TestSummary', { testId: test.id })}
+              onPress={() => navigation.navigate('TestSummary', { runId: plan.id })}
             >
               <AppText variant="title" maxFontSizeMultiplier={1.3}>
-                {t('common:outOf', { part: test.correct, whole: test.puzzles.length })}
+                {t('common:outOf', { part: scoreOf(answers).solved, whole: answers.length })}
               </AppText>
             </Row>
           )}

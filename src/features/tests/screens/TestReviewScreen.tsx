@@ -4,12 +4,14 @@ import type { ScreenProps } from '../../../navigation/routes';
 import type { Action } from '../../solve/components/RoundAction';
 import { SolveView } from '../../solve/components/SolveView';
 import { useSession } from '../../solve/useSession';
-import { useTest } from '../useTest';
+import { useApp } from '../../../state/useApp';
+import { useRun } from '../../results/useRun';
 
 export function TestReviewScreen({ navigation, route }: ScreenProps<'TestReview'>): ReactNode {
   const { t } = useTranslation(['tests', 'solve']);
-  const { testId, index } = route.params;
-  const { puzzles } = useTest(testId);
+  const { runId, index } = route.params;
+  const catalogue = useApp((state) => state.catalogue);
+  const puzzles = useRun(runId).answers.flatMap(({ puzzleId }) => catalogue.find(puzzleId) ?? []);
   const [session, open] = useSession(puzzles[index], { kind: 'review' });
   const number = puzzles.indexOf(session.puzzle) + 1;
   const next: Action = {
@@ -22,7 +24,7 @@ export function TestReviewScreen({ navigation, route }: ScreenProps<'TestReview'
     label: t('review.back'),
     icon: 'list',
     testID: 'solve-back',
-    onPress: () => navigation.popTo('TestSummary', { testId }),
+    onPress: () => navigation.popTo('TestSummary', { runId }),
   };
   return (
     <SolveView

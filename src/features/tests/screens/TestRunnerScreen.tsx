@@ -3,32 +3,38 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import { SolveView } from '../../solve/components/SolveView';
 import { useSession } from '../../solve/useSession';
-import { TestProgressBar } from '../components/TestProgressBar';
-import { useTest } from '../useTest';
+import { useApp } from '../../../state/useApp';
+import { awaitedIn } from '../../../training/runs';
+import { RunStrip } from '../../results/components/RunStrip';
+import { useRun } from '../../results/useRun';
 
 export function TestRunnerScreen({ navigation, route }: ScreenProps<'TestRunner'>): ReactNode {
   const { t } = useTranslation(['tests', 'solve']);
-  const { testId } = route.params;
-  const test = useTest(testId);
-  const [session, open] = useSession(test.current, { kind: 'test', testId });
+  const { runId } = route.params;
+  const test = useRun(runId);
+  const current = useApp((state) => state.catalogue.find(awaitedIn(test) ?? ''));
+  const [session, open] = useSession(current, { kind: 'test', testId: runId });
   const goOn = (): void => {
-    if (test.current) open(test.current);
-    else if (navigation.isFocused()) navigation.replace('TestSummary', { testId });
+    if (current) open(current);
+    else if (navigation.isFocused()) navigation.replace('TestSummary', { runId });
   };
   return (
     <SolveView
       session={session}
       context={t('test')}
-      title={t('position', { number: test.puzzles.indexOf(session.puzzle) + 1, size: test.puzzles.length })}
-      progressBar={<TestProgressBar test={test} />}
+      title={t('position', {
+        number: test.plan.puzzleIds.indexOf(session.puzzle.id) + 1,
+        size: test.plan.puzzleIds.length,
+      })}
+      progressBar={<RunStrip run={test} />}
       exits={{
         primary: {
-          label: test.current ? t('solve:next') : t('seeResults'),
+          label: current ? t('solve:next') : t('seeResults'),
           icon: 'arrow-forward',
           testID: 'solve-next',
           onPress: goOn,
         },
-        others: test.current
+        others: current
           ? [
               {
                 label: t('pause'),

@@ -19,18 +19,21 @@ import { stopwatchText, useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSkin } from '../../../theme/skin';
 import { radius, space } from '../../../theme/tokens';
-import { TestProgressBar } from '../components/TestProgressBar';
-import { useTest } from '../useTest';
+import { useApp } from '../../../state/useApp';
+import { scoreOf } from '../../../training/attempt';
+import { RunStrip } from '../../results/components/RunStrip';
+import { useRun } from '../../results/useRun';
 
 export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummary'>): ReactNode {
   const { t } = useTranslation(['tests', 'common', 'solve']);
   const skin = useSkin();
   const formats = useFormats();
-  const test = useTest(route.params.testId);
-  const totalMs = test.answers.reduce((sum, { activeMs }) => sum + activeMs, 0);
+  const test = useRun(route.params.runId);
+  const catalogue = useApp((state) => state.catalogue);
+  const score = scoreOf(test.answers);
   return (
     <Screen
-      top={<TitleBar overline={formats.dateAndTime(test.createdAt)} title={t('summary.title')} />}
+      top={<TitleBar overline={formats.dateAndTime(test.plan.createdAt)} title={t('summary.title')} />}
       footer={
         <Button
           label={t('summary.done')}
@@ -47,21 +50,24 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
             {t('summary.score')}
           </AppText>
           <AppText variant="hero" testID="test-score">
-            {t('common:outOf', { part: test.correct, whole: test.puzzles.length })}
+            {t('common:outOf', { part: score.solved, whole: test.answers.length })}
           </AppText>
         </View>
-        <TestProgressBar test={test} />
+        <RunStrip run={test} />
         <View style={[layout.wrap, layout.centre]}>
           <Pill
             icon="stopwatch-outline"
-            label={t('solve:time', { time: stopwatchText(totalMs) })}
+            label={t('solve:time', { time: stopwatchText(score.activeMs) })}
             accent={skin.inkSoft}
           />
-          {test.answers.some(({ rated }) => rated) && <TrendPill change={test.ratingDelta} />}
+          {score.ratingDelta !== undefined && <TrendPill change={score.ratingDelta} />}
         </View>
       </Card>
-      <Section label={t(`source.${test.source}`)} note={t('summary.reviewHint')}>
-        {test.answers.map(({ puzzle, solved, activeMs, rated, ratingDelta }) => {
+      <Section label={t('common:puzzles', { count: test.answers.length })} note={t('summary.reviewHint')}>
+        {test.answers.map(({ puzzleId, result, activeMs, rated, ratingDelta }, index) => {
+          const puzzle = catalogue.find(puzzleId);
+          if (!puzzle) return null;
+          const solved = result === 'solved';
           const status = solved ? 'solved' : 'failed';
           const facts = [t(`common:status.${status}`), stopwatchText(activeMs)];
           if (rated) facts.push(formats.ratingChange(ratingDelta, !solved));
@@ -72,9 +78,7 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
               title={`${t('common:mateIn', { length: mateLength(puzzle) })} · ${t('common:puzzleNumber', { number: puzzle.indexInGroup })}`}
               caption={facts.join(' · ')}
               testID="test-answer"
-              onPress={() =>
-                navigation.navigate('TestReview', { testId: test.id, index: test.puzzles.indexOf(puzzle) })
-              }
+              onPress={() => navigation.navigate('TestReview', { runId: test.plan.id, index })}
             />
           );
         })}

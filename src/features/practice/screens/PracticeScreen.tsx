@@ -4,8 +4,8 @@ import { remark } from '../../../components/Remark';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useApp, useAppStore } from '../../../state/useApp';
 import { nextPuzzle } from '../../../training/next';
-import { SolveView } from '../components/SolveView';
-import { useSession } from '../useSession';
+import { SolveView } from '../../solve/components/SolveView';
+import { useSession } from '../../solve/useSession';
 
 const SCREEN_OF_PLACE = {
   mistakes: 'Mistakes',
@@ -15,22 +15,22 @@ const SCREEN_OF_PLACE = {
 } as const;
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): ReactNode {
-  const { t } = useTranslation(['solve', 'common']);
-  const { puzzleId, place } = route.params;
+  const { t } = useTranslation(['solve', 'common', 'practice']);
+  const { puzzleId, source } = route.params;
   const store = useAppStore();
   const firstPuzzle = useApp((state) => state.catalogue.find(puzzleId));
-  const [session, open] = useSession(firstPuzzle, { kind: 'practice' });
+  const [session, open] = useSession(firstPuzzle, { kind: 'practice', source });
   const { puzzle } = session;
 
   const openNext = (): void => {
     const { player, clock } = store.getState();
-    const next = player && nextPuzzle(player, place, clock.now(), puzzle);
+    const next = player && nextPuzzle(player, source, clock.now(), puzzle);
     if (next) open(next);
-    else remark(t(`common:noneLeft.${place.kind}`));
+    else remark(t(`practice:noneLeft.${source.kind}`));
   };
   const returnToPlace = (): void => {
-    if (place.kind === 'group') navigation.popTo('PuzzleMap', { level: place.level, theme: place.theme });
-    else navigation.popTo(SCREEN_OF_PLACE[place.kind]);
+    if (source.kind === 'map') navigation.popTo('PuzzleMap', { level: source.level, theme: source.theme });
+    else navigation.popTo(SCREEN_OF_PLACE[source.kind]);
   };
 
   return (
@@ -43,7 +43,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
         others: [
           { label: t('retry'), icon: 'refresh', testID: 'solve-retry', onPress: () => open(puzzle) },
           {
-            label: t(`backTo.${place.kind}`),
+            label: t(`practice:backTo.${source.kind}`),
             icon: 'grid-outline',
             testID: 'solve-back',
             onPress: returnToPlace,

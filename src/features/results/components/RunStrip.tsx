@@ -3,28 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
-import type { Test } from '../../../training/tests';
+import { scoreOf } from '../../../training/attempt';
+import type { Run } from '../../../training/runs';
 
 /** A failed puzzle is hollow as well as red. */
-export function TestProgressBar({ test: { puzzles, answers, correct } }: { readonly test: Test }): ReactNode {
-  const { t } = useTranslation('tests');
+export function RunStrip({ run: { plan, answers } }: { readonly run: Run }): ReactNode {
+  const { t } = useTranslation('results');
   const styles = useSheet();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('answered', { answered: answers.length, size: puzzles.length, correct })}
+      aria-label={t('answered', {
+        answered: answers.length,
+        size: plan.puzzleIds.length,
+        correct: scoreOf(answers).solved,
+      })}
       aria-valuemin={0}
-      aria-valuemax={puzzles.length}
+      aria-valuemax={plan.puzzleIds.length}
       aria-valuenow={answers.length}
       style={styles.bar}
     >
-      {puzzles.map(({ id }, index) => (
+      {plan.puzzleIds.map((id, index) => (
         <View
           key={id}
           style={[
             styles.step,
-            index < answers.length && (answers[index].solved ? styles.solved : styles.failed),
+            index < answers.length && (answers[index].result === 'solved' ? styles.solved : styles.failed),
           ]}
         />
       ))}

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { Locales } from '../i18n/strings';
+import type { ScreenSet } from '../navigation/routes';
+import type { Player } from '../training/player';
+
+export interface OnHome {
+  readonly player: Player;
+  /** The local midnight that began it. */
+  readonly today: number;
+}
+
+/** A slim row that Home shows only while it applies. */
+export interface HomeRow {
+  applies(onHome: OnHome): boolean;
+  readonly Row: ComponentType<OnHome>;
+}
+
+/** All that the rest of the app knows of a feature. */
+export interface Feature extends ScreenSet {
+  readonly locales: Locales;
+  /** Full width, under Continue. */
+  readonly homePanel?: ComponentType<OnHome>;
+  readonly homeRows?: readonly HomeRow[];
+  readonly homeCard?: ComponentType<OnHome>;
+}

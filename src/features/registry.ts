@@ -1,0 +1,27 @@
+import { browse } from './browse/feature';
+import { coach } from './coach/feature';
+import type { Feature } from './feature';
+import { homeFor } from './home/feature';
+import { mistakes } from './mistakes/feature';
+import { practice } from './practice/feature';
+import { profiles } from './profiles/feature';
+import { progress } from './progress/feature';
+import { recovery } from './recovery/feature';
+import { results } from './results/feature';
+import { settings } from './settings/feature';
+import { solve } from './solve/feature';
+import { tests } from './tests/feature';
+
+/** In the order of their cards and rows on Home. */
+const ON_HOME: readonly Feature[] = [browse, mistakes, tests, practice, progress];
+
+export const FEATURES: readonly Feature[] = [
+  homeFor(ON_HOME),
+  ...ON_HOME,
+  coach,
+  profiles,
+  recovery,
+  results,
+  settings,
+  solve,
+];
