@@ -39,11 +39,16 @@ class Prover {
     return answer ?? (yield* this.holdingMove(position, moves)) === undefined;
   }
 
+  /** The length of the shortest mate for the side to move, or 0 if there is none within `moves`. */
+  *shortestMate(position: Position, moves: number): Sliced<number> {
+    for (let length = 1; length <= moves; length++) if (yield* this.canMate(position, length)) return length;
+    return 0;
+  }
+
   /** The shortest mate within `moves` against the longest defence; empty if there is none. */
   *matingLine(position: Position, moves: number): Sliced<Ply[]> {
-    let length = 1;
-    while (length <= moves && !(yield* this.canMate(position, length))) length++;
-    return length <= moves ? yield* this.lineOfLength(position, length) : [];
+    const length = yield* this.shortestMate(position, moves);
+    return length > 0 ? yield* this.lineOfLength(position, length) : [];
   }
 
   private *lineOfLength(position: Position, length: number): Sliced<Ply[]> {
@@ -53,7 +58,7 @@ class Prover {
     return reply ? [attack, reply, ...(yield* this.lineOfLength(reply.after, length - 1))] : [attack];
   }
 
-  private *matingMove(position: Position, moves: number): Sliced<Ply | undefined> {
+  *matingMove(position: Position, moves: number): Sliced<Ply | undefined> {
     const quiet = this.checksOnly ? [] : legalMoves(position).filter((move) => !givesCheck(position, move));
     for (const move of checkingMoves(position).concat(quiet)) {
       const ply = makePly(position, move);

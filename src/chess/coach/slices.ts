@@ -11,7 +11,7 @@ const STEP_NODES = 120;
 
 /** Counts work in positions searched, not in time, so that every device gives the same explanation. */
 export class Budget {
-  private spent = 0;
+  spent = 0;
   private sliceStart = 0;
   private limit = Infinity;
 

@@ -1,0 +1,79 @@
+import type { Ply } from '../line';
+import { toOf } from '../move';
+import { hasLegalMove } from '../moveGeneration';
+import { capturedBy } from '../rules';
+import { lengthOf, makeProvers } from './prover';
+import { findReply } from './reply';
+import { MOST_NODES, type Sliced } from './slices';
+import { type Trade, tradeBetween } from './trade';
+
+interface OwnLine {
+  /** From the same position as `solution`. It has left the solution, and ends with the player's move. */
+  readonly line: readonly Ply[];
+  readonly solution: readonly Ply[];
+  /** The player has found the solution or asked for it. */
+  readonly isSolutionKnown: boolean;
+}
+
+/** The app's answer to a move made after the result, with what is certain about it. */
+export interface PlayedOn {
+  readonly played: Ply;
+  /** The reply, and after another defence to the solution the rest of the mate. Empty when the game is over. */
+  readonly sequel: readonly Ply[];
+  /** The best reply is a move of a solution that the player has yet to see, so there is no sequel. */
+  readonly isWithheld?: boolean;
+  /** The app's side is proved to mate in so many moves, the reply included. */
+  readonly appMatesIn?: number;
+  /** The player is proved to mate in so many moves after the reply. */
+  readonly playerMatesIn?: number;
+  readonly isRecapture: boolean;
+  /** For the player's side, from where the line left the solution up to the reply. */
+  readonly trade: Trade;
+}
+
+type Outlook = Pick<PlayedOn, 'sequel' | 'isWithheld' | 'appMatesIn' | 'playerMatesIn'>;
+
+/** The shortest mate against the longest resistance, where the solution proves that there is one. */
+function* provedMate({ after }: Ply, movesLeft: number): Sliced<Outlook | undefined> {
+  const { budget, exact } = makeProvers(movesLeft);
+  const sequel = yield* budget.within(MOST_NODES, exact.matingLine(after, movesLeft));
+  return sequel?.length ? { sequel, appMatesIn: lengthOf(sequel) } : undefined;
+}
+
+function* searchedReply({ after }: Ply): Sliced<Outlook> {
+  if (!hasLegalMove(after)) return { sequel: [] };
+  const { ply, matesIn, matedIn } = yield* findReply(after);
+  return { sequel: [ply], appMatesIn: matesIn || undefined, playerMatesIn: matedIn || undefined };
+}
+
+function isSameMove(first: Ply, second: Ply): boolean {
+  const square = toOf(first.move);
+  return square === toOf(second.move) && first.after.board[square] === second.after.board[square];
+}
+
+export function* playOn({ line, solution, isSolutionKnown }: OwnLine): Sliced<PlayedOn> {
+  const played = line[line.length - 1];
+  const previous: Ply | undefined = line[line.length - 2];
+  const solver = solution[solution.length - 1].before.turn;
+  const fork = line.findIndex(
+    ({ move }, index) => move !== solution[index]?.move || index === line.length - 1,
+  );
+  const isOtherDefence = line[fork] === played && played.before.turn !== solver;
+  const found =
+    (isOtherDefence ? yield* provedMate(played, (solution.length - fork) / 2) : undefined) ??
+    (yield* searchedReply(played));
+
+  const secrets = isSolutionKnown ? [] : solution.slice(fork).filter(({ before }) => before.turn === solver);
+  const isSecret = (ply: Ply): boolean => secrets.some((secret) => isSameMove(secret, ply));
+  const sequel = found.sequel.some(isSecret) ? found.sequel.slice(0, 1) : found.sequel;
+  const outlook: Outlook = sequel.some(isSecret) ? { sequel: [], isWithheld: true } : { ...found, sequel };
+  return {
+    ...outlook,
+    played,
+    isRecapture:
+      previous !== undefined &&
+      capturedBy(previous.before, previous.move) !== 0 &&
+      toOf(previous.move) === toOf(played.move),
+    trade: tradeBetween(line[fork].before, (outlook.sequel[0] ?? played).after, played.before.turn),
+  };
+}

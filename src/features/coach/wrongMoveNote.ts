@@ -1,0 +1,93 @@
+import type { TFunction } from 'i18next';
+import type { Mark } from '../../board/types';
+import { isKingMove, type Parry } from '../../chess/coach/threat';
+import type { Refutation } from '../../chess/coach/wrongMove';
+import type { Ply } from '../../chess/line';
+import { toOf } from '../../chess/move';
+import { COLOR_NAMES, Role, ROLE_NAMES, roleOf } from '../../chess/piece';
+import { capturedBy, isCheckmate } from '../../chess/rules';
+import { squareName } from '../../chess/square';
+import { arrowOf, type Note, taggedMove } from './note';
+import { tradeWords } from './tradeWords';
+
+const MOODS = { mates: 'warning', wins: 'warning', level: 'neutral', loses: 'bad', mated: 'bad' } as const;
+
+type Cast = Readonly<Record<'played' | 'defence' | 'defender', string>>;
+
+function victimOf({ before, move }: Ply): Role {
+  return roleOf(capturedBy(before, move));
+}
+
+function captureSentence(t: TFunction<'coach'>, { trade }: Refutation, defence: Ply, cast: Cast): string {
+  const victim = victimOf(defence);
+  const name = ROLE_NAMES[victim];
+  const taker = isKingMove(defence) ? 'ByKing' : '';
+  const isLost =
+    victim !== Role.Pawn && trade?.lost[0] === victim && trade.won.every((role) => role === Role.Pawn);
+  const words = trade && victim !== Role.Pawn && !isLost ? tradeWords(t, trade) : undefined;
+  if (words && words.kind !== 'loses') {
+    return t(`wrongMove.capture.${words.kind}`, { ...cast, ...words, pieces: t(`material.several.${name}`) });
+  }
+  return t(`wrongMove.capture.${isLost ? 'lost' : 'taken'}${taker}`, { ...cast, piece: t(`pieces.${name}`) });
+}
+
+function parrySentence(
+  t: TFunction<'coach'>,
+  { threat, verdict }: Refutation,
+  parry: Parry,
+  cast: Cast,
+): string {
+  return t(`wrongMove.parry.${parry.how === 'other' && verdict === 'mates' ? 'delays' : parry.how}`, {
+    ...cast,
+    threat: threat ? taggedMove(threat) : t('wrongMove.unnamedThreat'),
+    piece: 'role' in parry ? t(`pieces.${ROLE_NAMES[parry.role]}`) : '',
+    square: 'square' in parry ? squareName(parry.square) : '',
+  });
+}
+
+function slowMoveSentence(t: TFunction<'coach'>, played: Ply, cast: Cast): string {
+  const victim = victimOf(played);
+  if (victim) return t('wrongMove.noThreat.grab', { ...cast, piece: t(`pieces.${ROLE_NAMES[victim]}`) });
+  return t(`wrongMove.noThreat.${played.before.isCheck() ? 'outOfCheck' : 'earlier'}`, cast);
+}
+
+/** What can be seen on the board. */
+function reasonSentence(t: TFunction<'coach'>, refutation: Refutation, defence: Ply, cast: Cast): string {
+  const { played, oversight, missedMate, parry } = refutation;
+  const turn = missedMate === 1 ? 'last' : 'earlier';
+  if (parry || oversight === 'parry') return parrySentence(t, refutation, parry ?? { how: 'other' }, cast);
+  switch (oversight) {
+    case 'escape':
+    case 'block':
+      return t(`wrongMove.${oversight}.${turn}`, { ...cast, square: squareName(toOf(defence.move)) });
+    case 'capture':
+      return captureSentence(t, refutation, defence, cast);
+    case 'counterattack':
+      return t(`wrongMove.defenderChecks.${turn}`, cast);
+    default:
+      return turn === 'last' ? t('wrongMove.noThreat.last', cast) : slowMoveSentence(t, played, cast);
+  }
+}
+
+/** The concrete reason first, then the verdict. */
+export function wrongMoveNote(t: TFunction<'coach'>, refutation: Refutation): Note {
+  const { played, defence, verdict, missedMate } = refutation;
+  const names = {
+    played: taggedMove(played, 'wrong'),
+    defender: t(`sides.${COLOR_NAMES[played.after.turn]}`),
+  };
+  const marks: Mark[] = [{ kind: 'wrong', square: toOf(played.move) }, arrowOf(played.move, 'wrong')];
+  if (!defence) {
+    const pill = { text: t('wrongMove.pill.stalemate'), mood: 'bad' } as const;
+    return { text: t('wrongMove.stalemate', names), pill, marks };
+  }
+  const cast = { ...names, defence: taggedMove(defence, 'defence') };
+  const outcome = t(`wrongMove.verdict.${verdict ?? 'open'}`, { length: missedMate });
+  return {
+    text: isCheckmate(defence.after)
+      ? t('wrongMove.defenderMates', cast)
+      : `${reasonSentence(t, refutation, defence, cast)} ${outcome}`,
+    pill: verdict && { text: t(`wrongMove.pill.${verdict}`), mood: MOODS[verdict] },
+    marks: [...marks, arrowOf(defence.move, 'defence')],
+  };
+}
