@@ -13,6 +13,11 @@ const EXPECTED = [
   { id: '00012', ...mateInOne, rating: 1200 },
   { id: '1e3ab', ...promotion, rating: 1493 },
 ];
+const HEADERLESS = CLEAN.slice(CLEAN.indexOf('\n') + 1);
+const OLDER_OFFICIAL = HEADERLESS.replaceAll(',mate ', ',75,90,300,mate ').replace(
+  'In1,',
+  'In1,,Italian_Game,',
+);
 const eachRow = (change) => CLEAN.replace(/.+/g, (row) => change(row.split(',')).join(','));
 
 test.each([
@@ -21,6 +26,17 @@ test.each([
   ['mixed line ends', CLEAN.replace('\n', '\r\n')],
   ['UTF-16 with tabs', Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   ['semicolons', CLEAN.replaceAll(',', ';')],
+  ['semicolons and a decimal comma', CLEAN.replaceAll(',', ';').replace('mate mateIn1', '0,5')],
+  ['tabs and a comma', CLEAN.replaceAll(',', '\t').replace('mate mateIn1', 'short, sharp; easy')],
+  ['commas and a semicolon', CLEAN.replace('mate mateIn1', 'short; easy')],
+  [
+    'semicolons from a spreadsheet',
+    `\ufeff${CLEAN.replaceAll(',', ';').replace('FEN', '"FEN"').replace('mate mateIn1', '"fácil; 0,5"')}`,
+  ],
+  ['a line that tells Excel the separator', `sep=;\n${CLEAN.replaceAll(',', ';')}`],
+  ['no header', HEADERLESS],
+  ['no header, and semicolons', HEADERLESS.replaceAll(',', ';').replace('mate mateIn1', '0,5')],
+  ['no header, and openings on some rows only', OLDER_OFFICIAL],
   ['quotes and padding', eachRow((fields) => fields.map((field) => ` " ${field} " `))],
   ['columns in another order', eachRow((fields) => fields.reverse())],
   ['blank rows', `\n${CLEAN.replaceAll('\n', '\n,,,,,\n\n')}`],
@@ -43,11 +59,17 @@ test('tells a mate by its moves, whatever the themes say', async () => {
 
 test.each([
   ['line 1: The file is empty', ''],
-  ['line 1: No PuzzleId column', CLEAN.slice(CLEAN.indexOf('\n') + 1)],
+  ['line 1: No PuzzleId column', CLEAN.replace('PuzzleId', 'Number')],
+  ['line 1: No Rating column', HEADERLESS.replace(/,\d{4},.*/g, '')],
+  ['line 1: Illegal move', HEADERLESS.replace('a8d8', 'a8a8')],
+  [
+    'line 2: The row has 4 fields and should have 9 or 11',
+    OLDER_OFFICIAL.slice(0, OLDER_OFFICIAL.indexOf('93,')),
+  ],
   ['line 1: No Rating column', CLEAN.replace('Rating', 'Elo')],
   ['line 1: Two columns are named Rating', CLEAN.replace('Themes', 'rating')],
-  ['line 2: The row has 5 fields and the header has 6', CLEAN.replace('1200,', '')],
-  ['line 3: The row has 7 fields and the header has 6: quote any field', CLEAN.replace('1493', '1,493')],
+  ['line 2: The row has 5 fields and should have 6', CLEAN.replace('1200,', '')],
+  ['line 3: The row has 7 fields and should have 6: quote any field', CLEAN.replace('1493', '1,493')],
   ['line 3: The row has 4 fields', CLEAN.slice(0, CLEAN.indexOf('93,'))],
   ['line 3: Quote Not Closed', CLEAN.replace('1e3ab', '"1e3ab')],
   ['line 3: PuzzleId is empty', CLEAN.replace('1e3ab', '')],

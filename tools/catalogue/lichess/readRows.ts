@@ -1,44 +1,24 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
-import { CsvError, type Info, parse } from 'csv-parse';
-import { messageOf } from '../errors';
+import { csvRecords, errorAt } from './csvRecords';
 
-/** An unclosed quote would otherwise swallow the rest of a file of a gigabyte. */
-const LONGEST_ROW = 10_000;
+/** The order of the official file, whose older editions have no header. */
+const OFFICIAL_COLUMNS = [
+  'PuzzleId',
+  'FEN',
+  'Moves',
+  'Rating',
+  'RatingDeviation',
+  'Popularity',
+  'NbPlays',
+  'Themes',
+  'GameUrl',
+];
+/** The two fields of the opening may be left off the rows that have none. */
+const OFFICIAL_WIDTHS = [OFFICIAL_COLUMNS.length, OFFICIAL_COLUMNS.length + 2];
 
-interface CsvRecord {
-  readonly record: readonly string[];
-  readonly info: Info;
-}
-
-function errorAt(path: string, line: unknown, cause: unknown): Error {
-  return new Error(`${path}, line ${line}: ${messageOf(cause)}`);
-}
-
-async function* readRecords(path: string): AsyncGenerator<CsvRecord> {
-  if (/\.(zst|zip|bz2)$/i.test(path))
-    throw new Error(`${path}: unpack it first; only .csv and .csv.gz are read`);
-  const parser = parse({
-    bom: true,
-    delimiter: [',', ';', '\t'],
-    info: true,
-    max_record_size: LONGEST_ROW,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-    trim: true,
-  });
-  const unpacking = /\.gz$/i.test(path) ? [createGunzip()] : [];
-  // A failure at any stage destroys the parser, and so is thrown by the loop below.
-  pipeline([createReadStream(path), ...unpacking, parser], () => undefined);
-  try {
-    yield* parser;
-  } catch (error) {
-    throw error instanceof CsvError
-      ? errorAt(path, error.lines, error)
-      : new Error(`Cannot read ${path}: ${messageOf(error)}`);
-  }
+interface Layout {
+  readonly hasHeader: boolean;
+  readonly widths: readonly number[];
+  readonly indexes: readonly number[];
 }
 
 /** Spreadsheets and people vary a name's case and spacing: `Puzzle ID` is `PuzzleId`. */
@@ -53,6 +33,22 @@ function findColumns(header: readonly string[], columns: readonly string[]): num
   });
 }
 
+function layoutOf(firstRow: readonly string[], columns: readonly string[]): Layout {
+  const width = firstRow.length;
+  const hasHeader = firstRow[OFFICIAL_COLUMNS.indexOf('FEN')]?.split('/').length !== 8;
+  return {
+    hasHeader,
+    widths: !hasHeader && OFFICIAL_WIDTHS.includes(width) ? OFFICIAL_WIDTHS : [width],
+    indexes: findColumns(hasHeader ? firstRow : OFFICIAL_COLUMNS.slice(0, width), columns),
+  };
+}
+
+function fieldsOf(record: readonly string[], { widths, indexes }: Layout): string[] {
+  if (widths.includes(record.length)) return indexes.map((index) => record[index].trim());
+  const advice = record.length > widths[0] ? ': quote any field that holds the separator' : '';
+  throw new Error(`The row has ${record.length} fields and should have ${widths.join(' or ')}${advice}`);
+}
+
 /**
  * Streams a CSV file, handing `parseRow` each row's fields for the named `columns`.
  * Whatever goes wrong, `parseRow`'s errors included, is thrown with the file and the line.
@@ -62,21 +58,17 @@ export async function* readRows<Row>(
   columns: readonly string[],
   parseRow: (fields: string[]) => Row,
 ): AsyncGenerator<Row> {
-  let header: { width: number; indexes: number[] } | undefined;
-  for await (const { record, info } of readRecords(path)) {
+  let layout: Layout | undefined;
+  for await (const { record, info } of csvRecords(path)) {
     try {
-      if (!header) {
-        header = { width: record.length, indexes: findColumns(record, columns) };
-        continue;
+      if (!layout) {
+        layout = layoutOf(record, columns);
+        if (layout.hasHeader) continue;
       }
-      if (record.length !== header.width) {
-        const advice = record.length > header.width ? ': quote any field with a comma, semicolon or tab' : '';
-        throw new Error(`The row has ${record.length} fields and the header has ${header.width}${advice}`);
-      }
-      yield parseRow(header.indexes.map((index) => record[index].trim()));
+      yield parseRow(fieldsOf(record, layout));
     } catch (error) {
       throw errorAt(path, info.lines, error);
     }
   }
-  if (!header) throw errorAt(path, 1, 'The file is empty');
+  if (!layout) throw errorAt(path, 1, 'The file is empty');
 }
