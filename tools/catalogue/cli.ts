@@ -3,6 +3,7 @@ import { buildCommand } from './commands/build';
 import { compareCommand } from './commands/compare';
 import { importCommand } from './commands/import';
 import { mineCommand } from './commands/mine';
+import { namesCommand } from './commands/names';
 import { rateCommand } from './commands/rate';
 import { retagCommand } from './commands/retag';
 import { tagCommand } from './commands/tag';
@@ -20,6 +21,7 @@ const verbs = [
   rateCommand,
   tagCommand,
   retagCommand,
+  namesCommand,
   importCommand,
 ];
 for (const verb of verbs) program.addCommand(verb);

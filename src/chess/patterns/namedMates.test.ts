@@ -51,6 +51,7 @@ test.each([
   ['a gap in the pawn wall', '3R2k1/5p1p/7P/8/8/8/8/6K1'],
   ['a second bishop that stands idle', '3qkb2/3pp3/8/7B/8/8/8/2B3K1'],
   ['a knight and a rook away from the corner', '3rkb2/R7/5N2/8/8/8/8/6K1'],
+  ['a double check by rook and bishop', '3qkb2/5p2/8/1B6/8/8/8/4R1K1'],
   ['a knight mate with an open flight', '7k/4NNpp/8/8/8/8/8/6K1'],
   ['a king instead of the second rook', 'R3k3/8/4K3/8/8/8/8/8'],
   ['a bishop behind the queen', '5rk1/5ppQ/8/8/8/3B4/8/6K1'],

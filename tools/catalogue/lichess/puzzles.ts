@@ -42,6 +42,13 @@ export function readPuzzles(path: string): AsyncGenerator<LichessPuzzle> {
   return readRows(path, COLUMNS, parsePuzzle);
 }
 
+export function readThemedPuzzles(path: string): AsyncGenerator<LichessPuzzle & { themes: string[] }> {
+  return readRows(path, [...COLUMNS, 'Themes'], (fields) => ({
+    ...parsePuzzle(fields),
+    themes: fields[COLUMNS.length].split(/\s+/),
+  }));
+}
+
 /** The file's mates with their human ratings. Every row is checked, mate or not. */
 export async function readRatedMates(path: string): Promise<RatedMate[]> {
   const rows = readRows(path, [...COLUMNS, 'Rating'], (fields) => ({

@@ -1,7 +1,7 @@
 import { Role } from '../../piece';
 import type { PlacedPiece } from '../mateNet';
 import { AXES, isCorner, isDiagonalAt, isKnightsJump, isOnEdge, slopeOf } from './axes';
-import { isBlocked, isHeavy, type Mate, withRole } from './mate';
+import { checksAlone, isBlocked, isHeavy, type Mate, withRole } from './mate';
 
 export function smotheredMate({ checker, flights }: Mate): boolean {
   return checker.role === Role.Knight && flights.every(isBlocked);
@@ -25,16 +25,17 @@ export function cornerMate(mate: Mate): boolean {
 }
 
 export function morphysMate(mate: Mate): boolean {
-  return mate.checker.role === Role.Bishop && withRole(Role.Rook, wallsOf(mate)).length > 0;
+  return checksAlone(Role.Bishop, mate) && withRole(Role.Rook, wallsOf(mate)).length > 0;
 }
 
-export function balestraMate({ checker, king, keepers }: Mate): boolean {
+export function balestraMate(mate: Mate): boolean {
+  const { checker, king, keepers } = mate;
   // Seen from the king, the two stand on the same side of it and lean apart, like the arms of a crossbow.
   const isOtherArm = ({ square }: PlacedPiece): boolean =>
     isKnightsJump(square, king) &&
     slopeOf(square, king) !== slopeOf(checker.square, king) &&
     AXES.some((axis) => axis(square) - axis(king) === 2 * Math.sign(axis(checker.square) - axis(king)));
-  return checker.role === Role.Bishop && withRole(Role.Queen, keepers).some(isOtherArm);
+  return checksAlone(Role.Bishop, mate) && withRole(Role.Queen, keepers).some(isOtherArm);
 }
 
 /** Where bishops alone attack the king's squares: for each escape, whether its diagonal crosses the check's. */

@@ -2,7 +2,7 @@ import { distanceBetween } from '../../geometry';
 import { Role } from '../../piece';
 import { enemiesAttacking, type PlacedPiece } from '../mateNet';
 import { isCorner, isDiagonalAt, isStraightAt } from './axes';
-import { type Mate, withRole } from './mate';
+import { checksAlone, type Mate, withRole } from './mate';
 
 function supportersOfRook(role: Role, { checker, supporters }: Mate): PlacedPiece[] {
   return checker.role === Role.Rook ? withRole(role, supporters) : [];
@@ -41,6 +41,6 @@ export function vukovicMate({ checker, king, keepers }: Mate): boolean {
   );
 }
 
-export function pillsburysMate({ checker, keepers }: Mate): boolean {
-  return checker.role === Role.Rook && withRole(Role.Bishop, keepers).length > 0;
+export function pillsburysMate(mate: Mate): boolean {
+  return checksAlone(Role.Rook, mate) && withRole(Role.Bishop, mate.keepers).length > 0;
 }

@@ -31,6 +31,11 @@ export function withRole<Found extends PlacedPiece>(role: Role, pieces: readonly
   return pieces.filter((piece) => piece.role === role);
 }
 
+/** A broad name would hide the point of a double check. */
+export function checksAlone(role: Role, { checker, checkers }: Mate): boolean {
+  return checker.role === role && checkers.length === 1;
+}
+
 export function isOnHomeRank({ position, king }: Mate): boolean {
   return rankOf(king) === (position.turn === Color.White ? 0 : 7);
 }
