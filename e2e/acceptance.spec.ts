@@ -4,7 +4,7 @@ import tokens from '../src/theme/tokens.json';
 import { flatten } from '../test/flatten';
 import { findPuzzle } from '../tools/browser/puzzles';
 import { visitEveryScreen } from './everyScreen';
-import { expect, expectBoard, setVisibility, storedEntries, test } from './fixtures';
+import { expect, setVisibility, storedEntries, test } from './fixtures';
 
 test('1. Fresh install, airplane mode on', async ({ app, page }) => {
   await expect(app.text('Create your first profile')).toBeVisible();
@@ -121,11 +121,11 @@ test('10. Finished puzzle', async ({ ana: app }) => {
   const { fen, moves } = await app.solve();
   const line = parseLine(fen, moves);
   await app.tap('move-3');
-  await expectBoard(app, line[3].after);
+  await app.expectBoard(line[3].after);
   await app.tap('step-on');
-  await expectBoard(app, line[4].after);
+  await app.expectBoard(line[4].after);
   await app.tap('move-1', 'step-back', 'step-back');
-  await expectBoard(app, line[0].before);
+  await app.expectBoard(line[0].before);
 });
 
 test.describe(() => {

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { parseLine } from '../src/chess/line';
 import { visitEveryScreen } from './everyScreen';
-import { expect, expectBoard, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 for (const colorScheme of ['dark', 'light'] as const) {
   test(`axe finds nothing serious on any ${colorScheme} screen`, async ({ app, page }) => {
@@ -81,7 +81,7 @@ test('a puzzle is solved by keyboard whatever the input setting, with each turn 
   }
   await expect(announcement).toHaveText(/^Checkmate\..*Rating 15\d\d\.\d$/);
   for (const key of ['ArrowLeft', 'ArrowLeft', 'ArrowRight']) await page.keyboard.press(key);
-  await expectBoard(app, parseLine(fen, moves)[2].after);
+  await app.expectBoard(parseLine(fen, moves)[2].after);
 });
 
 for (const [reducedMotion, slides] of [

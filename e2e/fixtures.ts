@@ -1,7 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import type { Position } from '../src/chess/position';
-import { COLOR_NAMES, colorOf, ROLE_NAMES, roleOf } from '../src/chess/piece';
-import { squareName, SQUARES } from '../src/chess/square';
 import { Driver } from '../tools/browser/driver';
 
 export { expect };
@@ -23,15 +20,6 @@ export const test = base.extend<{ app: Driver; ana: Driver }>({
     await provide(app);
   },
 });
-
-export async function expectBoard(app: Driver, { board }: Position) {
-  const nameOf = (piece) => (piece ? `${COLOR_NAMES[colorOf(piece)]} ${ROLE_NAMES[roleOf(piece)]}` : 'empty');
-  const labels = () =>
-    app.get(/^square-/).evaluateAll((squares) => squares.map((square) => square.ariaLabel).sort());
-  await expect
-    .poll(labels)
-    .toEqual(SQUARES.map((square) => `${squareName(square)}, ${nameOf(board[square])}`).sort());
-}
 
 export async function setVisibility(app: Driver, value: 'hidden' | 'visible') {
   await app.page.evaluate((state) => {

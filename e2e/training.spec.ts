@@ -4,7 +4,7 @@ import { legalMoves } from '../src/chess/rules';
 import { formatUci } from '../src/chess/uci';
 import { Driver } from '../tools/browser/driver';
 import { catalogue, findPuzzle } from '../tools/browser/puzzles';
-import { expect, expectBoard, storedEntries, test } from './fixtures';
+import { expect, storedEntries, test } from './fixtures';
 
 test('names stay text, and a bad name or Elo gets its reason', async ({ app, page }) => {
   await app.createProfile("O'Neil <b> $& {{x}}", ' 1.500 ');
@@ -105,12 +105,12 @@ test('the coach explains a wrong move, and answers another defence with a mate',
   await app.fail();
   await expect(app.get('refutation')).toHaveAccessibleName(/[a-h][1-8].*mate( in 2)?\b[^[]*\.$/);
   await app.tap('solve-solution');
-  await expectBoard(app, line[1].after);
+  await app.expectBoard(line[1].after);
   await app.move(formatUci(legalMoves(line[1].after).find((move) => move !== line[2].move)));
   await expect(app.get(/^move-/).last()).toHaveAccessibleName(/checkmate/);
   await expect(app.get('move-3')).toBeChecked();
   await app.tap('solve-solution', 'move-5');
-  await expectBoard(app, line[5].after);
+  await app.expectBoard(line[5].after);
 });
 
 test('hints come only on a repeat, piece first, and a hinted solve sets no best time', async ({

@@ -1,13 +1,13 @@
 import { memo, type ReactNode, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { Color, Role } from '../chess/piece';
 import type { Square } from '../chess/square';
 import { boardColors } from '../theme/tokens';
-import type { DiagramProps } from './Diagram';
-import { BOARD_VIEW_BOX, cornerOf, type Point, UNIT } from './layout';
+import { type BoardLayout, boxAround, cornerOf, type Point, UNIT, viewBoxAround } from './layout';
 import { PieceShapes } from './PieceShapes';
+import type { Mark, Pieces } from './types';
 
+const OVER_PIECES: readonly Mark['kind'][] = ['arrow', 'covered', 'blocked', 'pinned'];
 const GLYPHS = {
   blocked: 'M-18 -18L18 18M18 -18L-18 18',
   pinned: 'M-12 -26H12M-8 -24V-4L-18 8H18L8 -4V-24M0 8V30',
@@ -85,58 +85,63 @@ function centreOf(square: Square, bottom: Color): Point {
   return { x: x + UNIT / 2, y: y + UNIT / 2 };
 }
 
-/** The marks that lie over the pieces: arrows and badges. */
-export const Annotations = memo(function Annotations({
+interface Props {
+  readonly pieces: Pieces;
+  readonly marks: readonly Mark[];
+  readonly layout: BoardLayout;
+}
+
+function Annotation({
+  mark,
   pieces,
-  marks,
   bottom,
-  size,
-}: DiagramProps): ReactNode {
+}: {
+  readonly mark: Mark;
+  readonly pieces: Pieces;
+  readonly bottom: Color;
+}): ReactNode {
+  if (mark.kind === 'arrow')
+    return <Arrow from={centreOf(mark.from, bottom)} to={centreOf(mark.to, bottom)} color={mark.color} />;
+  const { x, y } = centreOf(mark.square, bottom);
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      {mark.kind === 'covered' && <CoverBadges roles={mark.by} occupied={pieces[mark.square] !== 0} />}
+      {(mark.kind === 'blocked' || mark.kind === 'pinned') && (
+        <Badge {...BADGES[mark.kind]}>
+          <Path
+            d={GLYPHS[mark.kind]}
+            fill="none"
+            stroke={boardColors.onCoverBadge}
+            strokeWidth={11}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Badge>
+      )}
+    </G>
+  );
+}
+
+/** The marks that lie over the pieces, in a drawing no larger than they need. */
+export const Annotations = memo(function Annotations({ pieces, marks, layout }: Props): ReactNode {
+  const shown = marks.filter(({ kind }) => OVER_PIECES.includes(kind));
+  const wanted = shown.length > 0 ? pieces : undefined;
   // A move is painted first, and its annotations follow.
-  if (useDeferredValue(pieces) !== pieces) return null;
-  const drawn = marks.flatMap((mark, index) => {
-    if (mark.kind === 'arrow') {
-      return (
-        <Arrow
-          key={index}
-          from={centreOf(mark.from, bottom)}
-          to={centreOf(mark.to, bottom)}
-          color={mark.color}
-        />
-      );
-    }
-    if (mark.kind !== 'covered' && mark.kind !== 'blocked' && mark.kind !== 'pinned') return [];
-    const { x, y } = centreOf(mark.square, bottom);
-    return (
-      <G key={index} transform={`translate(${x} ${y})`}>
-        {mark.kind === 'covered' ? (
-          <CoverBadges roles={mark.by} occupied={pieces[mark.square] !== 0} />
-        ) : (
-          <Badge {...BADGES[mark.kind]}>
-            <Path
-              d={GLYPHS[mark.kind]}
-              fill="none"
-              stroke={boardColors.onCoverBadge}
-              strokeWidth={11}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Badge>
-        )}
-      </G>
-    );
-  });
-  if (drawn.length === 0) return null;
+  if (useDeferredValue(wanted) !== wanted || !wanted) return null;
+  const squares = shown.flatMap((mark) => (mark.kind === 'arrow' ? [mark.from, mark.to] : mark.square));
+  const { x, y, width, height } = boxAround(squares, layout);
   return (
     <Svg
-      width={size}
-      height={size}
-      viewBox={BOARD_VIEW_BOX}
-      style={StyleSheet.absoluteFill}
+      width={width}
+      height={height}
+      viewBox={viewBoxAround(squares, layout.bottom)}
+      style={{ position: 'absolute', left: x, top: y }}
       testID="annotations"
       aria-hidden
     >
-      {drawn}
+      {shown.map((mark, index) => (
+        <Annotation key={index} mark={mark} pieces={pieces} bottom={layout.bottom} />
+      ))}
     </Svg>
   );
 });

@@ -1,23 +1,28 @@
-import { memo, type ReactNode, useEffect, useMemo } from 'react';
+import { memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Color, COLOR_NAMES, colorOf } from '../chess/piece';
 import { NO_SQUARE, type Square } from '../chess/square';
+import { admitTapsOn } from '../device/strayTaps';
 import { Annotations } from './Annotations';
 import { Coordinates } from './Coordinates';
-import { Diagram } from './Diagram';
 import { marginsOf } from './layout';
-import { DropRing, LoosePiece } from './MovingPieces';
+import { DropRing, LoosePieces } from './MovingPieces';
 import { PromotionPicker } from './PromotionPicker';
+import { RestingPieces } from './RestingPieces';
 import { Selection } from './Selection';
 import { SquareButtons } from './SquareButtons';
-import type { InputMode, Mark, OfferedMove, Pieces } from './types';
-import { useBoardInput } from './useBoardInput';
+import { Squares } from './Squares';
+import type { BoardMove, InputMode, Mark, OfferedMove, Pieces } from './types';
 import { useScene } from './useScene';
 
 interface Props {
   readonly pieces: Pieces;
+  /** The move that led to `pieces`. It slides when it is played, and slides back when it is undone. */
+  readonly lastMove?: BoardMove;
   readonly offers: readonly OfferedMove[];
+  /** The side whose turn is about to come. Its pieces can be taken up already, to be played when it does. */
+  readonly waitingSide?: Color;
   readonly marks: readonly Mark[];
   readonly bottom: Color;
   readonly squareSize: number;
@@ -25,27 +30,29 @@ interface Props {
   readonly input: InputMode;
   readonly onMove: (id: number) => void;
   /** Told the square while the promotion picker is open, and `NO_SQUARE` otherwise. */
-  readonly onPromoting: (square: Square) => void;
+  readonly onPromoting?: (square: Square) => void;
 }
 
 /** Knows no rules: it is given pieces and the moves on offer, and reports the one chosen. */
 export const Board = memo(function Board(props: Props): ReactNode {
-  const { pieces, offers, marks, bottom, squareSize, coordinates, input, onMove, onPromoting } = props;
+  const { offers, marks, bottom, squareSize, coordinates, onPromoting } = props;
   const { t } = useTranslation('board');
   const layout = useMemo(() => ({ squareSize, bottom }), [squareSize, bottom]);
-  const { gesture, finger, selected, promotions, select, choose, droppedFrom } = useBoardInput(
-    { offers, layout, input },
-    onMove,
-  );
-  const { still, loose } = useScene(pieces, offers, selected, droppedFrom);
+  const { scene, gesture, finger, select, choose } = useScene({ ...props, layout });
+  const { pieces, selected, promotions } = scene;
 
   const promotingOn = promotions?.[0].to ?? NO_SQUARE;
-  useEffect(() => onPromoting(promotingOn), [onPromoting, promotingOn]);
+  useEffect(() => onPromoting?.(promotingOn), [onPromoting, promotingOn]);
 
-  const movable = new Set(promotions ? [] : offers.map(({ from }) => from));
-  const targets = new Set(
-    promotions ? [] : offers.filter(({ from }) => from === selected).map(({ to }) => to),
-  );
+  const surface = useRef<View>(null);
+  const canPlay = offers.length > 0 && !promotions;
+  useEffect(() => {
+    if (canPlay) admitTapsOn(surface.current);
+  }, [canPlay]);
+
+  const tappable = canPlay ? offers.filter(({ dragOnly }) => !dragOnly) : [];
+  const movable = new Set(tappable.map(({ from }) => from));
+  const targets = new Set(tappable.filter(({ from }) => from === selected).map(({ to }) => to));
   const size = squareSize * 8;
   const margins = marginsOf(coordinates);
   return (
@@ -56,24 +63,29 @@ export const Board = memo(function Board(props: Props): ReactNode {
       style={{ width: margins.left + size + margins.right, height: margins.top + size + margins.bottom }}
     >
       {coordinates && <Coordinates layout={layout} />}
-      <View style={{ left: margins.left, top: margins.top, width: size, height: size }}>
-        <View style={styles.diagram}>
-          <Diagram pieces={still} marks={marks} bottom={bottom} size={size} />
-        </View>
+      <View
+        ref={surface}
+        collapsable={false}
+        style={{ left: margins.left, top: margins.top, width: size, height: size }}
+      >
+        <Squares marks={marks} layout={layout} />
         {selected !== NO_SQUARE && (
           <Selection pieces={pieces} selected={selected} targets={targets} layout={layout} />
         )}
-        <DropRing finger={finger} layout={layout} />
-        {loose.map(({ key, ...slide }) => (
-          <LoosePiece key={key} {...slide} finger={finger} layout={layout} />
-        ))}
-        <Annotations pieces={pieces} marks={marks} bottom={bottom} size={size} />
+        {selected !== NO_SQUARE && <DropRing finger={finger} layout={layout} />}
+        <View style={styles.pieces} testID="pieces">
+          <RestingPieces scene={scene} layout={layout} />
+        </View>
+        <Annotations pieces={pieces} marks={marks} layout={layout} />
+        <View style={styles.pieces} testID="loose-pieces">
+          <LoosePieces scene={scene} finger={finger} layout={layout} />
+        </View>
         <SquareButtons
           pieces={pieces}
           selected={selected}
           movable={movable}
           targets={targets}
-          layout={layout}
+          bottom={bottom}
           gesture={gesture}
         />
         {promotions && (
@@ -91,5 +103,5 @@ export const Board = memo(function Board(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  diagram: { borderRadius: 4, overflow: 'hidden' },
+  pieces: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

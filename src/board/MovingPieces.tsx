@@ -7,55 +7,38 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { COLOR_NAMES, colorOf, type Piece, roleOf } from '../chess/piece';
-import type { Square } from '../chess/square';
+import type { Piece } from '../chess/piece';
+import { NO_SQUARE } from '../chess/square';
 import { boardColors, MOTION_MS } from '../theme/tokens';
+import { frameOf } from './frames';
 import type { Drag } from './gesture';
-import { type BoardLayout, cornerOf, frameOf } from './layout';
-import { PieceIcon } from './PieceIcon';
-import type { Slide } from './slides';
+import { type BoardLayout, cornerOf } from './layout';
+import { BoardPiece } from './RestingPieces';
+import type { Scene } from './scene';
+import type { Span } from './types';
 
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 const LIFT = { scale: 1.6, squares: 0.8 };
 
-interface PieceProps {
-  readonly piece: Piece;
-  readonly layout: BoardLayout;
-}
-
-function SquarePiece({ piece, layout }: PieceProps): ReactNode {
-  return <PieceIcon role={roleOf(piece)} paint={COLOR_NAMES[colorOf(piece)]} size={layout.squareSize} />;
-}
-
-interface CapturedProps extends PieceProps {
-  readonly square: Square;
-  readonly progress: SharedValue<number>;
-}
-
-function CapturedPiece({ piece, square, progress, layout }: CapturedProps): ReactNode {
-  const fading = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
-  return (
-    <Animated.View style={[frameOf(square, layout), fading]}>
-      <SquarePiece piece={piece} layout={layout} />
-    </Animated.View>
-  );
-}
-
-interface Props extends Slide {
+interface Props {
   readonly finger: SharedValue<Drag | null>;
   readonly layout: BoardLayout;
 }
 
 /**
- * A piece drawn apart from the diagram. While `to` is `from` it is held, and follows the finger through a
- * shared value, so a drag renders nothing. Given another square it slides there, or jumps under reduced motion.
+ * While `to` is `from` the piece is held, and follows the finger through a shared value, so a drag renders
+ * nothing. Given another square it slides there.
  */
-export function LoosePiece({ piece, from, to, captured, finger, layout }: Props): ReactNode {
+const LoosePiece = memo(function LoosePiece({
+  piece,
+  from,
+  to,
+  finger,
+  layout,
+}: Props & Span & { readonly piece: Piece }): ReactNode {
   const isHeld = from === to;
   const progress = useSharedValue(0);
-  useEffect(() => {
-    if (!isHeld) progress.set(withTiming(1, SLIDE));
-  }, [isHeld, progress]);
+  useEffect(() => progress.set(isHeld ? 0 : withTiming(1, SLIDE)), [isHeld, progress]);
   const { squareSize } = layout;
   const start = cornerOf(from, layout);
   const end = cornerOf(to, layout);
@@ -71,23 +54,27 @@ export function LoosePiece({ piece, from, to, captured, finger, layout }: Props)
     };
   });
   return (
-    <>
-      {captured !== 0 && <CapturedPiece piece={captured} square={to} progress={progress} layout={layout} />}
-      <Animated.View
-        style={[frameOf(from, layout), isHeld && styles.held, moving]}
-        testID={isHeld ? 'held-piece' : 'sliding-piece'}
-      >
-        <SquarePiece piece={piece} layout={layout} />
-      </Animated.View>
-    </>
+    <Animated.View
+      style={[frameOf(from, layout.bottom), moving]}
+      testID={isHeld ? 'held-piece' : 'sliding-piece'}
+    >
+      <BoardPiece piece={piece} size={squareSize} />
+    </Animated.View>
   );
+});
+
+/** The pieces that pass over the position: those that slide, and the one in hand. */
+export function LoosePieces({ scene, ...board }: Props & { readonly scene: Scene }): ReactNode {
+  const { pieces, slides, selected } = scene;
+  const held = selected === NO_SQUARE ? [] : [{ from: selected, to: selected }];
+  // No two leave the same square, and a held piece goes on as the same view when it slides.
+  return [...slides, ...held].map(({ from, to }) => (
+    <LoosePiece key={from} piece={pieces[to]} from={from} to={to} {...board} />
+  ));
 }
 
 /** Rings the square under a dragging finger. */
-export const DropRing = memo(function DropRing({
-  finger,
-  layout: { squareSize },
-}: Pick<Props, 'finger' | 'layout'>): ReactNode {
+export const DropRing = memo(function DropRing({ finger, layout: { squareSize } }: Props): ReactNode {
   const aiming = useAnimatedStyle(() => {
     const { x, y } = finger.get() ?? { x: -1, y: -1 };
     return {
@@ -100,5 +87,4 @@ export const DropRing = memo(function DropRing({
 
 const styles = StyleSheet.create({
   ring: { position: 'absolute', borderWidth: 3, borderColor: boardColors.selectedRing },
-  held: { zIndex: 1, pointerEvents: 'none' },
 });

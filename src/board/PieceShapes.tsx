@@ -27,8 +27,8 @@ interface Props {
 }
 
 /**
- * The art is in relative commands, so the nth part of every piece can share one path: a side's sixteen
- * pieces cost ten SVG elements instead of 130.
+ * The art is in relative commands, so the nth layer of every piece can share one path: a side's sixteen
+ * pieces cost no more SVG elements than its king.
  */
 export function PieceShapes({ paint, pieces, transform }: Props): ReactNode {
   const layers: string[] = [];

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type ColorName, Role, ROLE_LETTERS, ROLE_NAMES } from '../chess/piece';
-import { clicksIn, useDismiss } from '../device/input';
+import { useDismiss } from '../device/input';
+import { shieldLastTap } from '../device/strayTaps';
 import { boardColors, radius } from '../theme/tokens';
 import { type BoardLayout, cornerOf } from './layout';
 import { PieceIcon } from './PieceIcon';
@@ -17,12 +18,14 @@ interface Props {
   readonly onCancel: () => void;
 }
 
-/** Runs from the promotion square along its file towards the centre, so it never leaves the board. */
+/**
+ * Runs from the promotion square along its file towards the centre, so it never leaves the board. Cancel lies on
+ * the square itself, so that a second tap there picks no piece however late it comes.
+ */
 export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Props): ReactNode {
   const { t } = useTranslation(['board', 'common']);
   const firstChoice = useRef<View>(null);
-  // A browser follows the tap that opened the picker with a click, which must not pick the queen.
-  const wasPressed = useRef(false);
+  useLayoutEffect(() => shieldLastTap(), []);
   useDismiss(onCancel);
   useEffect(() => {
     if (Platform.OS === 'web') firstChoice.current?.focus();
@@ -34,23 +37,6 @@ export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Prop
     <>
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onCancel} />
       <View style={[styles.column, y === 0 ? styles.fromTop : styles.fromBottom, { left: x }]}>
-        {moves.map((move, index) => {
-          const role = move.promotion ?? Role.Queen;
-          return (
-            <Pressable
-              key={role}
-              ref={index === 0 ? firstChoice : undefined}
-              role="button"
-              aria-label={t(`common:roles.${ROLE_NAMES[role]}`)}
-              testID={`promote-${ROLE_LETTERS[role].toLowerCase()}`}
-              onPressIn={() => (wasPressed.current = true)}
-              onPress={(event) => (wasPressed.current || clicksIn(event) === 0) && onPick(move)}
-              style={({ pressed }) => [styles.tile, styles.piece, tile, pressed && styles.pressed]}
-            >
-              <PieceIcon role={role} paint={color} size={layout.squareSize - 6} />
-            </Pressable>
-          );
-        })}
         <Pressable
           role="button"
           aria-label={t('cancelPromotion')}
@@ -67,6 +53,22 @@ export function PromotionPicker({ moves, color, layout, onPick, onCancel }: Prop
             />
           </Svg>
         </Pressable>
+        {moves.map((move, index) => {
+          const role = move.promotion ?? Role.Queen;
+          return (
+            <Pressable
+              key={role}
+              ref={index === 0 ? firstChoice : undefined}
+              role="button"
+              aria-label={t(`common:roles.${ROLE_NAMES[role]}`)}
+              testID={`promote-${ROLE_LETTERS[role].toLowerCase()}`}
+              onPress={() => onPick(move)}
+              style={({ pressed }) => [styles.tile, styles.piece, tile, pressed && styles.pressed]}
+            >
+              <PieceIcon role={role} paint={color} size={layout.squareSize - 6} />
+            </Pressable>
+          );
+        })}
       </View>
     </>
   );

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Square } from '../chess/square';
-import { boardColors } from '../theme/tokens';
-import { BOARD_VIEW_BOX, type BoardLayout, cornerOf, frameOf, UNIT } from './layout';
+import { boardColors, radius } from '../theme/tokens';
+import { frameOf } from './frames';
+import { type BoardLayout, cornerOf, UNIT } from './layout';
 import type { Pieces } from './types';
 
-const DOT = 'm36 50a14 14 0 1 0 28 0a14 14 0 1 0 -28 0z';
-const CAPTURE_CORNERS = ['h26l-26 26z', 'm100 0v26l-26 -26z', 'm100 100h-26l26 -26z', 'm0 100v-26l26 26z'];
+/** As a share of a square's side. */
+const DOT_WIDTH = 0.28;
+const CAPTURE_CORNERS = 'M0 0h26l-26 26zM100 0v26l-26 -26zM100 100h-26l26 -26zM0 100v-26l26 26z';
 
 interface Props {
   readonly pieces: Pieces;
@@ -18,21 +20,32 @@ interface Props {
 
 /** The selected square and where its piece may go. */
 export function Selection({ pieces, selected, targets, layout }: Props): ReactNode {
-  const outlines = [...targets].flatMap((square) => {
-    const { x, y } = cornerOf(square, { ...layout, squareSize: UNIT });
-    return (pieces[square] === 0 ? [DOT] : CAPTURE_CORNERS).map((shape) => `M${x} ${y}${shape}`);
-  });
-  const size = layout.squareSize * 8;
+  const { squareSize, bottom } = layout;
+  const inset = Math.round((squareSize * (1 - DOT_WIDTH)) / 2);
+  const side = squareSize - 2 * inset;
   return (
     <>
-      <View style={[styles.selected, frameOf(selected, layout)]} />
-      <Svg width={size} height={size} viewBox={BOARD_VIEW_BOX} style={StyleSheet.absoluteFill} aria-hidden>
-        <Path d={outlines.join('')} fill={boardColors.legalDot} />
-      </Svg>
+      <View style={[styles.selected, frameOf(selected, bottom)]} />
+      {[...targets].map((square) => {
+        const { x, y } = cornerOf(square, layout);
+        return pieces[square] === 0 ? (
+          <View
+            key={square}
+            style={[styles.dot, { left: x + inset, top: y + inset, width: side, height: side }]}
+          />
+        ) : (
+          <View key={square} style={frameOf(square, bottom)}>
+            <Svg width={squareSize} height={squareSize} viewBox={`0 0 ${UNIT} ${UNIT}`} aria-hidden>
+              <Path d={CAPTURE_CORNERS} fill={boardColors.legalDot} />
+            </Svg>
+          </View>
+        );
+      })}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   selected: { backgroundColor: boardColors.selected, borderColor: boardColors.selectedRing, borderWidth: 3 },
+  dot: { position: 'absolute', borderRadius: radius.pill, backgroundColor: boardColors.legalDot },
 });

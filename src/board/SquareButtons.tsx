@@ -4,39 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { Color, COLOR_NAMES, makePiece, Role, ROLE_NAMES } from '../chess/piece';
 import { type Square, squareName, SQUARES } from '../chess/square';
 import { boardColors } from '../theme/tokens';
+import { PLACE_FRAMES } from './frames';
 import type { BoardGesture } from './gesture';
-import { type BoardLayout, cornerOf, frameOf } from './layout';
+import { placeOf } from './layout';
 import { touchHandlers } from './touchHandlers';
 import type { Pieces } from './types';
 
 interface SquareProps {
-  readonly square: Square;
-  readonly label: string;
+  readonly place: number;
+  readonly name: string;
+  readonly contents: string;
   readonly isTabStop: boolean;
-  readonly layout: BoardLayout;
   readonly gesture: BoardGesture;
 }
 
 const SquareButton = memo(function SquareButton({
-  square,
-  label,
+  place,
+  name,
+  contents,
   isTabStop,
-  layout,
   gesture,
 }: SquareProps): ReactNode {
-  const handlers = useMemo(
-    () => touchHandlers(gesture, square, cornerOf(square, layout)),
-    [gesture, square, layout],
-  );
+  const handlers = useMemo(() => touchHandlers(gesture, place), [gesture, place]);
   return (
     <View
       {...handlers}
       accessible
       role="button"
-      aria-label={label}
+      aria-label={`${name}, ${contents}`}
       tabIndex={isTabStop ? 0 : -1}
-      testID={`square-${squareName(square)}`}
-      style={[styles.square, frameOf(square, layout)]}
+      testID={`square-${name}`}
+      style={[styles.square, PLACE_FRAMES[place]]}
     />
   );
 });
@@ -60,26 +58,25 @@ interface Props {
   readonly selected: Square;
   readonly movable: ReadonlySet<Square>;
   readonly targets: ReadonlySet<Square>;
-  readonly layout: BoardLayout;
+  readonly bottom: Color;
   readonly gesture: BoardGesture;
 }
 
 /** The 64 labelled squares that take every touch. Tab stops only on those where something can be done. */
-export function SquareButtons({ pieces, selected, movable, targets, layout, gesture }: Props): ReactNode {
+export function SquareButtons({ pieces, selected, movable, targets, bottom, gesture }: Props): ReactNode {
   const { t } = useTranslation('board');
   const pieceNames = usePieceNames();
   const [selectedNote, targetNote] = useMemo(() => [`, ${t('selected')}`, `, ${t('target')}`], [t]);
-  // Read from the top left as the player sees it.
-  const readingOrder = SQUARES.map((index) => index ^ (layout.bottom === Color.White ? 56 : 7));
-  return readingOrder.map((square, place) => {
+  return SQUARES.map((place) => {
+    const square = placeOf(place, bottom);
     const note = (square === selected ? selectedNote : '') + (targets.has(square) ? targetNote : '');
     return (
       <SquareButton
         key={place}
-        square={square}
-        label={`${squareName(square)}, ${pieceNames[pieces[square]]}${note}`}
+        place={place}
+        name={squareName(square)}
+        contents={pieceNames[pieces[square]] + note}
         isTabStop={movable.has(square) || targets.has(square)}
-        layout={layout}
         gesture={gesture}
       />
     );

@@ -1,5 +1,5 @@
 import { NO_SQUARE, type Square } from '../chess/square';
-import { type BoardLayout, type Point, squareUnder } from './layout';
+import { type BoardLayout, cornerOf, placeOf, type Point, squareUnder } from './layout';
 import type { InputMode, OfferedMove } from './types';
 
 /** Less travel than this, in squares, is a tap with a wobble. */
@@ -16,6 +16,7 @@ export interface GestureTarget {
   readonly layout: BoardLayout;
   readonly input: InputMode;
   readonly selected: Square;
+  canHold(square: Square): boolean;
   select(square: Square): void;
   /** More than one move means a promotion. */
   choose(moves: readonly OfferedMove[], dropped: boolean): void;
@@ -37,15 +38,24 @@ export class BoardGesture {
   constructor(private board: GestureTarget) {}
 
   follow(board: GestureTarget): void {
-    if (board.offers !== this.board.offers || board.layout !== this.board.layout) this.interrupt();
+    const isPieceGone = board.selected === NO_SQUARE && this.board.selected === this.current?.square;
+    if (isPieceGone || board.layout !== this.board.layout) this.interrupt();
     this.board = board;
   }
 
-  press(square: Square, start: Drag): void {
-    const holdsPiece = this.movesTo(square).length === 0 && this.canMove(square);
+  /** Whether the finger that is down would drag a piece. */
+  get carriesPiece(): boolean {
+    return this.current?.holdsPiece === true && this.board.input !== 'tap';
+  }
+
+  /** `finger` is measured from the corner of the place. */
+  press(place: number, finger: Drag): void {
+    const { layout } = this.board;
+    const square = placeOf(place, layout.bottom);
+    const holdsPiece = this.tapsTo(square).length === 0 && this.board.canHold(square);
     this.current = {
       square,
-      start,
+      start: shifted(finger, cornerOf(square, layout)),
       holdsPiece,
       wasSelected: square === this.board.selected,
       travelled: false,
@@ -71,12 +81,12 @@ export class BoardGesture {
       ? squareUnder(shifted(current.start, travel), board.layout)
       : current.square;
     if (!current.holdsPiece) {
-      if (square === current.square && board.input !== 'drag') this.activate(square);
+      if (square === current.square && board.input !== 'drag') this.tap(square);
     } else if (square === current.square) {
       const putsDown = board.input === 'drag' || (current.wasSelected && !current.travelled);
       this.select(putsDown ? NO_SQUARE : square);
     } else if (board.input !== 'tap') {
-      const moves = this.movesTo(square, current.square);
+      const moves = this.movesBetween(current.square, square);
       if (moves.length > 0) board.choose(moves, true);
       else this.select(NO_SQUARE);
     }
@@ -88,10 +98,14 @@ export class BoardGesture {
   }
 
   /** A whole tap at once: how a keyboard or a screen reader moves, whatever the input setting. */
-  activate(square: Square): void {
-    const moves = this.movesTo(square);
+  activate(place: number): void {
+    this.tap(placeOf(place, this.board.layout.bottom));
+  }
+
+  private tap(square: Square): void {
+    const moves = this.tapsTo(square);
     if (moves.length > 0) this.board.choose(moves, false);
-    else this.select(this.canMove(square) ? square : NO_SQUARE);
+    else this.select(this.board.canHold(square) ? square : NO_SQUARE);
   }
 
   private select(square: Square): void {
@@ -99,11 +113,11 @@ export class BoardGesture {
     this.board.select(square);
   }
 
-  private canMove(square: Square): boolean {
-    return this.board.offers.some((offer) => offer.from === square);
+  private tapsTo(to: Square): OfferedMove[] {
+    return this.movesBetween(this.board.selected, to).filter(({ dragOnly }) => !dragOnly);
   }
 
-  private movesTo(to: Square, from = this.board.selected): OfferedMove[] {
+  private movesBetween(from: Square, to: Square): OfferedMove[] {
     return this.board.offers.filter((offer) => offer.from === from && offer.to === to);
   }
 }

@@ -1,11 +1,9 @@
-import type { ViewStyle } from 'react-native';
 import { Color } from '../chess/piece';
-import { fileOf, rankOf, type Square, squareAt } from '../chess/square';
+import { type Square, squareAt } from '../chess/square';
 import { size } from '../theme/tokens';
 
 /** The side of a square in every SVG of the board, which is also the size that the pieces are drawn at. */
 export const UNIT = 100;
-export const BOARD_VIEW_BOX = `0 0 ${UNIT * 8} ${UNIT * 8}`;
 
 /** Everything on the board is placed through this, so that nothing can land mirrored when it is flipped. */
 export interface BoardLayout {
@@ -18,9 +16,34 @@ export interface Point {
   readonly y: number;
 }
 
+export interface Box extends Point {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** Places are counted from the top left as the player sees it. The same step turns a place into its square. */
+export function placeOf(square: Square, bottom: Color): number {
+  return square ^ (bottom === Color.White ? 56 : 7);
+}
+
 export function cornerOf(square: Square, { squareSize, bottom }: BoardLayout): Point {
-  const seen = bottom === Color.White ? square : 63 - square;
-  return { x: fileOf(seen) * squareSize, y: (7 - rankOf(seen)) * squareSize };
+  const place = placeOf(square, bottom);
+  return { x: (place & 7) * squareSize, y: (place >> 3) * squareSize };
+}
+
+/** The smallest box that holds all these squares. */
+export function boxAround(squares: readonly Square[], layout: BoardLayout): Box {
+  const corners = squares.map((square) => cornerOf(square, layout));
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  const { squareSize } = layout;
+  return { x, y, width: Math.max(...xs) + squareSize - x, height: Math.max(...ys) + squareSize - y };
+}
+
+/** An SVG's view of just these squares. */
+export function viewBoxAround(squares: readonly Square[], bottom: Color): string {
+  const { x, y, width, height } = boxAround(squares, { squareSize: UNIT, bottom });
+  return `${x} ${y} ${width} ${height}`;
 }
 
 /** `NO_SQUARE` off the board. */
@@ -28,11 +51,6 @@ export function squareUnder({ x, y }: Point, { squareSize, bottom }: BoardLayout
   const column = Math.floor(x / squareSize);
   const row = Math.floor(y / squareSize);
   return bottom === Color.White ? squareAt(column, 7 - row) : squareAt(7 - column, row);
-}
-
-export function frameOf(square: Square, layout: BoardLayout): ViewStyle {
-  const { x, y } = cornerOf(square, layout);
-  return { position: 'absolute', left: x, top: y, width: layout.squareSize, height: layout.squareSize };
 }
 
 export function marginsOf(coordinates: boolean): {

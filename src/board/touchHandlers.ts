@@ -1,6 +1,5 @@
 import { BackHandler, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
-import type { Square } from '../chess/square';
-import { clicksIn } from '../device/input';
+import { noteTap, spotOf } from '../device/strayTaps';
 import type { BoardGesture } from './gesture';
 import type { Point } from './layout';
 
@@ -16,14 +15,14 @@ function ignoreBackSwipe(): void {
   setTimeout(() => listener.remove(), BACK_SWIPE_MS);
 }
 
-/** Feeds the gesture from React Native's touch, keyboard and screen reader events on one square. */
-export function touchHandlers(gesture: BoardGesture, square: Square, corner: Point): ViewProps {
+/** Feeds the gesture from React Native's touch, keyboard and screen reader events on one place. */
+export function touchHandlers(gesture: BoardGesture, place: number): ViewProps {
   let first = { identifier: '', pageX: 0, pageY: 0 };
   const travelOf = ({ nativeEvent }: GestureResponderEvent): Point | undefined => {
     const touch = nativeEvent.changedTouches.find(({ identifier }) => identifier === first.identifier);
     return touch && { x: touch.pageX - first.pageX, y: touch.pageY - first.pageY };
   };
-  const activate = (): void => gesture.activate(square);
+  const activate = (): void => gesture.activate(place);
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
@@ -31,7 +30,7 @@ export function touchHandlers(gesture: BoardGesture, square: Square, corner: Poi
       const { identifier, pageX, pageY, locationX, locationY } = nativeEvent.changedTouches[0];
       const byMouse = 'type' in nativeEvent && nativeEvent.type === 'mousedown';
       first = { identifier, pageX, pageY };
-      gesture.press(square, { x: corner.x + locationX, y: corner.y + locationY, lifted: !byMouse });
+      gesture.press(place, { x: locationX, y: locationY, lifted: !byMouse });
     },
     onResponderStart(event) {
       const isSecondFinger = !travelOf(event);
@@ -43,17 +42,18 @@ export function touchHandlers(gesture: BoardGesture, square: Square, corner: Poi
     },
     onResponderRelease(event) {
       const travel = travelOf(event);
+      noteTap('board', spotOf(event));
       if (travel) gesture.release(travel);
       else gesture.interrupt();
     },
     onResponderTerminate() {
+      if (gesture.carriesPiece) ignoreBackSwipe();
       gesture.interrupt();
-      ignoreBackSwipe();
     },
     ...Platform.select<object>({
       ios: { onAccessibilityTap: activate },
       android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate },
-      web: { onClick: (event: object) => clicksIn(event) === 0 && activate() },
+      web: { onClick: (event: GestureResponderEvent) => spotOf(event) ?? activate() },
     }),
   };
 }

@@ -1,45 +1,74 @@
-import { useMemo, useState } from 'react';
-import { NO_SQUARE, type Square, SQUARES } from '../chess/square';
-import { type Slide, slidesBetween } from './slides';
-import type { OfferedMove, Pieces } from './types';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { type Color, colorOf } from '../chess/piece';
+import { NO_SQUARE, type Square } from '../chess/square';
+import { MOTION_MS } from '../theme/tokens';
+import { BoardGesture, type Drag, type GestureTarget } from './gesture';
+import { samePieces, type Scene, sceneAfter, stillScene, withSelection } from './scene';
 
-interface Scene {
-  readonly still: Pieces;
-  /** The held piece, or else those that slid into the position. A held piece keeps its key when it slides. */
-  readonly loose: readonly (Slide & { readonly key: string })[];
+interface Given
+  extends Pick<Scene, 'pieces' | 'lastMove'>, Pick<GestureTarget, 'offers' | 'layout' | 'input'> {
+  readonly waitingSide?: Color;
+  readonly onMove: (id: number) => void;
 }
 
-/** Splits a position into the pieces that stand still and those that move. */
-export function useScene(
-  pieces: Pieces,
-  offers: readonly OfferedMove[],
-  selected: Square,
-  droppedFrom: (offers: readonly OfferedMove[]) => Square | undefined,
-): Scene {
-  const [last, setLast] = useState({ pieces, offers, serial: 0, slides: [] as Slide[] });
-  if (last.pieces !== pieces) {
-    const slides = slidesBetween(last.pieces, pieces).filter(({ from }) => from !== droppedFrom(last.offers));
-    setLast({ pieces, offers, serial: last.serial + 1, slides });
-  } else if (selected !== NO_SQUARE && last.slides.length > 0) {
-    setLast({ ...last, slides: [] });
+interface LiveScene extends Pick<GestureTarget, 'select' | 'choose'> {
+  readonly scene: Scene;
+  readonly gesture: BoardGesture;
+  readonly finger: SharedValue<Drag | null>;
+}
+
+/** Follows the positions that the board is given, and the player's touches. */
+export function useScene({ pieces, lastMove, offers, waitingSide, layout, input, onMove }: Given): LiveScene {
+  const finger = useSharedValue<Drag | null>(null);
+  const isMotionReduced = useReducedMotion();
+  const canHold = (square: Square): boolean =>
+    offers.some(({ from }) => from === square) ||
+    (pieces[square] > 0 && colorOf(pieces[square]) === waitingSide);
+
+  const [scene, setScene] = useState(() => stillScene({ pieces, lastMove }));
+  const { slides, selected } = scene;
+  if (!samePieces(scene.pieces, pieces)) {
+    const next = sceneAfter(scene, { pieces, lastMove });
+    setScene(isMotionReduced ? { ...next, slides: [] } : next);
+  } else if (selected !== NO_SQUARE && !canHold(selected)) {
+    setScene(withSelection(scene, NO_SQUARE));
   }
 
-  return useMemo(() => {
-    const loose =
-      selected === NO_SQUARE
-        ? last.slides.map((slide) => ({ ...slide, key: `${last.serial - 1} ${slide.from}` }))
-        : [
-            {
-              piece: pieces[selected],
-              from: selected,
-              to: selected,
-              captured: 0,
-              key: `${last.serial} ${selected}`,
-            },
-          ];
-    return {
-      loose,
-      still: SQUARES.map((square) => (loose.some(({ to }) => to === square) ? 0 : pieces[square])),
-    };
-  }, [last, pieces, selected]);
+  // By the clock and not by the animation, so that a slide ends whatever becomes of it.
+  useEffect(() => {
+    if (slides.length === 0) return;
+    const arrival = setTimeout(
+      () => setScene((now) => (now.slides === slides ? { ...now, slides: [] } : now)),
+      MOTION_MS,
+    );
+    return () => clearTimeout(arrival);
+  }, [slides]);
+  // Only once the new position is drawn, or a dropped piece would flash back to its old square.
+  useEffect(() => {
+    if (selected === NO_SQUARE) finger.set(null);
+  }, [finger, selected]);
+
+  const target: GestureTarget = {
+    offers,
+    layout,
+    input,
+    selected,
+    canHold,
+    select: (square) => setScene((now) => withSelection(now, square)),
+    drag: (point) => finger.set(point),
+    choose(moves, isDropped) {
+      const [move] = moves;
+      if (moves.length > 1) {
+        finger.set(null);
+        setScene((now) => ({ ...withSelection(now, move.from), promotions: moves }));
+      } else {
+        setScene((now) => ({ ...withSelection(now, NO_SQUARE), dropped: isDropped ? move : undefined }));
+        onMove(move.id);
+      }
+    },
+  };
+  const [gesture] = useState(() => new BoardGesture(target));
+  useLayoutEffect(() => gesture.follow(target));
+  return { scene, gesture, finger, select: target.select, choose: target.choose };
 }

@@ -1,43 +1,58 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
+import { lendFocus } from '../device/sight';
+import { shieldLastTap, type Spot, useShield } from '../device/strayTaps';
 import { skinnedSheet } from '../theme/skin';
 import { radius, space } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { layout } from './layout';
+import { TapShield } from './TapShield';
+import { Touchable } from './Touchable';
 
 interface Question {
   readonly title: string;
   readonly message: string;
   /** Cancel is always added. */
-  readonly answers: readonly ButtonProps[];
+  readonly answers?: readonly ButtonProps[];
+  /** An answer of one word that cannot be undone. It never appears where the finger is. */
+  readonly finalAnswer?: ButtonProps;
 }
 
-const useDialog = create<{ readonly question?: Question }>(() => ({}));
+const useDialog = create<{ readonly question?: Question; readonly askedAt?: Spot }>(() => ({}));
 
 export function ask(question: Question): void {
-  useDialog.setState({ question });
+  shieldLastTap();
+  useDialog.setState({ question, askedAt: useShield.getState().spot });
 }
 
 function close(): void {
   useDialog.setState({ question: undefined });
 }
 
-/** One modal serves every question, because iOS cannot present a modal while it dismisses another. */
-export function DialogHost(): ReactNode {
+function Answer({ onPress, ...button }: ButtonProps): ReactNode {
+  const answer = (): void => {
+    close();
+    onPress();
+  };
+  return <Button {...button} onPress={answer} />;
+}
+
+function Dialog({ title, message, answers = [], finalAnswer }: Question): ReactNode {
   const { t } = useTranslation();
   const styles = useSheet();
-  const { question } = useDialog();
-  if (!question) return null;
+  const { width } = useWindowDimensions();
+  const isFingerOnTheRight = useDialog(({ askedAt }) => (askedAt?.x ?? 0) > width / 2 + 1);
+  useEffect(() => lendFocus(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={question.title}
+      aria-label={title}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={close}
     >
@@ -49,27 +64,43 @@ export function DialogHost(): ReactNode {
       >
         <Card style={styles.dialog} onAccessibilityEscape={close}>
           <AppText variant="headline" role="heading">
-            {question.title}
+            {title}
           </AppText>
           <AppText tone="inkSoft" style={styles.message}>
-            {question.message}
+            {message}
           </AppText>
-          {question.answers.map((answer) => (
-            <Button
-              key={answer.label}
-              {...answer}
-              onPress={() => {
-                close();
-                answer.onPress();
-              }}
-            />
+          {answers.map((answer) => (
+            <Answer key={answer.label} {...answer} />
           ))}
-          <Button kind="secondary" label={t('cancel')} testID="dialog-cancel" onPress={close} />
+          <View style={[layout.equalRow, isFingerOnTheRight && styles.cancelOnTheRight]}>
+            <Button
+              kind="secondary"
+              label={t('cancel')}
+              testID="dialog-cancel"
+              onPress={close}
+              style={styles.cancel}
+            />
+            {finalAnswer && <Answer kind="danger" {...finalAnswer} style={styles.finalAnswer} />}
+          </View>
         </Card>
-        <Pressable style={StyleSheet.absoluteFill} accessible={false} tabIndex={-1} onPress={close} />
+        <Touchable
+          role="none"
+          style={StyleSheet.absoluteFill}
+          accessible={false}
+          tabIndex={-1}
+          onPress={close}
+        />
       </ScrollView>
+      <TapShield />
     </Modal>
   );
+}
+
+/** One modal serves every question, because iOS cannot present a modal while it dismisses another. */
+export function DialogHost(): ReactNode {
+  const question = useDialog((state) => state.question);
+  // A modal lies above everything else, so the shield moves into it.
+  return question ? <Dialog {...question} /> : <TapShield />;
 }
 
 const useSheet = skinnedSheet((skin) => ({
@@ -84,4 +115,8 @@ const useSheet = skinnedSheet((skin) => ({
     borderRadius: radius.card,
   },
   message: { marginBottom: space.tight },
+  // Cancel takes the finger's side, and reaches well past the middle.
+  cancelOnTheRight: { flexDirection: 'row-reverse' },
+  cancel: { flex: 1 },
+  finalAnswer: { width: '40%', paddingHorizontal: space.hair },
 }));

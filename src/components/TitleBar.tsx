@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,8 @@ interface Props {
 export function TitleBar({ overline, title, leading, children }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { key } = useRoute();
+  const screensBelow = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key));
   return (
     <View style={[layout.roomyRow, styles.bar]}>
       {leading ?? (
@@ -29,7 +31,8 @@ export function TitleBar({ overline, title, leading, children }: Props): ReactNo
           icon="chevron-back"
           label={t('back')}
           testID="back"
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          hasTwin={screensBelow > 1}
+          onPress={() => navigation.goBack()}
         />
       )}
       <View style={layout.fill}>

@@ -1,38 +1,51 @@
-import { type ReactNode, useId } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useId, useLayoutEffect, useRef } from 'react';
 import {
   type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { clicksIn, pressedBySpace } from '../device/input';
+import { pressedBySpace } from '../device/input';
+import { admitTapsFor, isShielded, noteTap, shieldLastTap, spotOf } from '../device/strayTaps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
+  /** It leads to a screen with its twin in the same place, so a quick second tap is meant. */
+  readonly hasTwin?: boolean;
   readonly onPress: () => void;
 }
 
-const SAME_SPOT = 20;
-let firstClick = { control: '', x: 0, y: 0 };
-
-/** Browsers change screens with no transition, so a double click's second half can land on a new control. */
-function isStrayClick(control: string, event: GestureResponderEvent | undefined): boolean {
-  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
-  if (clicksIn(event) <= 1) firstClick = { control, x, y };
-  return firstClick.control !== control && Math.hypot(x - firstClick.x, y - firstClick.y) < SAME_SPOT;
-}
-
-export function Touchable({ style, onPress, ...pressable }: TouchableProps): ReactNode {
+/** Every control is one. If its tap takes it away or leaves its screen, a double tap's second half does nothing. */
+export function Touchable({ style, hasTwin, onPress, ...pressable }: TouchableProps): ReactNode {
+  const screen = useContext(NavigationContext);
   const id = useId();
+  const control = pressable.testID ?? id;
+  useLayoutEffect(() => {
+    admitTapsFor(control);
+    return () => shieldLastTap(control);
+  }, [control]);
+
+  // A browser clicks whatever is under a finger as it lifts, even what appeared while it was down.
+  const wasTouched = useRef(Platform.OS !== 'web');
+  const press = (event?: GestureResponderEvent): void => {
+    const spot = spotOf(event);
+    if (spot && (isShielded(spot) || !wasTouched.current)) return;
+    noteTap(control, hasTwin ? undefined : spot);
+    onPress();
+    if (screen?.isFocused() === false) shieldLastTap();
+  };
   return (
     <Pressable
       role="button"
       {...pressable}
       {...(pressable.role && pressedBySpace(onPress))}
-      onPress={(event) => isStrayClick(id, event) || onPress()}
+      onPointerDown={() => (wasTouched.current = true)}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
     />
   );

@@ -14,11 +14,6 @@ export function useKey(key: string, onPress: () => void): void {
   }, [key]);
 }
 
-/** How many clicks or taps in a row a browser counts: 0 for a keyboard, a screen reader, or on a phone. */
-export function clicksIn(event: object | undefined): number {
-  return event && 'detail' in event ? Number(event.detail) : 0;
-}
-
 /** Props that let Space press a radio, a switch or a checkbox: in a browser only buttons do so by themselves. */
 export function pressedBySpace(onPress: () => void): object | undefined {
   const onKeyDown = (event: KeyboardEvent): void => {

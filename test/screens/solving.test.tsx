@@ -30,7 +30,7 @@ test('a new player solves a puzzle, and finds the result after a restart', async
 test.each([
   ['threeMates', ['c4 d2', 'c4 a3', 'c3 b2'], 'b2, black queen'],
   ['enPassant', ['b2 e5', 'd5 e6'], 'e5, empty'],
-  ['castlingMate', ['e1 g1', 'e1 h1'], 'f1, white rook'],
+  ['castlingMate', ['e1 g1'], 'f1, white rook'],
   ['opponentCastles', ['h5 h7'], 'f8, black rook'],
   ['rookLikeCastling', ['e1 h1'], 'h1, white rook'],
 ])('%s is solved by each of %j', async (name, mates, squareAtTheEnd) => {
@@ -73,9 +73,9 @@ test('a screen reader solves a puzzle in Spanish, with dragging as the only inpu
   await press('home-continue');
   for (const label of [
     'e2, dama blanca',
-    'e8, vacía, jugada legal',
+    'e8, vacía, destino posible',
     'e1, torre blanca',
-    'e8, torre negra, jugada legal',
+    'e8, torre negra, destino posible',
   ]) {
     fireEvent(
       screen.getByLabelText(label),

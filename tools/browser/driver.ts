@@ -3,10 +3,19 @@ import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import { solverTurns } from '../../src/chess/line';
+import type { Position } from '../../src/chess/position';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
-import { catalogue, puzzleOccupying, wrongMoveIn } from './puzzles';
+import { piecesDrawnOn, piecesIn } from './drawnBoard';
+import { catalogue, puzzleWith, wrongMoveIn } from './puzzles';
 
 const TAP_MS = 80;
+
+/** The status bar and the home bar or buttons, in points. */
+const SAFE_AREAS = {
+  iPhone: { top: 47, bottom: 34 },
+  iPhoneSE: { top: 20, bottom: 0 },
+  android: { top: 24, bottom: 48 },
+};
 
 type Gesture = 'tap' | 'mouse drag' | 'touch drag';
 
@@ -17,7 +26,7 @@ interface Point {
 
 /** Uses the web build as a player does. The browser tests, the benchmarks and the screenshots share it. */
 export class Driver {
-  private devTools: CDPSession | undefined;
+  private session: Promise<CDPSession> | undefined;
 
   constructor(readonly page: Page) {}
 
@@ -46,6 +55,11 @@ export class Driver {
     await this.page.goto('/');
   }
 
+  /** Takes from the window what that phone's system bars take. It lasts through reloads. */
+  async emulateSafeAreas(phone: keyof typeof SAFE_AREAS): Promise<void> {
+    await (await this.devTools()).send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREAS[phone] });
+  }
+
   async createProfile(name: string, elo = '1500'): Promise<void> {
     await this.tap('profile-add');
     await this.get('profile-name').fill(name);
@@ -72,27 +86,48 @@ export class Driver {
     await this.get('board').locator('[tabindex="0"]').first().waitFor();
   }
 
-  /** Tells the puzzle from the board, before the first move. */
+  /** The pieces that the board draws, whatever its labels say. */
+  drawnBoard(): Promise<string[]> {
+    return piecesDrawnOn(this.get('board'));
+  }
+
+  /** Waits until nothing slides and the board draws just this position. */
+  async expectBoard(position: Position): Promise<void> {
+    await expect(async () => {
+      expect(await this.get('sliding-piece').count()).toBe(0);
+      expect(await this.drawnBoard()).toEqual(piecesIn(position));
+    }).toPass({ intervals: [40], timeout: 15_000 });
+  }
+
+  /** Tells the puzzle from the drawn board, before the first move. */
   async puzzleOnBoard(): Promise<Puzzle> {
     await this.myTurn();
-    const labels = await this.get(/^square-/).evaluateAll((squares) =>
-      squares.map((square) => square.ariaLabel ?? ''),
-    );
-    // In either language a piece takes two words, and an empty square one.
-    return puzzleOccupying(
-      labels.flatMap((label) => (label.split(', ')[1].includes(' ') ? label.slice(0, 2) : [])),
-    );
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid=sliding-piece]'));
+    const pieces = await this.drawnBoard();
+    const puzzle = puzzleWith(pieces);
+    if (!puzzle) throw new Error(`No puzzle starts with ${pieces.join(', ')}`);
+    return puzzle;
+  }
+
+  async middleOf(testId: string): Promise<Point> {
+    const box = await this.get(testId).boundingBox();
+    if (!box) throw new Error(`${testId} is not on the screen`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
   centreOf(square: string): Promise<Point> {
     return this.middleOf(`square-${square}`);
   }
 
-  /** A finger's tap, which stays down for a moment. */
   async touchOn(testId: string): Promise<void> {
     await this.get(testId).scrollIntoViewIfNeeded();
-    await this.touch('touchStart', await this.middleOf(testId));
-    await this.page.waitForTimeout(TAP_MS);
+    await this.touchAt(await this.middleOf(testId));
+  }
+
+  /** A finger's tap, which stays down for a moment and lands on whatever is there. */
+  async touchAt(spot: Point, downMs = TAP_MS): Promise<void> {
+    await this.touch('touchStart', spot);
+    await this.page.waitForTimeout(downMs);
     await this.touch('touchEnd');
   }
 
@@ -101,8 +136,9 @@ export class Driver {
     type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
     ...fingers: Point[]
   ): Promise<void> {
-    this.devTools ??= await this.page.context().newCDPSession(this.page);
-    await this.devTools.send('Input.dispatchTouchEvent', {
+    await (
+      await this.devTools()
+    ).send('Input.dispatchTouchEvent', {
       type,
       touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
     });
@@ -143,9 +179,7 @@ export class Driver {
     return puzzle;
   }
 
-  private async middleOf(testId: string): Promise<Point> {
-    const box = await this.get(testId).boundingBox();
-    if (!box) throw new Error(`${testId} is not on the screen`);
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  private devTools(): Promise<CDPSession> {
+    return (this.session ??= this.page.context().newCDPSession(this.page));
   }
 }

@@ -3,20 +3,12 @@ import type { Puzzle } from '../../src/catalogue/puzzle';
 import { parseLine } from '../../src/chess/line';
 import { MoveFlag } from '../../src/chess/move';
 import { checkingMoves, isCheckmate, legalMoves } from '../../src/chess/rules';
-import { squareName, SQUARES } from '../../src/chess/square';
 import { formatUci } from '../../src/chess/uci';
+import { piecesIn } from './drawnBoard';
 
 export const catalogue = loadBundledCatalogue();
 
-let byOccupiedSquares: Map<string, Puzzle> | undefined;
-
-function occupiedSquares(puzzle: Puzzle): string {
-  const { board } = parseLine(puzzle.fen, puzzle.moves.slice(0, 1))[0].after;
-  return SQUARES.filter((square) => board[square] !== 0)
-    .map(squareName)
-    .sort()
-    .join();
-}
+let byPieces: Map<string, Puzzle> | undefined;
 
 export function findPuzzle(fits: (puzzle: Puzzle) => boolean): Puzzle {
   const puzzle = catalogue.puzzles.find(fits);
@@ -32,10 +24,13 @@ export function wrongMoveIn(puzzle: Puzzle): string {
   return formatUci([...checkingMoves(before), ...legalMoves(before)].filter(fails)[0]);
 }
 
-/** Tells a puzzle from where its pieces stand after the set-up move. */
-export function puzzleOccupying(squares: string[]): Puzzle {
-  byOccupiedSquares ??= new Map(catalogue.puzzles.map((puzzle) => [occupiedSquares(puzzle), puzzle]));
-  const puzzle = byOccupiedSquares.get(squares.sort().join());
-  if (!puzzle) throw new Error(`No puzzle starts with pieces on ${squares.join()}`);
-  return puzzle;
+/** Tells a puzzle from its pieces after the set-up move. */
+export function puzzleWith(pieces: readonly string[]): Puzzle | undefined {
+  byPieces ??= new Map(
+    catalogue.puzzles.map((puzzle) => [
+      piecesIn(parseLine(puzzle.fen, puzzle.moves.slice(0, 1))[0].after).join(),
+      puzzle,
+    ]),
+  );
+  return byPieces.get(pieces.join());
 }

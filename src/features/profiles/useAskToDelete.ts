@@ -15,15 +15,7 @@ export function useAskToDelete(onDeleted?: () => void): (player: Player) => void
     ask({
       title: t('delete.title', { name: profile.name }),
       message: t('delete.message', { count: countsOf(progress).solved }),
-      answers: [
-        {
-          label: t('delete.confirm'),
-          kind: 'danger',
-          icon: 'trash-outline',
-          testID: 'delete-confirm',
-          onPress: confirm,
-        },
-      ],
+      finalAnswer: { label: t('delete.confirm'), testID: 'delete-confirm', onPress: confirm },
     });
   };
 }

@@ -57,7 +57,6 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
     setErrors({ ...errors, [field]: undefined });
   };
   const save = (): void => {
-    if (leavingFor) return;
     const check = saveProfile(form);
     if (check.ok) setLeavingFor(players.length === 0 ? 'home' : 'picker');
     else if (check.errors.limit) remark(t(`errors.${check.errors.limit}`));

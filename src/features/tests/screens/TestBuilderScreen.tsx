@@ -35,8 +35,6 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
   const run = (test: Run | undefined): void =>
     test && navigation.navigate('TestRunner', { runId: test.plan.id });
   const start = (): void => {
-    // The first half of a double tap has already started a test.
-    if (!navigation.isFocused()) return;
     if (!open) return run(startTest(request));
     const replaceOpenTest = (): void => {
       closeRun(open.plan.id);

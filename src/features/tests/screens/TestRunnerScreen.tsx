@@ -16,7 +16,7 @@ export function TestRunnerScreen({ navigation, route }: ScreenProps<'TestRunner'
   const [session, open] = useSession(current, { kind: 'test', testId: runId });
   const goOn = (): void => {
     if (current) open(current);
-    else if (navigation.isFocused()) navigation.replace('TestSummary', { runId });
+    else navigation.replace('TestSummary', { runId });
   };
   return (
     <SolveView

@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { COLOR_NAMES, colorOf, type Piece, roleOf } from '../chess/piece';
+import { type Square, SQUARES } from '../chess/square';
+import { frameOf } from './frames';
+import type { BoardLayout } from './layout';
+import { PieceIcon } from './PieceIcon';
+import type { Scene } from './scene';
+
+interface PieceProps {
+  readonly piece: Piece;
+  readonly size: number;
+}
+
+export const BoardPiece = memo(function BoardPiece({ piece, size }: PieceProps): ReactNode {
+  return <PieceIcon role={roleOf(piece)} paint={COLOR_NAMES[colorOf(piece)]} size={size} />;
+});
+
+const RestingPiece = memo(function RestingPiece({
+  frame,
+  isAway,
+  ...piece
+}: PieceProps & { readonly frame: ViewStyle; readonly isAway: boolean }): ReactNode {
+  return (
+    <View style={[frame, isAway && styles.away]} collapsable={false}>
+      <BoardPiece {...piece} />
+    </View>
+  );
+});
+
+interface Props {
+  readonly scene: Scene;
+  readonly layout: BoardLayout;
+}
+
+/**
+ * Each piece is a small drawing of its own, known as "the second white rook" and so on. A new position shifts
+ * the drawings about, and paints only those that the last one lacked.
+ */
+export const RestingPieces = memo(function RestingPieces({ scene, layout }: Props): ReactNode {
+  const { pieces, slides, selected } = scene;
+  const drawings: { key: number; piece: Piece; square: Square; isAway: boolean }[] = [];
+  const counts: number[] = [];
+  const draw = (piece: Piece, square: Square, isAway: boolean): void => {
+    counts[piece] = (counts[piece] ?? 0) + 1;
+    drawings.push({ key: piece * 64 + counts[piece], piece, square, isAway });
+  };
+  for (const square of SQUARES) {
+    if (pieces[square] === 0) continue;
+    const slide = slides.find(({ to }) => to === square);
+    if (slide?.captured) draw(slide.captured, square, false);
+    draw(pieces[square], square, slide !== undefined || square === selected);
+  }
+  // A view that changes its turn among the others is detached, and Android then paints it again.
+  return drawings
+    .sort((first, second) => first.key - second.key)
+    .map(({ key, square, ...drawing }) => (
+      <RestingPiece key={key} {...drawing} frame={frameOf(square, layout.bottom)} size={layout.squareSize} />
+    ));
+});
+
+const styles = StyleSheet.create({
+  away: { opacity: 0 },
+});
