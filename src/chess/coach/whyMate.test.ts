@@ -33,7 +33,7 @@ test('chess.js agrees on what holds each square round the king, and on which cap
     expect(Object.fromEntries(marked)).toEqual(Object.fromEntries(expected));
 
     const heldBack = pins.filter(({ target }) => target === checkers[0].square);
-    expect(names(heldBack.map(({ pinned }) => pinned))).toEqual(
+    expect(names(heldBack.map(({ piece }) => piece))).toEqual(
       takers.filter((name) => name !== squareName(king)).sort(),
     );
   }
@@ -47,8 +47,8 @@ test.each([
   ['nothing', 'R6k/6pp/8/8/8/8/1B6/7K b - - 0 1', []],
 ])('shows the pins where one stops %s', (_, fen, expected) => {
   const shown = explainMate(parseFen(fen)).pins.map(
-    ({ pinner, pinned, stops, target }) =>
-      `${names([pinner])} pins ${names([pinned])}: no ${stops} on ${squareName(target)}`,
+    ({ pinner, piece, answer, target }) =>
+      `${names([pinner])} pins ${names([piece])}: no ${answer} on ${squareName(target)}`,
   );
   expect(shown).toEqual(expected);
 });

@@ -1,40 +1,96 @@
-import type { Ply } from '../line';
-import { MoveFlag, promotionOf, toOf } from '../move';
-import { attackersOf, capturedBy, materialLead } from '../rules';
-import type { Square } from '../square';
-import { type Motif, MOTIFS } from './tags';
+import { distanceBetween } from '../geometry';
+import { decisivePins } from '../ideas/guards';
+import type { Idea } from '../ideas/idea';
+import { ideaOf } from '../ideas/ideaOf';
+import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../ideas/plies';
+import { type Ply, solverTurns } from '../line';
+import { fromOf, promotionOf } from '../move';
+import { capturedBy, isCheckmate } from '../rules';
 
-const SACRIFICE_POINTS = 2;
+/** Keys follow Lichess's wherever Lichess has one. */
+export const MOTIFS = [
+  'sacrifice',
+  'quietMove',
+  'discoveredCheck',
+  'doubleCheck',
+  'promotion',
+  'deflection',
+  'attraction',
+  'clearance',
+  'interference',
+  'capturingDefender',
+  'selfBlock',
+  'pin',
+  'xRayAttack',
+  'zugzwang',
+  'kingHunt',
+] as const;
 
-function checkersAfter({ before, after }: Ply): Square[] {
-  return attackersOf(after, after.kingOf(after.turn), before.turn);
-}
+export type Motif = (typeof MOTIFS)[number];
 
-function isQuiet({ before, move, after }: Ply): boolean {
-  return !after.isCheck() && capturedBy(before, move) === 0;
-}
+/** In king moves, from where the king stands to where it is mated. */
+const HUNT_DISTANCE = 3;
 
-/** A double check has its own name, and a castling rook has moved. */
-function isDiscoveredCheck(ply: Ply): boolean {
-  const checkers = checkersAfter(ply);
-  return checkers.length === 1 && checkers[0] !== toOf(ply.move) && (ply.move & MoveFlag.Castle) === 0;
-}
-
-/** Counted after the solver's own moves, so that an even exchange is none. */
-function hasSacrifice(plies: readonly Ply[]): boolean {
-  const start = plies[0].before;
-  const lead = materialLead(start, start.turn);
-  return plies.some(({ after }) => materialLead(after, start.turn) <= lead - SACRIFICE_POINTS);
-}
-
-const RECOGNISERS: Readonly<Record<Motif, (plies: readonly Ply[]) => boolean>> = {
-  sacrifice: hasSacrifice,
-  quietMove: (plies) => plies.slice(0, -1).some(isQuiet),
-  discoveredCheck: (plies) => plies.some(isDiscoveredCheck),
-  doubleCheck: (plies) => plies.some((ply) => checkersAfter(ply).length > 1),
-  promotion: (plies) => plies.some(({ move }) => promotionOf(move) !== undefined),
+const MOTIF_OF_IDEA: Readonly<Partial<Record<Idea['kind'], Motif>>> = {
+  deflection: 'deflection',
+  attraction: 'attraction',
+  squareCleared: 'clearance',
+  lineCleared: 'clearance',
+  lineOpened: 'clearance',
+  interference: 'interference',
+  capturingDefender: 'capturingDefender',
+  selfBlock: 'selfBlock',
+  pinMade: 'pin',
+  pinUsed: 'pin',
+  xRay: 'xRayAttack',
+  zugzwang: 'zugzwang',
 };
 
-export function motifsOf(solverPlies: readonly Ply[]): Motif[] {
-  return MOTIFS.filter((motif) => RECOGNISERS[motif](solverPlies));
+/** A move made to get out of check is no free choice, and so not quiet. */
+function isQuiet([{ before, move, after }, reply]: readonly Ply[]): boolean {
+  return reply !== undefined && !before.isCheck() && !after.isCheck() && capturedBy(before, move) === 0;
+}
+
+/** Counted after the solver's next move, so that an even exchange is none. */
+function isSacrifice([ply, reply, next]: readonly Ply[]): boolean {
+  return next !== undefined && (ply.after.isCheck() || isTakenBy(ply, reply)) && givesUpMaterial(ply, next);
+}
+
+function startsHunt(line: readonly Ply[]): boolean {
+  const [ply, reply] = line;
+  if (!reply || !ply.after.isCheck() || !isKingMove(reply)) return false;
+  return (
+    distanceBetween(fromOf(reply.move), line[line.length - 1].after.kingOf(ply.after.turn)) >= HUNT_DISTANCE
+  );
+}
+
+/** What shows in a move whatever its idea is. */
+const RECOGNISERS: Readonly<Partial<Record<Motif, (line: readonly Ply[]) => boolean>>> = {
+  sacrifice: isSacrifice,
+  quietMove: isQuiet,
+  discoveredCheck: ([ply]) => checkKindOf(ply) === 'discovered',
+  doubleCheck: ([ply]) => checkKindOf(ply) === 'double',
+  promotion: ([{ move }]) => promotionOf(move) !== undefined,
+  pin: ([{ after }, reply]) => !reply && isCheckmate(after) && decisivePins(after).length > 0,
+  kingHunt: startsHunt,
+};
+
+/** The motifs of the first move of a line. The mating move has no idea. */
+export function motifsOfMove(line: readonly Ply[], idea?: Idea): Motif[] {
+  const named = idea && MOTIF_OF_IDEA[idea.kind];
+  return MOTIFS.filter((motif) => motif === named || RECOGNISERS[motif]?.(line)).sort(
+    (first, second) => Number(second === named) - Number(first === named),
+  );
+}
+
+/** The motifs of a puzzle's line, which starts with the opponent's set-up move. */
+export function motifsOf(line: readonly Ply[]): Motif[] {
+  const last = line.length - 1;
+  const mates = last % 2 === 1 && isCheckmate(line[last].after);
+  const found = solverTurns([...line.keys()]).flatMap((index) =>
+    motifsOfMove(line.slice(index), mates && index < last ? ideaOf(line, index) : undefined),
+  );
+  // Giving back what an earlier move has won is no sacrifice in the whole.
+  const sacrifices = solverTurns(line).some((ply) => givesUpMaterial(line[1], ply));
+  return MOTIFS.filter((motif) => (motif === 'sacrifice' ? sacrifices : found.includes(motif)));
 }

@@ -1,3 +1,5 @@
+import { type Motif, MOTIFS } from './motifs';
+
 /** Names follow Lichess's keys wherever Lichess has one. */
 export const NAMED_MATES = [
   'backRankMate',
@@ -27,10 +29,7 @@ export const NAMED_MATES = [
   'blackburneMate',
 ] as const;
 
-export const MOTIFS = ['sacrifice', 'quietMove', 'discoveredCheck', 'doubleCheck', 'promotion'] as const;
-
 export const TAGS = [...NAMED_MATES, ...MOTIFS] as const;
 
 export type NamedMate = (typeof NAMED_MATES)[number];
-export type Motif = (typeof MOTIFS)[number];
 export type Tag = NamedMate | Motif;

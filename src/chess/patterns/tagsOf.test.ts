@@ -3,7 +3,7 @@ import { tagsOf } from './tagsOf';
 test.each([
   ['3r2k1/p4ppp/8/8/8/8/4Q3/4R1K1 b - - 0 1', 'a7a6 e2e8 d8e8 e1e8', ['backRankMate', 'sacrifice']],
   ['3r2k1/p4ppp/8/8/8/8/4R3/4R1K1 b - - 0 1', 'a7a6 e2e8 d8e8 e1e8', ['backRankMate']],
-  ['k1K5/ppb5/1P6/8/8/8/8/R7 b - - 0 1', 'c7b8 a1a6 b7a6 b6b7', ['sacrifice', 'quietMove']],
+  ['k1K5/ppb5/1P6/8/8/8/8/R7 b - - 0 1', 'c7b8 a1a6 b7a6 b6b7', ['sacrifice', 'quietMove', 'zugzwang']],
   ['6bk/4p2p/8/3P4/8/8/1B6/6K1 b - - 0 1', 'e7e5 d5e6', ['discoveredCheck']],
   ['3qkb2/p2p1p2/8/8/4N3/8/8/4R1K1 b - - 0 1', 'a7a6 e4f6', ['doubleCheck']],
   ['6nb/5Ppk/p5pp/8/8/8/8/6K1 b - - 0 1', 'a6a5 f7f8n', ['smotheredMate', 'promotion']],

@@ -6,10 +6,11 @@ import type { Tag } from './tags';
 
 /** A puzzle's named mate, if any, then its motifs. The first move is the opponent's set-up move. */
 export function tagsOf(fen: string, moves: readonly string[]): Tag[] {
-  const solverPlies = solverTurns(parseLine(fen, moves));
+  const line = parseLine(fen, moves);
+  const solverPlies = solverTurns(line);
   if (solverPlies.length === 0) return [];
   const end = solverPlies[solverPlies.length - 1].after;
   const name = isCheckmate(end) ? namedMateOf(end) : undefined;
-  const motifs = motifsOf(solverPlies);
+  const motifs = motifsOf(line);
   return name ? [name, ...motifs] : motifs;
 }

@@ -11,10 +11,10 @@ export function marksOfMate(position: Position): Mark[] {
       ? { kind: 'blocked', square }
       : { kind: 'covered', square, by: coveredBy.map(({ role }) => role) },
   );
-  for (const { pinned, pinner } of pins) {
+  for (const { piece, pinner } of pins) {
     marks.push(
       { kind: 'arrow', from: pinner.square, to: king, color: boardColors.defenceArrow },
-      { kind: 'pinned', square: pinned.square },
+      { kind: 'pinned', square: piece.square },
     );
   }
   for (const { square } of needsDoubleCheck ? checkers : []) {

@@ -84,7 +84,7 @@ export const WhyMateCard = memo(function WhyMateCard({
           </Duty>
         )}
       </View>
-      {pins.map(({ pinned, pinner, stops, target }) => (
+      {pins.map(({ piece: pinned, pinner, answer: stops, target }) => (
         <AppText key={pinned.square} variant="caption" tone="inkSoft">
           {t(`whyMate.pin.${stops}`, {
             piece: t(`coach:pieces.${ROLE_NAMES[pinned.role]}`),

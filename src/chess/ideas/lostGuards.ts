@@ -1,0 +1,119 @@
+import { pinnerOf } from '../coach/pins';
+import { distanceBetween, squaresBetween } from '../geometry';
+import { fromOf, type Move, toOf } from '../move';
+import { pieceOn } from '../patterns/mateNet';
+import { type Piece, Role, roleOf } from '../piece';
+import type { Position } from '../position';
+import { legalMoves, squaresOf } from '../rules';
+import type { Square } from '../square';
+import { decisivePins, type Guard, guardPlaying, movesFrom } from './guards';
+import type { Idea } from './idea';
+import { altered, isUntouched, matesBut, type Plan, spoils } from './plan';
+import { isKingMove } from './plies';
+
+/** The guard that plays the first of these answers that was open before the move and would have saved the king. */
+function savingGuard(plan: Plan, position: Position, answers: readonly Move[]): Guard | undefined {
+  if (!position.isCheck()) return undefined;
+  const answer = answers.find(
+    (move) => plan.ply.before.isClear(fromOf(move), toOf(move)) && spoils(plan, position, move),
+  );
+  return answer === undefined ? undefined : guardPlaying(position, answer);
+}
+
+/** What the defender that stood on `home` could do about the goal, were it still there. */
+function guardAtHome(plan: Plan, home: Square, others: Record<Square, Piece> = {}): Guard | undefined {
+  const { move, after } = plan.aim.goal;
+  const isInTheWay = home === toOf(move) || squaresBetween(fromOf(move), toOf(move)).includes(home);
+  if (isInTheWay || roleOf(after.board[home]) === Role.King) return undefined;
+  const position = altered(after, { ...others, [home]: plan.ply.before.board[home] });
+  return savingGuard(plan, position, movesFrom(position, home));
+}
+
+/** Whether this guard alone keeps the goal from being mate instead of the move. */
+function standsAlone(plan: Plan, { piece, target }: Guard): boolean {
+  const { before } = plan.ply;
+  return (
+    matesBut(plan, before, (answer) => fromOf(answer) === piece.square) &&
+    legalMoves(before.after(plan.aim.goal.move)).some((answer) => toOf(answer) === target)
+  );
+}
+
+export function capturedGuard(plan: Plan): Idea | undefined {
+  const { ply, aim } = plan;
+  const home = toOf(ply.move);
+  if (ply.before.board[home] === 0 || movesFrom(aim.goal.after, home).length > 0) return undefined;
+  const guard = guardAtHome(plan, home);
+  if (!guard) return undefined;
+  // A piece that only passes through the guard's square on its way has not gone there to take it.
+  if (fromOf(aim.goal.move) === home && !ply.before.attacks(fromOf(ply.move), toOf(aim.goal.move)))
+    return undefined;
+  return { ...aim, kind: 'capturingDefender', guard, wouldMate: standsAlone(plan, guard) };
+}
+
+export function deflectedGuard(plan: Plan): Idea | undefined {
+  const { reply, sequel, aim } = plan;
+  if (!reply || roleOf(reply.before.board[fromOf(reply.move)]) === Role.King) return undefined;
+  const exile = toOf(reply.move);
+  if (!isUntouched(exile, sequel)) return undefined;
+  // Its double stays where it has gone, since it may be blocking a check there, unless that makes 17 pieces.
+  const isFull = squaresOf(aim.goal.after, reply.before.turn).length === 16;
+  const guard = guardAtHome(plan, fromOf(reply.move), isFull ? { [exile]: 0 } : {});
+  if (!guard) return undefined;
+  const stillGuards = (move: Move): boolean => guard.answer === 'block' || toOf(move) === guard.target;
+  if (movesFrom(aim.goal.after, exile).some(stillGuards)) return undefined;
+  return { ...aim, kind: 'deflection', guard, wouldMate: standsAlone(plan, guard) };
+}
+
+/** The next move, played at once, would lose its piece to the king. */
+export function deflectedKing({ ply, reply, aim }: Plan): Idea | undefined {
+  const king = ply.after.kingOf(ply.after.turn);
+  const { move } = aim.goal;
+  const target = toOf(move);
+  if (!reply || aim.timing !== 'next' || fromOf(reply.move) !== king) return undefined;
+  if (distanceBetween(king, target) !== 1 || distanceBetween(toOf(reply.move), target) === 1)
+    return undefined;
+  if (!legalMoves(ply.before).includes(move)) return undefined;
+  if (!movesFrom(ply.before.after(move), king).some((answer) => toOf(answer) === target)) return undefined;
+  return {
+    ...aim,
+    kind: 'deflection',
+    guard: { piece: pieceOn(ply.after, king), answer: 'capture', target },
+  };
+}
+
+/** The move, or the reply, puts a piece in a guard's way. */
+export function cutOffGuard(plan: Plan): Idea | undefined {
+  const { ply, reply, sequel, aim } = plan;
+  if (reply && isKingMove(reply) && aim.length > 1) return undefined;
+  for (const { move } of reply ? [ply, reply] : [ply]) {
+    const square = toOf(move);
+    if (ply.before.board[square] !== 0 || !isUntouched(square, sequel)) continue;
+    if (roleOf(aim.goal.after.board[square]) === Role.King) continue;
+    const position = altered(aim.goal.after, { [square]: 0 });
+    const crossing = legalMoves(position).filter(
+      (answer) =>
+        squaresBetween(fromOf(answer), toOf(answer)).includes(square) &&
+        isUntouched(fromOf(answer), [reply, ...sequel]),
+    );
+    const guard = savingGuard(plan, position, crossing);
+    const by = isUntouched(square, [reply]) ? 'move' : 'reply';
+    if (guard) return { ...aim, kind: 'interference', guard, by, wouldMate: standsAlone(plan, guard) };
+  }
+  return undefined;
+}
+
+/** A pin that the move or its reply sets up, and that still holds at the goal. */
+export function pinnedGuard(plan: Plan): Idea | undefined {
+  const { ply, reply, sequel, aim } = plan;
+  const pin = decisivePins(aim.goal.after).find(
+    ({ piece: { square }, pinner, answer }) =>
+      (answer === 'capture' || aim.length === 1) &&
+      isUntouched(square, sequel) &&
+      pinnerOf((reply ?? ply).after, square) === pinner.square &&
+      (!isUntouched(square, [reply]) || pinnerOf(ply.before, square) === undefined),
+  );
+  if (!pin) return undefined;
+  const { square } = pin.piece;
+  const isAtOnce = isUntouched(square, [reply]) && pinnerOf(ply.after, square) === pin.pinner.square;
+  return { ...aim, kind: 'pinMade', pin, by: isAtOnce ? 'move' : 'reply' };
+}

@@ -1,0 +1,113 @@
+import type { Aim, Change } from '../../../chess/ideas/idea';
+import { isKingMove, roleMoved } from '../../../chess/ideas/plies';
+import { fromOf, toOf } from '../../../chess/move';
+import { Role } from '../../../chess/piece';
+import { legalMoves } from '../../../chess/rules';
+import { squareName } from '../../../chess/square';
+import { lineName } from '../naming';
+import type { Scene } from './scene';
+
+type Of<Kind extends Change['kind']> = Aim & Change & { readonly kind: Kind };
+
+function guardLost(
+  { voice, ply, say }: Scene,
+  idea: Of<'deflection' | 'capturingDefender' | 'interference'>,
+): string[] {
+  const guard = voice.piece(ply.before, idea.guard.piece.square);
+  const present = { guard, duty: voice.duty('guards', idea.guard, guard) };
+  const past = { guard, duty: voice.duty('guarded', idea.guard, guard) };
+  switch (idea.kind) {
+    case 'deflection': {
+      const invited = say('deflection.invited', present);
+      return legalMoves(ply.after).length === 1 ? [say('deflection.forced', present), invited] : [invited];
+    }
+    case 'capturingDefender':
+      return [say(idea.wouldMate ? 'capturingDefender.alone' : 'capturingDefender.plain', past)];
+    case 'interference':
+      return [idea.by === 'move' ? say('interference.byMove', past) : say('interference.byReply', present)];
+  }
+}
+
+function pinMade({ voice, reply, say }: Scene, { pin, goal, by }: Of<'pinMade'>): string[] {
+  const { role, square } = pin.piece;
+  const hasJustCome = by === 'reply' && square === toOf(reply.move);
+  return [
+    say(by === 'move' ? 'pinMade.byMove' : 'pinMade.byReply', {
+      pinner: voice.piece(goal.after, pin.pinner.square),
+      guard: hasJustCome ? voice.role(role) : voice.piece(goal.after, square),
+      cannot: voice.duty('cannot', pin),
+    }),
+  ];
+}
+
+function clearance({ voice, ply, say }: Scene, idea: Of<'squareCleared' | 'lineCleared'>): string[] {
+  const { goal } = idea;
+  const path = idea.kind === 'squareCleared' ? undefined : idea.path;
+  const isForAnother = path && path.user.square !== toOf(goal.move);
+  const line = path && lineName(voice.t, path.user.square, path.to);
+  const staysOnLine =
+    idea.obstacle.role !== Role.Knight && line === lineName(voice.t, fromOf(ply.move), toOf(ply.move));
+  const values = {
+    mover: voice.role(idea.obstacle.role),
+    user: voice.piece(goal.before, isForAnother ? path.user.square : fromOf(goal.move)),
+    place: staysOnLine ? say('clearance.way') : (line ?? squareName(idea.obstacle.square)),
+  };
+  const plain = say('clearance.plain', values);
+  if (!ply.after.isCheck()) return [plain];
+  return [say(idea.wouldMate ? 'clearance.aloneWithCheck' : 'clearance.withCheck', values), plain];
+}
+
+function lineOpened({ voice, ply, say }: Scene, { obstacle, path, goal }: Of<'lineOpened'>): string[] {
+  const isTravel = path.user.square === fromOf(goal.move);
+  const values = {
+    obstacle: voice.piece(ply.after, obstacle.square),
+    user: voice.piece(
+      goal.before,
+      path.user.square === toOf(goal.move) ? fromOf(goal.move) : path.user.square,
+    ),
+    place: lineName(voice.t, path.user.square, path.to),
+    target: squareName(path.to),
+  };
+  const plain = say('lineOpened.plain', values);
+  if (isTravel || path.to === goal.after.kingOf(goal.after.turn))
+    return [say('lineOpened.forGoal', values), plain];
+  return path.user.square === toOf(goal.move) ? [plain] : [say('lineOpened.forHold', values), plain];
+}
+
+function hold({ voice, ply, reply, say }: Scene, idea: Of<'cover' | 'support'>): string[] {
+  const hasArrived = idea.piece.square === toOf(ply.move);
+  const ward = voice.role(roleMoved(idea.goal));
+  const isAmbiguous =
+    isKingMove(ply) || (idea.kind === 'support' && idea.piece.role === roleMoved(idea.goal));
+  const piece =
+    hasArrived && !isAmbiguous ? voice.role(idea.piece.role) : voice.piece(ply.after, idea.piece.square);
+  const squares = idea.kind === 'cover' ? voice.squares(idea.squares) : '';
+  const to = squareName(toOf(ply.move));
+  const holds = voice.say(hasArrived ? 'move.holds.arrived' : 'move.holds.uncovered', { piece, squares, to });
+  const values = { piece, ward, squares, holds };
+  const plain = say(`${idea.kind}.plain`, values);
+  if (idea.wouldMate) return [say(`${idea.kind}.alone`, values), plain];
+  return ply.after.isCheck() && isKingMove(reply) ? [say(`${idea.kind}.driving`, values), plain] : [plain];
+}
+
+/** Ways to say what a move changes, fullest first. */
+export function changeWordings(scene: Scene, idea: Aim & Change): string[] {
+  switch (idea.kind) {
+    case 'deflection':
+    case 'capturingDefender':
+    case 'interference':
+      return guardLost(scene, idea);
+    case 'pinMade':
+      return pinMade(scene, idea);
+    case 'selfBlock':
+      return [scene.say(idea.wouldMate ? 'selfBlock.alone' : 'selfBlock.plain')];
+    case 'squareCleared':
+    case 'lineCleared':
+      return clearance(scene, idea);
+    case 'lineOpened':
+      return lineOpened(scene, idea);
+    case 'cover':
+    case 'support':
+      return hold(scene, idea);
+  }
+}
