@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { buildCommand } from './commands/build';
 import { compareCommand } from './commands/compare';
+import { exercisesCommand } from './commands/exercises';
 import { importCommand } from './commands/import';
 import { mineCommand } from './commands/mine';
 import { namesCommand } from './commands/names';
@@ -15,6 +16,7 @@ const program = new Command('catalogue').description("Mines, proves, rates and b
 const verbs = [
   mineCommand,
   buildCommand,
+  exercisesCommand,
   verifyCommand,
   compareCommand,
   trainCommand,

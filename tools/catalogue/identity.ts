@@ -29,13 +29,25 @@ function positionKey({ board, turn }: Position): string {
   return images.map((pieces) => String.fromCharCode(...pieces)).sort()[0];
 }
 
+function keysOf({ fen, moves }: PuzzleLine): string[] {
+  return solverTurns(parseLine(fen, moves)).map(({ before }) => positionKey(before));
+}
+
 /** Rule 4: no position comes twice, at any of the solver's turns. */
 export class SeenPositions {
   private readonly keys = new Set<string>();
 
+  constructor(lines: readonly PuzzleLine[] = []) {
+    for (const line of lines) this.claim(line);
+  }
+
+  hasAnyOf(line: PuzzleLine): boolean {
+    return keysOf(line).some((key) => this.keys.has(key));
+  }
+
   /** Takes the line's positions, unless one of them is taken already. */
-  claim({ fen, moves }: PuzzleLine): boolean {
-    const keys = solverTurns(parseLine(fen, moves)).map(({ before }) => positionKey(before));
+  claim(line: PuzzleLine): boolean {
+    const keys = keysOf(line);
     if (keys.some((key) => this.keys.has(key))) return false;
     for (const key of keys) this.keys.add(key);
     return true;

@@ -1,9 +1,9 @@
-import { Chess } from 'chess.js';
 import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
 import { parseLine } from '../../../src/chess/line';
 import { NAMED_MATES } from '../../../src/chess/patterns/tags';
 import { legalMoves } from '../../../src/chess/rules';
+import { endsInMate } from '../../../test/catalogue/endsInMate';
 import { loadRater } from '../difficulty/rater';
 import { GROUPS } from '../groups';
 import { contentId } from '../identity';
@@ -16,12 +16,6 @@ const catalogue = loadBundledCatalogue();
 const { puzzles } = catalogue;
 const random = seededRandom(1);
 const sampled = GROUPS.flatMap(({ level, theme }) => sample([...catalogue.group(level, theme)], 5, random));
-
-function endsInMate({ fen, moves }) {
-  const chess = new Chess(fen);
-  for (const move of moves) chess.move({ from: move.slice(0, 2), to: move.slice(2, 4), promotion: move[4] });
-  return chess.isCheckmate();
-}
 
 describe('the bundle', () => {
   test('has 12,017 puzzles that chess.js replays to mate', () => {

@@ -12,7 +12,7 @@ const TOLERANCE = 1;
 const DRAWS = 10;
 
 /** The most that the side to move wins by a capture or a promotion. */
-function bestGain(position: Position): number {
+export function bestGain(position: Position): number {
   let best = 0;
   for (const move of legalMoves(position)) {
     const won = pointsTaken(position, move);
