@@ -1,23 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PieceIcon } from '../board/PieceIcon';
-import { type Role, ROLE_NAMES } from '../chess/piece';
+import { ROLE_NAMES } from '../chess/piece';
 import { sanParts } from '../i18n/notation';
-import { useSkin } from '../theme/skin';
-import { figurineColors, size } from '../theme/tokens';
 import type { Notation } from '../training/settings';
 import { AppText } from './AppText';
-
-function Figurine({ role, black }: { readonly role: Role; readonly black: boolean }): ReactNode {
-  const onDark = useSkin().scheme === 'dark';
-  if (!black) return <PieceIcon role={role} paint={onDark ? 'onDark' : 'white'} size={size.figurine} />;
-  return (
-    <View style={onDark && styles.tile}>
-      <PieceIcon role={role} paint="black" size={size.figurine} />
-    </View>
-  );
-}
+import { Figurine } from './Figurine';
 
 interface Props {
   /** With English letters. */
@@ -51,5 +39,4 @@ export function MoveText({ san, notation, color }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   move: { flexDirection: 'row', alignItems: 'center' },
-  tile: { marginHorizontal: 2, borderRadius: 4, backgroundColor: figurineColors.blackOnDarkTile },
 });

@@ -19,22 +19,26 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-export function TitleBar({ overline, title, leading, children }: Props): ReactNode {
+export function BackButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
   const screensBelow = useNavigationState(({ routes }) => routes.findIndex((route) => route.key === key));
   return (
+    <GlyphButton
+      icon="chevron-back"
+      label={t('back')}
+      testID="back"
+      hasTwin={screensBelow > 1}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function TitleBar({ overline, title, leading, children }: Props): ReactNode {
+  return (
     <View style={[layout.roomyRow, styles.bar]}>
-      {leading ?? (
-        <GlyphButton
-          icon="chevron-back"
-          label={t('back')}
-          testID="back"
-          hasTwin={screensBelow > 1}
-          onPress={() => navigation.goBack()}
-        />
-      )}
+      {leading ?? <BackButton />}
       <View style={layout.fill}>
         <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
           {overline}

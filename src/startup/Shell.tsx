@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
@@ -45,9 +46,11 @@ export function Shell(): ReactNode {
     if (savesFailing) remark(t('saveFailed'));
   }, [savesFailing, t]);
   if (!canDraw) return null;
+  const barInk = skin.scheme === 'dark' ? 'light' : 'dark';
   return (
     <SkinContext value={skin}>
-      <StatusBar style={skin.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barInk} />
+      <NavigationBar style={barInk} />
       <CrashGuard>
         <Content />
       </CrashGuard>

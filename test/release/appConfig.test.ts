@@ -76,12 +76,12 @@ describe('the release, which is the default', () => {
     expect(rules).toMatch(/<device-transfer>.*<exclude domain="database" path="\."\/>.*<\/device-transfer>/s);
   });
 
-  test('lets Android store 64 MB', () => {
-    expect(gradleProperties).toContainEqual({
-      type: 'property',
-      key: 'AsyncStorage_db_size_in_MB',
-      value: '64',
-    });
+  test.each([
+    ['lets Android store 64 MB', 'AsyncStorage_db_size_in_MB', '64'],
+    ['ships no GIF decoder, for which it has no notice', 'expo.gif.enabled', 'false'],
+    ['ships no WebP decoder, for which it has no notice', 'expo.webp.enabled', 'false'],
+  ])('%s', (_, key, value) => {
+    expect(gradleProperties).toContainEqual({ type: 'property', key, value });
   });
 
   test('adopts the scene life cycle, without which an Xcode 27 build stops at launch', () => {

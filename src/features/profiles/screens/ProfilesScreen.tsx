@@ -34,6 +34,8 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
     }, [homeIsDeleted, navigation]),
   );
 
+  // In a low window the first card runs out of view, so its button joins the footer.
+  const isButtonInCard = players.length === 0 && height >= 700;
   const isFull = players.length >= MAX_PROFILES;
   const addButton = (
     <Button
@@ -50,11 +52,11 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
     <Screen
       backdrop={!isOverHome && <Glow color={skin.action} y={45} strength={0.42} height={height * 0.55} />}
       top={isOverHome && <TitleBar overline={t('common:appName')} title={t('whoPlays')} />}
-      footer={players.length > 0 && addButton}
+      footer={!isButtonInCard && addButton}
     >
       {!isOverHome && (
         <View style={[layout.centre, styles.hero]}>
-          <Emblem height={height > 760 && players.length < 4 ? 158 : 84} />
+          {height >= 500 && <Emblem height={height > 760 && players.length < 4 ? 158 : 84} />}
           <AppText variant="hero" role="heading" style={styles.name}>
             {t('common:appName')}
           </AppText>
@@ -64,7 +66,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
         </View>
       )}
       <Section label={t('profiles')} note={t('common:outOf', { part: players.length, whole: MAX_PROFILES })}>
-        {players.length === 0 && <FirstProfileCard>{addButton}</FirstProfileCard>}
+        {players.length === 0 && <FirstProfileCard>{isButtonInCard && addButton}</FirstProfileCard>}
         {players.map((player) => (
           <ProfileRow key={player.profile.id} player={player} />
         ))}

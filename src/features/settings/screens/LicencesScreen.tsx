@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { View } from 'react-native';
 import licences from '../../../../assets/licences.json';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -8,28 +8,27 @@ import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
 
+const SHOWN_AT_ONCE = 2;
+
 export function LicencesScreen(): ReactNode {
   const { t } = useTranslation('settings');
+  // Some notices are many screens long, which stalls a virtualised list, so the rest follow the first frame.
+  const shown = useDeferredValue(licences.length, SHOWN_AT_ONCE);
   return (
-    <Screen selfScrolling top={<TitleBar overline={t('about.title')} title={t('licences.title')} />}>
-      <FlatList
-        data={licences}
-        tabIndex={0}
-        initialNumToRender={2}
-        windowSize={5}
-        contentContainerStyle={layout.column}
-        renderItem={({ item }) => (
-          <Card style={[layout.stack, layout.listItem]}>
+    <Screen top={<TitleBar overline={t('about.title')} title={t('licences.title')} />}>
+      <View style={layout.stack}>
+        {licences.slice(0, shown).map(({ licence, packages, text }, index) => (
+          <Card key={index} style={layout.stack}>
             <AppText variant="label" tone="inkQuiet">
-              {item.licence}
+              {licence}
             </AppText>
-            <AppText variant="strong">{item.packages.join(', ')}</AppText>
+            <AppText variant="strong">{packages.join(', ')}</AppText>
             <AppText variant="caption" tone="inkSoft">
-              {item.text}
+              {text}
             </AppText>
           </Card>
-        )}
-      />
+        ))}
+      </View>
     </Screen>
   );
 }
