@@ -1,6 +1,6 @@
 import { Geometry } from '../geometry';
 import { type Move, MoveFlag } from '../move';
-import { ROLE_POINTS } from '../piece';
+import { type Color, ROLE_POINTS } from '../piece';
 import type { Position } from '../position';
 import type { Square } from '../square';
 
@@ -14,15 +14,22 @@ export function pointsTaken({ board }: Position, move: Move): number {
   return POINTS[board[(move >> 6) & 63] & 7] + (move & Promotion ? POINTS[(move >> 12) & 7] - 1 : 0);
 }
 
-/** The points that the side to move wins by trading on an enemy piece's square, cheapest piece first. */
-export function exchangeGain(position: Position, target: Square, barredSlots = 0): number {
-  const { board, squares, turn } = position;
+/** Pinned pieces count. `NO_SQUARE` if nothing attacks the target. */
+export function cheapestAttacker(position: Position, target: Square, by: Color, barredSlots = 0): Square {
+  const { board, squares } = position;
   let cheapest = -1;
-  for (let slot = turn << 4, end = position.slotEnds[turn]; slot < end; slot++) {
+  for (let slot = by << 4, end = position.slotEnds[by]; slot < end; slot++) {
     const from = squares[slot];
     if ((REACHED_BY[(from << 6) | target] & (1 << board[from])) === 0 || barredSlots & (1 << slot)) continue;
     if ((cheapest < 0 || board[from] < board[cheapest]) && position.isClear(from, target)) cheapest = from;
   }
+  return cheapest;
+}
+
+/** The points that the side to move wins by trading on an enemy piece's square, cheapest piece first. */
+export function exchangeGain(position: Position, target: Square, barredSlots = 0): number {
+  const { board, squares, turn } = position;
+  const cheapest = cheapestAttacker(position, target, turn, barredSlots);
   if (cheapest < 0) return 0;
   const points = POINTS[board[target] & 7];
   position.play(cheapest | (target << 6));

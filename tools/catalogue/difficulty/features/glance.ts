@@ -1,11 +1,10 @@
-import { exchangeGain, pointsTaken } from '../../../../src/chess/coach/material';
+import { cheapestAttacker, exchangeGain, pointsTaken } from '../../../../src/chess/coach/material';
 import { distanceBetween, Geometry } from '../../../../src/chess/geometry';
 import { fromOf, type Move, NO_MOVE, promotionOf, toOf } from '../../../../src/chess/move';
 import { Color, Role, roleOf } from '../../../../src/chess/piece';
 import type { Position } from '../../../../src/chess/position';
 import { attackersOf, capturedBy } from '../../../../src/chess/rules';
 import { fileOf, NO_SQUARE, rankOf, type Square } from '../../../../src/chess/square';
-import { cheapestAttacker } from './exchange';
 import { countOf, type Measures } from './measures';
 
 const { KING_STEPS, STEP } = Geometry;
