@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 
 import shipped from '../../assets/licences.json';
+import { EMBEDDED } from './embedded';
 import { mergeNotices, noticeOf } from './notices';
 import { packagesOf } from './packages';
 
@@ -39,8 +40,13 @@ describe('the list on the Licences screen', () => {
     expect(notice?.text).toContain('SIL OPEN FONT LICENSE');
   });
 
+  test('holds every library that ships inside another', () => {
+    const named = (notices) => notices.flatMap(({ packages }) => packages);
+    expect(named(shipped)).toEqual(expect.arrayContaining(named(EMBEDDED)));
+  });
+
   test('holds only permissive licences', () => {
-    const permissive = /^(MIT|ISC|0BSD|BSD-[23]-Clause|Apache-2\.0|MIT AND OFL-1\.1)$/;
+    const permissive = /^(MIT|ISC|0BSD|NCSA|dtoa|BSD-[23]-Clause|Apache-2\.0|MIT AND OFL-1\.1)$/;
     expect(shipped.filter(({ licence }) => !permissive.test(licence))).toEqual([]);
   });
 

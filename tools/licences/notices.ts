@@ -18,7 +18,7 @@ const Manifest = v.object({ license: v.string() });
 
 /** A licence's standard wording, under the copyright lines it asks for. */
 export function standardNotice(
-  licence: 'MIT' | 'BSD-3-Clause' | 'Apache-2.0',
+  licence: 'MIT' | 'BSD-3-Clause' | 'Apache-2.0' | 'NCSA' | 'dtoa',
   packages: string[],
   ...copyrights: string[]
 ): Notice {
