@@ -8,8 +8,8 @@ export const RING_WIDTH = 0.06;
 const WASHES: Partial<Record<Mark['kind'], { onLight: string; onDark?: string; ring?: string }>> = {
   lastMove: { onLight: boardColors.lastMoveOnLight, onDark: boardColors.lastMoveOnDark },
   check: { onLight: boardColors.matedKing },
-  wrong: { onLight: boardColors.coveredWash, ring: boardColors.wrongArrow },
-  covered: { onLight: boardColors.coveredWash, ring: boardColors.coveredRing },
+  wrong: { onLight: boardColors.coveredWash },
+  covered: { onLight: boardColors.coveredWash },
   hint: { onLight: boardColors.hintWash, ring: boardColors.hintRing },
   good: { onLight: boardColors.goodWash },
 };

@@ -35,7 +35,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
   );
 
   // In a low window the first card runs out of view, so its button joins the footer.
-  const isButtonInCard = players.length === 0 && height >= 700;
+  const isButtonInCard = players.length === 0 && height >= 620;
   const isFull = players.length >= MAX_PROFILES;
   const addButton = (
     <Button
