@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Fragment } from 'react';
 import { indexCatalogue } from '../../src/catalogue/catalogue';
 import { App } from '../../src/startup/App';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -12,6 +13,7 @@ export async function launchPhone({
   puzzle = PITFALLS.backRankInTwo,
   storage = new MemoryStorage(),
   locale = 'en-GB',
+  wrapper = Fragment,
 } = {}) {
   const services = {
     ...createFakeServices(storage),
@@ -19,7 +21,7 @@ export async function launchPhone({
     device: { locale, vibrate: jest.fn(), keepAwake: jest.fn() },
     speaker: { play: jest.fn() },
   };
-  render(<App services={services} />);
+  render(<App services={services} />, { wrapper });
   await wait();
   return services;
 }

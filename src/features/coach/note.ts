@@ -36,7 +36,7 @@ const TAGGED = /<(b|wrong|defence|good|plain)>(.*?)<\/\1>/;
 const ARROW_COLORS = {
   wrong: boardColors.wrongArrow,
   defence: boardColors.defenceArrow,
-  good: boardColors.hintArrow,
+  good: boardColors.goodArrow,
 };
 
 /** A move as it stands in a note's text. */

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { GlyphButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
-import { TitleBar } from '../../../components/TitleBar';
+import { BackButton, TitleBar } from '../../../components/TitleBar';
 import { HEADER_HEIGHT } from './arrangement';
 import { Caption } from './Caption';
 import { FittedLine } from './FittedLine';
@@ -48,8 +45,6 @@ export interface BoardHeaderProps {
 /** The title bar and the headline, at a height that no content changes. */
 export function BoardHeader(props: BoardHeaderProps): ReactNode {
   const { overline, title, briefTitle = title, leading, controls, emblem, headline, figure } = props;
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { hasOneHeaderRow, panelWidth } = useArrangement();
   const [room, setRoom] = useState(panelWidth);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -63,9 +58,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
     return (
       <View style={styles.oneRow}>
         <View style={[layout.row, layout.fill]}>
-          {leading ?? (
-            <GlyphButton icon="chevron-back" label={t('back')} testID="back" onPress={navigation.goBack} />
-          )}
+          {leading ?? <BackButton />}
           <View style={layout.fill} onLayout={measure}>
             <FittedLine text={briefTitle} room={room} variant="micro" tone="inkQuiet" role="heading" />
             <View style={[layout.row, styles.closeSet]}>

@@ -1,25 +1,17 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Announcement } from '../../../components/Announcement';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { spokenMove } from '../../../i18n/notation';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius } from '../../../theme/tokens';
 import { NoteText } from '../../coach/components/NoteText';
-import { type Note, plainText } from '../../coach/note';
+import { Narrator } from './Narrator';
 import { NoteHead, type NoteHeadProps } from './NoteHead';
 import { useArrangement } from './useArrangement';
 import { useOverflow } from './useOverflow';
 
 interface Props extends NoteHeadProps {
   readonly testID?: string;
-}
-
-export function NoteAnnouncement({ note }: { readonly note: Note }): ReactNode {
-  const { t } = useTranslation();
-  return <Announcement message={plainText(note.text, (san) => spokenMove(san, t))} />;
 }
 
 /** Takes the height that the panel has left. A screen reader says each new note. */
@@ -51,7 +43,7 @@ export function NoteCard({ note, action, onPattern, testID = 'note' }: Props): R
           <Icon name="chevron-down" size={14} tone="actionInk" />
         </View>
       )}
-      <NoteAnnouncement note={note} />
+      <Narrator text={note.text} />
     </Card>
   );
 }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tag } from '../../../chess/patterns/tags';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Pill } from '../../../components/Pill';
 import { Touchable } from '../../../components/Touchable';
 import { useSkin } from '../../../theme/skin';
-import { size, space } from '../../../theme/tokens';
+import { size } from '../../../theme/tokens';
 import type { Note } from '../../coach/note';
 import type { Action } from './ButtonRow';
+import { InlineAction } from './InlineAction';
 
 const STATUS_OF_MOOD = {
   good: 'solved',
@@ -24,17 +24,6 @@ export interface NoteHeadProps {
   /** A link at the end of the row. A tight panel leaves it out. */
   readonly action?: Action;
   readonly onPattern?: (pattern: Tag) => void;
-}
-
-export function TextLink({ label, icon, ...touchable }: Action): ReactNode {
-  return (
-    <Touchable {...touchable} style={[layout.tightRow, styles.target, styles.link]}>
-      {icon && <Icon name={icon} size={15} tone="actionInk" />}
-      <AppText variant="control" tone="actionInk" maxFontSizeMultiplier={1.3}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
 }
 
 /** The row above a note's text: its verdict and its patterns, or else its label. */
@@ -77,7 +66,7 @@ export function NoteHead({
           ),
         )}
       </View>
-      {action && <TextLink {...action} />}
+      {action && <InlineAction {...action} />}
     </View>
   );
 }
@@ -86,5 +75,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'flex-start' },
   pills: { minHeight: size.touch, alignContent: 'center', columnGap: 6 },
   target: { minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' },
-  link: { paddingHorizontal: space.hair },
 });

@@ -7,9 +7,9 @@ import type { Move } from '../../../chess/move';
 import { Color, opposite } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import type { Square } from '../../../chess/square';
+import { boardMoveOf, offersIn } from '../../../components/boardMoves';
 import { marksOfPly } from '../../../components/plyMarks';
 import { usePlayer } from '../../../state/useApp';
-import { offersIn } from '../boardContents';
 import { PositionInWords } from './PositionInWords';
 import { useArrangement } from './useArrangement';
 import { type BoardResult, useBoardFeedback } from './useBoardFeedback';
@@ -25,6 +25,8 @@ export interface PositionBoardProps {
   readonly isFlipped?: boolean;
   /** Given while the side to move may move. */
   readonly onMove?: (move: Move) => void;
+  /** Offered in place of the legal moves. */
+  readonly moves?: readonly Move[];
   /** The other side is about to move. The player may already take up a piece. */
   readonly isWaiting?: boolean;
   /** Is heard and felt when it arrives. */
@@ -32,16 +34,15 @@ export interface PositionBoardProps {
   readonly onPromoting?: (square: Square) => void;
 }
 
-const ignore = (): void => {};
-
 /** Any position, with the rules of chess and the player's settings, at the size that the window gives. */
 export function PositionBoard(props: PositionBoardProps): ReactNode {
-  const { position, lastPly, marks, side, isFlipped, onMove, result, onPromoting = ignore } = props;
+  const { position, lastPly, marks, side, isFlipped, onMove, moves, isWaiting, result, onPromoting } = props;
   const { autoFlip, coordinates, input } = usePlayer((player) => player.settings);
   const { squareSize } = useArrangement();
   const expectOwnMove = useBoardFeedback(lastPly, result);
   const canMove = onMove !== undefined;
-  const offers = useMemo(() => (canMove ? offersIn(position) : []), [canMove, position]);
+  const offers = useMemo(() => (canMove ? offersIn(position, moves) : []), [canMove, position, moves]);
+  const lastMove = useMemo(() => lastPly && boardMoveOf(lastPly), [lastPly]);
   const allMarks = useMemo(() => {
     const isMarkedWrong = marks?.some(({ kind }) => kind === 'wrong');
     return [...(lastPly && !isMarkedWrong ? marksOfPly(lastPly) : []), ...(marks ?? [])];
@@ -59,7 +60,9 @@ export function PositionBoard(props: PositionBoardProps): ReactNode {
       <PositionInWords position={useDeferredValue(position)} />
       <Board
         pieces={position.board}
+        lastMove={lastMove}
         offers={offers}
+        waitingSide={isWaiting ? opposite(position.turn) : undefined}
         marks={allMarks}
         bottom={isFlipped ? opposite(bottom) : bottom}
         squareSize={squareSize}

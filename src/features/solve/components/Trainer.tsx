@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Problem } from '../../../catalogue/puzzle';
+import { useAppStore } from '../../../state/useApp';
+import { useAttempt } from '../attempt/useAttempt';
+import { type Action, ButtonRow } from '../frame/ButtonRow';
+import { useOwnBack } from '../useOwnBack';
+import type { Way } from '../way';
+import { AttemptView } from './AttemptView';
+
+interface Props<Served extends Problem> {
+  readonly way: Way<Served>;
+  /** Read only when the screen opens, and needed then. */
+  readonly first: Served | undefined;
+}
+
+/** Leads the player along a way to train: an attempt, its study, and on to what the way says comes next. */
+export function Trainer<Served extends Problem>({ way, first }: Props<Served>): ReactNode {
+  const { t } = useTranslation('solve');
+  const app = useAppStore();
+  const { attempt, problem, made, begin } = useAttempt(first, way.rules);
+  const { exit, ending, onBack, allowsRetry, isLesson = false } = way;
+  const leave = useOwnBack(onBack && (() => onBack(made)));
+
+  const tellOpened = useEffectEvent(() => way.onOpen?.(problem));
+  useEffect(() => {
+    tellOpened();
+  }, [attempt]);
+  const tellResult = useEffectEvent(() => way.onResult?.(made[made.length - 1], made));
+  useEffect(() => {
+    if (made.length > 0) tellResult();
+  }, [made]);
+
+  const onward = (): Action => {
+    const { player } = app.getState();
+    const next = player && way.next(player, problem, made);
+    return {
+      label: next ? t('next') : ending.label,
+      icon: 'arrow-forward',
+      testID: 'solve-next',
+      onPress: () => (next ? begin(next) : leave(() => ending.onPress(made))),
+    };
+  };
+  const buttons = (knowsSolution: boolean): ReactNode => {
+    const retry: Action = {
+      label: t('retry'),
+      icon: 'refresh',
+      testID: 'solve-retry',
+      onPress: () => begin(problem),
+    };
+    const back = exit
+      ? [{ ...exit, testID: 'solve-back', onPress: () => leave(() => exit.onPress(made)) }]
+      : [];
+    if (isLesson && !knowsSolution) return <ButtonRow others={back} main={retry} />;
+    return <ButtonRow others={allowsRetry ? [...back, retry] : back} main={onward()} />;
+  };
+
+  return (
+    <AttemptView
+      attempt={attempt}
+      heading={way.heading(problem, made)}
+      briefing={way.briefing?.(problem)}
+      isLesson={isLesson}
+      buttons={buttons}
+      onGoOn={() => onward().onPress()}
+    />
+  );
+}

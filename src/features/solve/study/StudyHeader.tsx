@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
+import { STATUS_ICONS } from '../../../components/statusIcons';
+import { useSkin } from '../../../theme/skin';
+import { shownPly, type Study } from '../../../training/solving/study';
+import { taggedMove } from '../../coach/note';
+import { BoardHeader, type BoardHeaderProps } from '../frame/BoardHeader';
+import { IconEmblem } from '../frame/Emblem';
+import { Narrator } from '../frame/Narrator';
+import { useTitles } from '../useTitles';
+import type { Heading } from '../way';
+
+/** What the header says of the attempt that is studied. */
+export interface Recap extends Pick<BoardHeaderProps, 'caption' | 'time' | 'figure'> {
+  /** Over the solution. */
+  readonly headline: string;
+  readonly isSolved: boolean;
+  /** Told to a screen reader with the headline. */
+  readonly spoken?: string;
+}
+
+type Subject = 'solved' | 'solution' | 'wrongMove' | 'beforeMistake' | 'ownLine';
+
+const ICONS: Record<Subject, IconName> = {
+  solved: STATUS_ICONS.solved,
+  solution: 'eye-outline',
+  wrongMove: STATUS_ICONS.failed,
+  beforeMistake: 'arrow-undo-outline',
+  ownLine: 'git-branch-outline',
+};
+
+function subjectOf({ own, view, mistake, shown }: Study, { isSolved }: Recap): Subject {
+  if (own) return 'ownLine';
+  if (view === 'mistake' && mistake) return shown > mistake.at ? 'wrongMove' : 'beforeMistake';
+  return isSolved ? 'solved' : 'solution';
+}
+
+/** Green or red only while the board shows what earned it. */
+export function statusShown(study: Study, recap: Recap): 'solved' | 'failed' | undefined {
+  const subject = subjectOf(study, recap);
+  if (subject === 'wrongMove') return 'failed';
+  return subject === 'solved' ? subject : undefined;
+}
+
+interface Props {
+  readonly heading: Heading;
+  readonly study: Study;
+  readonly recap: Recap;
+  readonly onFlip: () => void;
+}
+
+export const StudyHeader = memo(function StudyHeader({ heading, study, recap, onFlip }: Props): ReactNode {
+  const { t } = useTranslation('solve');
+  const skin = useSkin();
+  const subject = subjectOf(study, recap);
+  const status = statusShown(study, recap);
+  const headline = subject === 'solved' || subject === 'solution' ? recap.headline : t(`result.${subject}`);
+  const ply = shownPly(study);
+  return (
+    <>
+      <BoardHeader
+        {...useTitles(heading)}
+        controls={
+          <GlyphButton icon="swap-vertical" label={t('flipBoard')} testID="solve-flip" onPress={onFlip} />
+        }
+        emblem={
+          <IconEmblem icon={ICONS[subject]} color={status ? skin.status[status].ink : skin.actionInk} />
+        }
+        headline={headline}
+        caption={study.own ? t('result.playOn') : recap.caption}
+        time={study.own ? undefined : recap.time}
+        figure={recap.figure}
+      />
+      <Narrator text={status && recap.spoken ? `${headline}. ${recap.spoken}` : headline} />
+      <Narrator text={ply ? taggedMove(ply) : ''} />
+    </>
+  );
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
+import { PITFALLS } from '../pitfallPuzzles';
+import { launchPhone, openPuzzle, press, tapSquares } from './phone';
+
+jest.useFakeTimers();
+
+const get = (testId: string) => screen.getByTestId(testId);
+const listedMoves = () => screen.getAllByTestId(/^move-/).map((move) => move.props.accessibilityLabel);
+
+test('under StrictMode a puzzle that is left and then solved is rated', async () => {
+  // React Native's Animated uses findNodeHandle, of which StrictMode complains.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const { storage } = await openPuzzle({ wrapper: StrictMode });
+  await press('back', 'home-continue');
+  await tapSquares('e2 e8');
+  expect(get('note')).toHaveAccessibleName('Queen e8 check is right. One move left: give mate.');
+  await tapSquares('e1 e8');
+  screen.unmount();
+  await launchPhone({ storage });
+  expect(get('home-rating')).toHaveTextContent('1510.0');
+});
+
+test('after a wrong move the words follow the board, and the player can find the mate unaided', async () => {
+  const { storage } = await openPuzzle();
+  await tapSquares('e2 e7');
+  const stored = [...storage.entries];
+  expect(get('solve-title')).toHaveTextContent('Wrong move');
+  expect(get('solve-caption')).toHaveTextContent('Saved to Mistakes');
+  expect(screen.queryByLabelText(/Queen e8/)).toBeNull();
+
+  await press('step-back');
+  expect(get('solve-title')).toHaveTextContent('Before the mistake');
+  expect(screen.queryByLabelText(/Queen e8/)).toBeNull();
+  await tapSquares('e2 e8');
+  expect(get('solve-title')).toHaveTextContent('Your line');
+  expect(get('note-card')).toHaveTextContent(/Right move/);
+  expect(listedMoves()).toEqual(['1. Queen e8 check', 'Rook takes e8']);
+
+  await press('solve-mistake', 'solve-solution');
+  expect(get('solve-title')).toHaveTextContent('Solution');
+  expect(screen.queryByTestId(/refutation|why-mate/)).toBeNull();
+  await press('move-3');
+  expect(get('why-mate')).toHaveAccessibleName(/^The rook.*checks/);
+  expect([...storage.entries]).toEqual(stored);
+});
+
+test('failing a puzzle that has a best time says both that and Mistakes, and Black starts with "1…"', async () => {
+  await openPuzzle({ puzzle: PITFALLS.threeMates });
+  await tapSquares('c4 d2');
+  await press('solve-retry');
+  await tapSquares('c3 c2');
+  expect(get('solve-caption')).toHaveTextContent('In Mistakes · Best 0:00');
+  expect(listedMoves()).toEqual(['1… Queen c2 check', '2. King takes c2']);
+});
