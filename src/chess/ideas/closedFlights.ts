@@ -45,14 +45,22 @@ export function selfBlock(plan: Plan): Idea | undefined {
 /** The piece that moves, or one that it uncovers, alone holds squares beside the king when the goal comes. */
 export function newHold(plan: Plan): Idea | undefined {
   const { ply, reply, sequel, aim } = plan;
+  const { move, after } = aim.goal;
+  const origin = fromOf(ply.move);
+  const wasHeld = (flight: Square): boolean =>
+    ply.before.attacks(origin, flight) && !squaresBetween(origin, flight).includes(toOf(move));
   const isNew = ({ square: post }: PlacedPiece, flight: Square): boolean =>
     isUntouched(post, [reply, ...sequel]) &&
-    (post === toOf(ply.move)
-      ? !ply.before.attacks(fromOf(ply.move), flight)
-      : squaresBetween(post, flight).includes(fromOf(ply.move)));
-  const { king, flights } = mateNetOf(aim.goal.after);
+    (post === toOf(ply.move) ? !wasHeld(flight) : squaresBetween(post, flight).includes(origin));
+  const { king, flights } = mateNetOf(after);
+  // A piece lined up behind the one that checks backs it up.
   const isOpen = (post: Square, flight: Square): boolean =>
-    squaresBetween(post, flight).every((square) => square === king || sequel[0].before.board[square] === 0);
+    squaresBetween(post, flight).every(
+      (square) =>
+        square === king ||
+        (square === fromOf(move) && flight === toOf(move)) ||
+        sequel[0].before.board[square] === 0,
+    );
   const held = flights.filter(
     ({ square, blocker, coveredBy }) =>
       !blocker &&
@@ -61,7 +69,7 @@ export function newHold(plan: Plan): Idea | undefined {
       isOpen(coveredBy[0].square, square),
   );
   if (held.length === 0) return undefined;
-  const post = held.find(({ square }) => square === toOf(aim.goal.move));
+  const post = held.find(({ square }) => square === toOf(move));
   const [piece] = (post ?? held[0]).coveredBy;
   if (post) return { ...aim, kind: 'support', piece, wouldMate: areOnlyWaysOut(plan, [post.square]) };
   const squares = held

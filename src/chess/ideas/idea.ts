@@ -49,7 +49,7 @@ export type Pressure =
   /** The piece can be taken, and is not. */
   | { readonly kind: 'poisoned'; readonly variation: Variation }
   /** The piece is taken and the solver takes back. */
-  | { readonly kind: 'recapture'; readonly isLastGuard: boolean }
+  | { readonly kind: 'recapture'; readonly isGift: boolean }
   /** The solver takes back through the square that the taker has left. */
   | { readonly kind: 'xRay' }
   /** The piece that blocks is lost for nothing. `exits` are the king's moves instead. */
@@ -58,6 +58,8 @@ export type Pressure =
   | { readonly kind: 'target' }
   /** `fence` holds the king after the goal, or before it if it is no check. `end` is where it is mated, if far off. */
   | { readonly kind: 'drive'; readonly fence: Fence; readonly end?: Square }
+  /** The goal needs no help to leave the king only `exits`. */
+  | { readonly kind: 'squeeze'; readonly exits: readonly Square[] }
   /** The checking piece moves again, to a square that it could not reach before. */
   | { readonly kind: 'approach' };
 

@@ -14,6 +14,7 @@ import {
   drive,
   poisonedPiece,
   recapture,
+  squeeze,
   target,
   usedPin,
   vainBlock,
@@ -49,8 +50,8 @@ function ideaOfCheck(
   const aimed = (pressure: Pressure | undefined): Idea | undefined =>
     pressure && { ...nextMove(rest), ...pressure };
   const plans = plansOf(ply, reply, rest, lookahead);
-  // A piece that has just answered a check is taken for that, whatever else it guards.
-  const mopsUp = previous.before.isCheck() && isTakenBy(previous, ply);
+  // A piece that has just been thrown in against a check is taken for that, whatever else it guards.
+  const mopsUp = previous.before.isCheck() && isTakenBy(previous, ply) && !isTakenBy(ply, reply);
   const tactic = bestIdea(plans, mopsUp ? TACTICS : [capturedGuard, ...TACTICS]);
   const hold = bestIdea(plans, [newHold]);
   const tradesGuard = tactic?.kind === 'capturingDefender' && !givesUpMaterial(ply, reply);
@@ -63,9 +64,9 @@ function ideaOfCheck(
     ifNext(hold) ??
     aimed(drive(round)) ??
     tactic ??
-    hold ??
     bestIdea(plans, [target]) ??
-    aimed(approach(round))
+    hold ??
+    aimed(squeeze(round) ?? approach(round))
   );
 }
 

@@ -7,7 +7,7 @@ import { checkingMoves, legalMoves } from '../rules';
 import type { Variation } from './idea';
 
 /** Positions for one note, and for one question within it. Counting them keeps every device's notes the same. */
-const NODES = { note: 600, question: 300 };
+const NODES = { note: 450, question: 300 };
 const TABLE_BITS = 8;
 
 /** The number of the attacker's moves in a line that starts with one and ends in mate. */

@@ -4,18 +4,26 @@ import { fromOf, type Move, toOf } from '../move';
 import { pieceOn } from '../patterns/mateNet';
 import { type Piece, Role, roleOf } from '../piece';
 import type { Position } from '../position';
-import { legalMoves, squaresOf } from '../rules';
+import { capturedBy, legalMoves, squaresOf } from '../rules';
 import type { Square } from '../square';
 import { decisivePins, type Guard, guardPlaying, movesFrom } from './guards';
 import type { Idea } from './idea';
 import { altered, isUntouched, matesBut, type Plan, spoils } from './plan';
 import { isKingMove } from './plies';
 
-/** The guard that plays the first of these answers that was open before the move and would have saved the king. */
+/** One more block among many is no reason for a move, unless it stops the mate itself. */
+function isWorthNaming({ aim }: Plan, { answer }: Guard): boolean {
+  return answer === 'capture' || aim.length === 1;
+}
+
+/** The guard that plays the first of these answers that would have saved the king. */
 function savingGuard(plan: Plan, position: Position, answers: readonly Move[]): Guard | undefined {
   if (!position.isCheck()) return undefined;
+  const isKingOnTheRun = plan.reply !== undefined && isKingMove(plan.reply);
+  const isPlainToSee = (move: Move): boolean =>
+    isWorthNaming(plan, guardPlaying(position, move)) && plan.ply.before.isClear(fromOf(move), toOf(move));
   const answer = answers.find(
-    (move) => plan.ply.before.isClear(fromOf(move), toOf(move)) && spoils(plan, position, move),
+    (move) => (!isKingOnTheRun || isPlainToSee(move)) && spoils(plan, position, move),
   );
   return answer === undefined ? undefined : guardPlaying(position, answer);
 }
@@ -52,7 +60,7 @@ export function capturedGuard(plan: Plan): Idea | undefined {
 
 export function deflectedGuard(plan: Plan): Idea | undefined {
   const { reply, sequel, aim } = plan;
-  if (!reply || roleOf(reply.before.board[fromOf(reply.move)]) === Role.King) return undefined;
+  if (!reply || isKingMove(reply)) return undefined;
   const exile = toOf(reply.move);
   if (!isUntouched(exile, sequel)) return undefined;
   // Its double stays where it has gone, since it may be blocking a check there, unless that makes 17 pieces.
@@ -64,16 +72,16 @@ export function deflectedGuard(plan: Plan): Idea | undefined {
   return { ...aim, kind: 'deflection', guard, wouldMate: standsAlone(plan, guard) };
 }
 
-/** The next move, played at once, would lose its piece to the king. */
+/** The next move lands, with no protection, beside the square that the king is driven from. */
 export function deflectedKing({ ply, reply, aim }: Plan): Idea | undefined {
   const king = ply.after.kingOf(ply.after.turn);
-  const { move } = aim.goal;
+  const { before, move, after } = aim.goal;
   const target = toOf(move);
   if (!reply || aim.timing !== 'next' || fromOf(reply.move) !== king) return undefined;
   if (distanceBetween(king, target) !== 1 || distanceBetween(toOf(reply.move), target) === 1)
     return undefined;
-  if (!legalMoves(ply.before).includes(move)) return undefined;
-  if (!movesFrom(ply.before.after(move), king).some((answer) => toOf(answer) === target)) return undefined;
+  const isInView = capturedBy(before, move) !== 0 || legalMoves(ply.before).includes(move);
+  if (!isInView || after.isAttacked(target, before.turn)) return undefined;
   return {
     ...aim,
     kind: 'deflection',
@@ -105,9 +113,9 @@ export function cutOffGuard(plan: Plan): Idea | undefined {
 /** A pin that the move or its reply sets up, and that still holds at the goal. */
 export function pinnedGuard(plan: Plan): Idea | undefined {
   const { ply, reply, sequel, aim } = plan;
-  const pin = decisivePins(aim.goal.after).find(
-    ({ piece: { square }, pinner, answer }) =>
-      (answer === 'capture' || aim.length === 1) &&
+  const pins = decisivePins(aim.goal.after).filter((guard) => isWorthNaming(plan, guard));
+  const pin = pins.find(
+    ({ piece: { square }, pinner }) =>
       isUntouched(square, sequel) &&
       pinnerOf((reply ?? ply).after, square) === pinner.square &&
       (!isUntouched(square, [reply]) || pinnerOf(ply.before, square) === undefined),

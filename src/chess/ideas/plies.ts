@@ -16,7 +16,8 @@ export function isKingMove(ply: Ply): boolean {
 
 /** Whether the second move takes the piece that made the first. */
 export function isTakenBy(first: Ply, second: Ply): boolean {
-  return toOf(first.move) === toOf(second.move);
+  const landing = toOf(second.move);
+  return toOf(first.move) === (second.move & MoveFlag.EnPassant ? landing ^ 8 : landing);
 }
 
 export function checkersAfter({ before, after }: Ply): Square[] {

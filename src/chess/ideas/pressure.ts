@@ -35,7 +35,8 @@ export function attraction({ ply, reply, next }: Round): Pressure | undefined {
   };
 }
 
-export function usedPin({ ply }: Round): Pressure | undefined {
+export function usedPin({ ply, reply }: Round): Pressure | undefined {
+  if (isTakenBy(ply, reply)) return undefined;
   const pin = decisivePins(ply.after).find(({ answer }) => answer === 'capture');
   return pin && { kind: 'pinUsed', pin };
 }
@@ -58,7 +59,7 @@ export function recapture({ ply, reply, next }: Round): Pressure | undefined {
   if (!isTakenBy(ply, reply) || !isTakenBy(reply, next)) return undefined;
   if (squaresBetween(fromOf(next.move), toOf(next.move)).includes(fromOf(reply.move)))
     return { kind: 'xRay' };
-  return { kind: 'recapture', isLastGuard: capturesOf(next).length === 0 };
+  return { kind: 'recapture', isGift: givesUpMaterial(ply, next) };
 }
 
 export function vainBlock({ ply, reply, next }: Round): Pressure | undefined {
@@ -79,6 +80,12 @@ export function drive({ reply, next, rest }: Round): Pressure | undefined {
     : fenceOf(reply.after.afterPass());
   const end = rest[rest.length - 1].after.kingOf(reply.before.turn);
   return fence && { kind: 'drive', fence, end: distanceBetween(toOf(reply.move), end) > 1 ? end : undefined };
+}
+
+export function squeeze({ reply, next }: Round): Pressure | undefined {
+  return isKingMove(reply) && next.after.isCheck()
+    ? { kind: 'squeeze', exits: exitsOf(next.after) }
+    : undefined;
 }
 
 export function approach({ ply, next }: Round): Pressure | undefined {

@@ -79,11 +79,10 @@ function againstThreat([ply, reply, ...rest]: readonly Ply[], lookahead: Lookahe
 }
 
 /** Where nothing else holds the king, the checking piece does. */
-function fenceInCheck({ after, move }: Ply): Fence | undefined {
+function fenceInCheck({ after, move }: Ply, reply: Ply): Fence | undefined {
   const [{ piece, covers }] = cageOf(after).checkers;
-  return (
-    fenceOf(after, toOf(move)) ?? (covers.length > 0 ? { kind: 'covers', piece, squares: covers } : undefined)
-  );
+  const squares = covers.filter((square) => square !== toOf(reply.move));
+  return fenceOf(after, toOf(move)) ?? (squares.length > 0 ? { kind: 'covers', piece, squares } : undefined);
 }
 
 /** About the defender's move `line[index]`, in a line such as `ideaOf` takes. */
@@ -91,7 +90,8 @@ export function resistanceOf(line: readonly Ply[], index: number): Resistance {
   const [ply, reply, ...rest] = line.slice(index - 1);
   const isCheck = ply.after.isCheck();
   const others = legalMoves(ply.after).filter((move) => move !== reply.move);
-  if (others.length === 0) return { kind: 'forced', fence: isCheck ? fenceInCheck(ply) : fenceOf(ply.after) };
+  if (others.length === 0)
+    return { kind: 'forced', fence: isCheck ? fenceInCheck(ply, reply) : fenceOf(ply.after) };
   const lookahead = new Lookahead();
   return (
     (isCheck ? undefined : againstThreat([ply, reply, ...rest], lookahead)) ?? {

@@ -5,6 +5,7 @@ import { ideaOf } from '../ideas/ideaOf';
 import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../ideas/plies';
 import { type Ply, solverTurns } from '../line';
 import { fromOf, promotionOf } from '../move';
+import { Role } from '../piece';
 import { capturedBy, isCheckmate } from '../rules';
 
 /** Keys follow Lichess's wherever Lichess has one. */
@@ -46,6 +47,14 @@ const MOTIF_OF_IDEA: Readonly<Partial<Record<Idea['kind'], Motif>>> = {
   zugzwang: 'zugzwang',
 };
 
+/** Any check moves the king on. Players call that a deflection only when it costs a piece that the king guarded. */
+function motifOfIdea(idea: Idea): Motif | undefined {
+  const drivesKing = idea.kind === 'deflection' && idea.guard.piece.role === Role.King;
+  return drivesKing && capturedBy(idea.goal.before, idea.goal.move) === 0
+    ? undefined
+    : MOTIF_OF_IDEA[idea.kind];
+}
+
 /** A move made to get out of check is no free choice, and so not quiet. */
 function isQuiet([{ before, move, after }, reply]: readonly Ply[]): boolean {
   return reply !== undefined && !before.isCheck() && !after.isCheck() && capturedBy(before, move) === 0;
@@ -77,7 +86,7 @@ const RECOGNISERS: Readonly<Partial<Record<Motif, (line: readonly Ply[]) => bool
 
 /** The motifs of the first move of a line. The mating move has no idea. */
 export function motifsOfMove(line: readonly Ply[], idea?: Idea): Motif[] {
-  const named = idea && MOTIF_OF_IDEA[idea.kind];
+  const named = idea && motifOfIdea(idea);
   return MOTIFS.filter((motif) => motif === named || RECOGNISERS[motif]?.(line)).sort(
     (first, second) => Number(second === named) - Number(first === named),
   );

@@ -14,8 +14,10 @@ function guardLost(
   idea: Of<'deflection' | 'capturingDefender' | 'interference'>,
 ): string[] {
   const guard = voice.piece(ply.before, idea.guard.piece.square);
-  const present = { guard, duty: voice.duty('guards', idea.guard, guard) };
-  const past = { guard, duty: voice.duty('guarded', idea.guard, guard) };
+  // Some guards come into play only once other pieces have moved.
+  const isOnDuty = ply.before.isClear(idea.guard.piece.square, idea.guard.target);
+  const present = { guard, duty: voice.duty(isOnDuty ? 'guards' : 'wouldGuard', idea.guard, guard) };
+  const past = { guard, duty: voice.duty(isOnDuty ? 'guarded' : 'wouldGuard', idea.guard, guard) };
   switch (idea.kind) {
     case 'deflection': {
       const invited = say('deflection.invited', present);
@@ -71,7 +73,12 @@ function lineOpened({ voice, ply, say }: Scene, { obstacle, path, goal }: Of<'li
   const plain = say('lineOpened.plain', values);
   if (isTravel || path.to === goal.after.kingOf(goal.after.turn))
     return [say('lineOpened.forGoal', values), plain];
-  return path.user.square === toOf(goal.move) ? [plain] : [say('lineOpened.forHold', values), plain];
+  if (path.user.square === toOf(goal.move)) return [plain];
+  const ward = voice.role(roleMoved(goal));
+  return [
+    say(path.to === toOf(goal.move) ? 'lineOpened.forSupport' : 'lineOpened.forHold', { ...values, ward }),
+    plain,
+  ];
 }
 
 function hold({ voice, ply, reply, say }: Scene, idea: Of<'cover' | 'support'>): string[] {
@@ -82,12 +89,13 @@ function hold({ voice, ply, reply, say }: Scene, idea: Of<'cover' | 'support'>):
   const piece =
     hasArrived && !isAmbiguous ? voice.role(idea.piece.role) : voice.piece(ply.after, idea.piece.square);
   const squares = idea.kind === 'cover' ? voice.squares(idea.squares) : '';
-  const to = squareName(toOf(ply.move));
-  const holds = voice.say(hasArrived ? 'move.holds.arrived' : 'move.holds.uncovered', { piece, squares, to });
+  const holds = say(hasArrived ? 'holds.arrived' : 'holds.uncovered', { piece, squares });
   const values = { piece, ward, squares, holds };
   const plain = say(`${idea.kind}.plain`, values);
   if (idea.wouldMate) return [say(`${idea.kind}.alone`, values), plain];
-  return ply.after.isCheck() && isKingMove(reply) ? [say(`${idea.kind}.driving`, values), plain] : [plain];
+  if (!ply.after.isCheck() || !isKingMove(reply)) return [plain];
+  const barsReturn = hasArrived && squares === squareName(fromOf(reply.move));
+  return [say(barsReturn ? 'cover.wayBack' : `${idea.kind}.driving`, values), plain];
 }
 
 /** Ways to say what a move changes, fullest first. */

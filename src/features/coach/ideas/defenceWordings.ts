@@ -1,5 +1,5 @@
 import { movesIn } from '../../../chess/ideas/lookahead';
-import { checkKindOf, isKingMove, roleMoved } from '../../../chess/ideas/plies';
+import { checkKindOf, isKingMove, isTakenBy, roleMoved } from '../../../chess/ideas/plies';
 import type { Resistance } from '../../../chess/ideas/resistance';
 import type { Ply } from '../../../chess/line';
 import { toOf } from '../../../chess/move';
@@ -28,7 +28,10 @@ function forced(voice: Voice, line: readonly Ply[], { fence }: Of<'forced'>): st
   const only = onlyMove(voice, line);
   const plain = voice.say('defence.forced.plain', { only });
   if (!fence) return [plain];
-  return [voice.say('defence.forced.fenced', { only, fence: voice.fence(line[0].after, fence) }), plain];
+  return [
+    voice.say('defence.forced.fenced', { only, fence: voice.fence(line[0].after, fence, 'fenced') }),
+    plain,
+  ];
 }
 
 function choice(voice: Voice, line: readonly Ply[], { others, variations }: Of<'choice'>): string[] {
@@ -72,6 +75,8 @@ function parryCost(
     case 'selfBlock':
       return voice.say('defence.parry.selfBlock', values);
     default:
+      if (isTakenBy(reply, next))
+        return voice.say('defence.parry.loses', { ...values, mover: voice.role(roleMoved(reply)) });
       return voice.say(next.move === threat.move ? 'defence.parry.delay' : 'defence.parry.plain', values);
   }
 }

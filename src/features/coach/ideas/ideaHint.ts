@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { decisivePins, exitsOf } from '../../../chess/ideas/guards';
 import { ideaOf } from '../../../chess/ideas/ideaOf';
-import { checkKindOf } from '../../../chess/ideas/plies';
+import { checkKindOf, isKingMove } from '../../../chess/ideas/plies';
 import type { Ply } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
 import { pinnerOf } from '../../../chess/coach/pins';
@@ -27,6 +27,11 @@ function hintOfMate(voice: Voice, ply: Ply): string {
     : voice.say('hint.exits', { squares: voice.squares(exits) });
 }
 
+function hintOfDrive(voice: Voice, ply: Ply, { move }: Ply): string {
+  if (givesAway(ply, [toOf(move)])) return voice.say('hint.tighten');
+  return voice.say('hint.drive', { square: squareName(toOf(move)) });
+}
+
 function hintOfIdea(voice: Voice, line: readonly Ply[], index: number): string {
   const [ply, reply] = line.slice(index);
   const idea = ideaOf(line, index);
@@ -45,11 +50,12 @@ function hintOfIdea(voice: Voice, line: readonly Ply[], index: number): string {
     case 'lineOpened':
       return voice.say('hint.lineOpened', { obstacle: voice.piece(ply.before, idea.obstacle.square) });
     case 'cover':
+      if (ply.after.isCheck() && isKingMove(reply)) return hintOfDrive(voice, ply, reply);
       if (givesAway(ply, idea.squares)) return voice.say('hint.tighten');
       return voice.say('hint.cover', { squares: voice.squares(idea.squares) });
     case 'drive':
-      if (givesAway(ply, [toOf(reply.move)])) return voice.say('hint.tighten');
-      return voice.say('hint.drive', { square: squareName(toOf(reply.move)) });
+    case 'squeeze':
+      return hintOfDrive(voice, ply, reply);
     default:
       return voice.say(`hint.${idea.kind}`, { side: voice.defender() });
   }

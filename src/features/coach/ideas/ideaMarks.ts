@@ -36,7 +36,7 @@ function reasonMarks(shown: Position, idea: Idea): Mark[] {
 export function marksOfIdea([{ after }, reply]: readonly Ply[], idea: Idea): Mark[] {
   return [
     ...reasonMarks(after, idea),
-    { kind: 'hint', square: toOf(idea.goal.move) },
+    { kind: 'good', square: toOf(idea.goal.move) },
     ...(idea.timing === 'threat' ? [] : [arrowOf(reply.move, 'defence')]),
     ...arrowIfReady(after, idea.goal),
   ];

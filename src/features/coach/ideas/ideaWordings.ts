@@ -1,7 +1,10 @@
-import type { Idea } from '../../../chess/ideas/idea';
+import type { Fence } from '../../../chess/ideas/cage';
+import type { Aim, Idea } from '../../../chess/ideas/idea';
 import { checkersAfter, checkKindOf, isKingMove, roleMoved } from '../../../chess/ideas/plies';
-import { fromOf, toOf } from '../../../chess/move';
+import { fromOf, promotionOf, toOf } from '../../../chess/move';
 import { enemiesAttacking } from '../../../chess/patterns/mateNet';
+import { Role, roleOf } from '../../../chess/piece';
+import { capturedBy } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { lineName } from '../naming';
 import { taggedMove } from '../note';
@@ -10,15 +13,29 @@ import type { Scene } from './scene';
 
 type Of<Kind extends Idea['kind']> = Idea & { readonly kind: Kind };
 
-function attraction(
-  { voice, say }: Scene,
-  { isGift, gainsCheck, fence, goal, length }: Of<'attraction'>,
-): string[] {
-  const bait = say(isGift ? 'bait.gift' : 'bait.trade');
+function isBacking(fence: Fence, { goal }: Aim): fence is Fence & { kind: 'protects' } {
+  return fence.kind === 'protects' && fence.ward.square === toOf(goal.move);
+}
+
+/** What awaits the king on the square that it is brought to. */
+function ambush({ voice, say }: Scene, aim: Aim, fence: Fence): string {
+  const { before, move, after } = aim.goal;
+  const prey = capturedBy(before, move);
+  const values = { fence: voice.fence(after, fence) };
+  if (checkKindOf(aim.goal) === 'double') return say('ambush.double');
+  if (aim.length === 1) return say('ambush.mate', values);
+  if (prey && fence.kind === 'blocked') return say('ambush.capture', { prey: voice.role(roleOf(prey)) });
+  if (isBacking(fence, aim)) return say('ambush.backed', { piece: voice.piece(after, fence.piece.square) });
+  return say('ambush.fenced', values);
+}
+
+function attraction(scene: Scene, idea: Of<'attraction'>): string[] {
+  const { say } = scene;
+  const bait = say(idea.isGift ? 'bait.gift' : 'bait.trade');
   const plain = say('attraction.plain', { bait });
-  if (checkKindOf(goal) === 'double') return [say('attraction.doubleCheck', { bait })];
-  if (gainsCheck && length > 1) return [say('attraction.gainsCheck', { bait }), plain];
-  return fence ? [say('attraction.fenced', { bait, fence: voice.fence(goal.after, fence) }), plain] : [plain];
+  if (checkKindOf(idea.goal) === 'double') return [`${bait}. ${say('ambush.double')}`];
+  if (idea.gainsCheck && idea.length > 1) return [say('attraction.gainsCheck', { bait }), plain];
+  return idea.fence ? [`${bait}. ${ambush(scene, idea, idea.fence)}`, plain] : [plain];
 }
 
 function vainBlock({ voice, ply, reply, say }: Scene, { exits, fence }: Of<'vainBlock'>): string[] {
@@ -31,21 +48,24 @@ function vainBlock({ voice, ply, reply, say }: Scene, { exits, fence }: Of<'vain
     : [stuck];
 }
 
-function drive({ voice, say }: Scene, idea: Of<'drive'>): string[] {
+function drive(scene: Scene, idea: Of<'drive'>): string[] {
+  const { voice, say } = scene;
   const { before, after } = idea.goal;
   if (!after.isCheck()) return [say('drive.pause', { fence: voice.fence(before, idea.fence) })];
-  const fence = voice.fence(after, idea.fence);
-  const plain = say('drive.plain', { fence });
-  if (idea.length === 1) return [say('drive.mate', { fence }), plain];
-  return idea.end === undefined ? [plain] : [say('drive.hunt', { fence, end: squareName(idea.end) }), plain];
+  const sequel = ambush(scene, idea, idea.fence);
+  const wordings = [say('drive.plain', { sequel }), say('drive.brief')];
+  return idea.end === undefined
+    ? wordings
+    : [say('drive.hunt', { sequel, end: squareName(idea.end) }), ...wordings];
 }
 
-function threat({ voice, ply, say }: Scene, { goal, length, fence }: Of<'threat'>): string[] {
+function threat({ voice, ply, say }: Scene, idea: Of<'threat'>): string[] {
+  const { goal, length, fence } = idea;
   const values = { threat: length === 1 ? taggedMove(goal, 'good') : say('threat.long') };
   if (fromOf(goal.move) !== toOf(ply.move)) return [say('threat.plain', values)];
   const arrived = say('threat.arrived', values);
   if (!fence) return [arrived];
-  if (fence.kind === 'protects' && fence.ward.square === toOf(goal.move))
+  if (isBacking(fence, idea))
     return [say('threat.arrivedBacked', { ...values, piece: voice.piece(goal.after, fence.piece.square) })];
   return [say('threat.arrivedFenced', { ...values, fence: voice.fence(goal.after, fence) }), arrived];
 }
@@ -59,8 +79,7 @@ function checkParried({ voice, ply, say }: Scene): string[] {
   return [say(isKingMove(ply) ? 'checkParried.steps' : 'checkParried.blocks')];
 }
 
-/** Ways to say why a move is played, fullest first. */
-export function ideaWordings(scene: Scene, idea: Idea): string[] {
+function reasons(scene: Scene, idea: Idea): string[] {
   const { voice, ply, say } = scene;
   switch (idea.kind) {
     case 'attraction':
@@ -74,11 +93,17 @@ export function ideaWordings(scene: Scene, idea: Idea): string[] {
     case 'poisoned':
       return [say('poisoned', { variation: voice.variation(idea.variation) })];
     case 'recapture':
-      return [say(idea.isLastGuard ? 'recapture.last' : 'recapture.plain')];
+      return [say(idea.isGift ? 'recapture.gift' : 'recapture.trade')];
     case 'vainBlock':
       return vainBlock(scene, idea);
     case 'drive':
       return drive(scene, idea);
+    case 'squeeze':
+      return [
+        idea.exits.length > 0
+          ? say('squeeze.some', { exits: voice.squares(idea.exits) })
+          : say('squeeze.none'),
+      ];
     case 'threat':
       return threat(scene, idea);
     case 'checkParried':
@@ -92,4 +117,12 @@ export function ideaWordings(scene: Scene, idea: Idea): string[] {
     default:
       return changeWordings(scene, idea);
   }
+}
+
+/** Ways to say why a move is played, fullest first. */
+export function ideaWordings(scene: Scene, idea: Idea): string[] {
+  const { ply, say } = scene;
+  const wordings = reasons(scene, idea);
+  const needsKnight = promotionOf(ply.move) === Role.Knight && checkKindOf(ply) === 'direct';
+  return needsKnight ? [...wordings.map((reason) => `${say('knight')} ${reason}`), ...wordings] : wordings;
 }

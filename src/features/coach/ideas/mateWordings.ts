@@ -63,8 +63,8 @@ function dutySentence(
   )}`;
 }
 
-function checkSentence(cast: Cast, checkers: readonly Duty[]): string {
-  const { voice } = cast;
+function checkSentence(cast: Cast): string {
+  const { voice, checkers } = cast;
   if (checkers.length === 1) return dutySentence(cast, checkers[0]);
   const pieces = listOf(voice.t, namesOf(cast, checkers));
   const held = checkers.flatMap(squaresHeld);
@@ -99,8 +99,9 @@ function rollCall(cast: Cast, duties: readonly Duty[]): string {
   return voice.say('mate.shutIn', { pieces: listOf(voice.t, [...names, own]) });
 }
 
+/** No sentence starts with a square, which takes no capital. */
 function paragraph(...sentences: string[]): string {
-  return `${sentences.filter((sentence) => sentence !== '').join('. ')}.`;
+  return `${sentences.filter(Boolean).join('. ')}.`.replace(/\. (?=[a-h][1-8])/, '; ');
 }
 
 /** Ways to say why a position is mate, fullest first. */
@@ -111,28 +112,32 @@ export function* mateWordings(voice: Voice, position: Position): Generator<strin
     guard: pieceWords(voice.t, pin.piece.role, 'placed', pin.piece.square),
     cannot: voice.duty('cannot', pin),
   }));
-  const check = checkSentence(cast, checkers);
+  const backers = helpers.filter(({ protects }) => protects.some(cast.isLoneChecker));
+  const others = helpers.filter((helper) => !backers.includes(helper));
   // "Protects her" has to come straight after the sentence about her.
-  const backer = helpers.find(({ protects }) => protects.some(cast.isLoneChecker));
-  const backing = backer ? dutySentence(cast, backer) : '';
-  const others = helpers.filter((helper) => helper !== backer);
-  const cage = [
+  const openingWith = (duties: readonly Duty[]): string[] => {
+    const told = { ...cast, checkers: duties };
+    return [checkSentence(told), ...backers.map((backer) => dutySentence(told, backer))];
+  };
+
+  const full = [
+    ...openingWith(checkers),
     ...others.map((duty) => dutySentence(cast, duty)),
     blockers.length > 0 ? voice.blockers('mate', blockers) : '',
   ];
-  yield paragraph(check, backing, ...cage, ...pins.map((pin) => voice.say('mate.pin', pin)));
-
+  yield paragraph(...full, ...pins.map((pin) => voice.say('mate.pin', pin)));
   const pinned = pins.map((pin) => voice.say('mate.pinned', pin));
-  yield paragraph(check, backing, ...cage, ...pinned);
-  yield paragraph(check, backing, terseSentence(cast, others), ...pinned);
-  yield paragraph(check, backing, rollCall(cast, others), ...pinned);
+  yield paragraph(...full, ...pinned);
 
-  const bare = checkSentence(
-    cast,
-    checkers.map(({ piece }) => ({ piece, covers: [], protects: [] })),
+  const bySquares = openingWith(
+    checkers.map((duty) => ({ ...duty, covers: squaresHeld(duty), protects: [] })),
   );
-  yield paragraph(bare, backing, rollCall(cast, others), ...pinned);
-  yield paragraph(bare, rollCall(cast, helpers), ...pinned);
-  yield paragraph(bare, voice.say('mate.noWayOut'), ...pinned);
-  yield paragraph(bare, ...pinned);
+  const bare = openingWith(checkers.map((duty) => ({ ...duty, covers: [], protects: [] })));
+  const endings = [terseSentence(cast, others), rollCall(cast, others)];
+  for (const opening of [bySquares, bare]) {
+    for (const ending of endings) yield paragraph(...opening, ending, ...pinned);
+  }
+  yield paragraph(bare[0], rollCall(cast, helpers), ...pinned);
+  yield paragraph(bare[0], voice.say('mate.noWayOut'), ...pinned);
+  yield paragraph(bare[0], ...pinned);
 }

@@ -63,13 +63,17 @@ export class Voice {
     return squareList(this.t, squares);
   }
 
-  /** What a guard does, did or cannot do. */
-  duty(tense: 'guards' | 'guarded' | 'cannot', { answer, target }: Guard, guard?: PieceWords): string {
+  /** What a guard does, did, would or cannot do. */
+  duty(
+    tense: 'guards' | 'guarded' | 'wouldGuard' | 'cannot',
+    { answer, target }: Guard,
+    guard?: PieceWords,
+  ): string {
     return this.say(`${tense}.${answer}`, { guard, target: squareName(target) });
   }
 
   /** The king's own pieces in its way. */
-  blockers(topic: 'fence' | 'mate', blockers: readonly PlacedPiece[]): string {
+  blockers(topic: 'fence' | 'fenced' | 'mate', blockers: readonly PlacedPiece[]): string {
     const squares = this.squares(blockers.map(({ square }) => square));
     const { role } = blockers[0];
     if (blockers.length === 1) return this.say(`${topic}.blocker`, { piece: this.role(role), squares });
@@ -80,14 +84,14 @@ export class Voice {
     });
   }
 
-  fence(position: Position, fence: Fence): string {
-    if (fence.kind === 'blocked') return this.blockers('fence', fence.blockers);
+  fence(position: Position, fence: Fence, tense: 'fence' | 'fenced' = 'fence'): string {
+    if (fence.kind === 'blocked') return this.blockers(tense, fence.blockers);
     const piece = this.piece(position, fence.piece.square);
     if (fence.kind === 'covers')
-      return this.say('fence.covers', { piece, squares: this.squares(fence.squares) });
+      return this.say(`${tense}.covers`, { piece, squares: this.squares(fence.squares) });
     const { role, square } = fence.ward;
     const ward = pieceWords(this.t, role, role === fence.piece.role ? 'placed' : 'plain', square);
-    return this.say('fence.protects', { piece, ward });
+    return this.say(`${tense}.protects`, { piece, ward });
   }
 
   variation({ defence, mate: { first, length } }: Variation): string {
