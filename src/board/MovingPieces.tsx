@@ -18,6 +18,8 @@ import type { Scene } from './scene';
 import type { Span } from './types';
 
 const SLIDE = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+/** An animation starts a frame or two late, so a sliding piece is first drawn this share of its way along. */
+const HEAD_START = 0.25;
 const LIFT = { scale: 1.6, squares: 0.8 };
 
 interface Props {
@@ -42,20 +44,22 @@ const LoosePiece = memo(function LoosePiece({
   const { squareSize } = layout;
   const start = cornerOf(from, layout);
   const end = cornerOf(to, layout);
+  const headStart = { marginLeft: (end.x - start.x) * HEAD_START, marginTop: (end.y - start.y) * HEAD_START };
   const moving = useAnimatedStyle(() => {
     const drag = isHeld ? finger.get() : null;
     const lift = drag?.lifted ? squareSize * LIFT.squares : 0;
+    const slid = progress.get() * (1 - HEAD_START);
     return {
       transform: [
-        { translateX: drag ? drag.x - start.x - squareSize / 2 : (end.x - start.x) * progress.get() },
-        { translateY: drag ? drag.y - start.y - squareSize / 2 - lift : (end.y - start.y) * progress.get() },
+        { translateX: drag ? drag.x - start.x - squareSize / 2 : (end.x - start.x) * slid },
+        { translateY: drag ? drag.y - start.y - squareSize / 2 - lift : (end.y - start.y) * slid },
         { scale: drag?.lifted ? LIFT.scale : 1 },
       ],
     };
   });
   return (
     <Animated.View
-      style={[frameOf(from, layout.bottom), moving]}
+      style={[frameOf(from, layout.bottom), headStart, moving]}
       testID={isHeld ? 'held-piece' : 'sliding-piece'}
     >
       <BoardPiece piece={piece} size={squareSize} />

@@ -18,8 +18,11 @@ export function createDeviceSpeaker(): Speaker {
     play(name) {
       const element = elements.get(name);
       if (!element) return;
-      element.currentTime = 0;
-      void quietly(() => element.play());
+      // Starting a sound blocks, so the move is drawn first.
+      setTimeout(() => {
+        element.currentTime = 0;
+        void quietly(() => element.play());
+      });
     },
   };
 }
