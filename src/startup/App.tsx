@@ -5,21 +5,21 @@ import { boardLocales } from '../board/locales';
 import { FEATURES } from '../features/registry';
 import { DeviceContext, type DeviceServices } from '../features/solve/deviceServices';
 import { createTranslator } from '../i18n/translator';
-import { createAppStore } from '../state/appStore';
-import type { StoreServices } from '../state/services';
-import { AppStoreContext } from '../state/useApp';
+import { createLiveState } from '../state/liveState';
+import type { StateServices } from '../state/services';
+import { LiveStateContext } from '../state/useApp';
 import { Shell } from './Shell';
 
 /** All that the app takes from the world outside it. */
-export type Services = StoreServices & DeviceServices;
+export type Services = StateServices & DeviceServices;
 
 const LOCALES = [boardLocales, ...FEATURES.map(({ locales }) => locales)];
 
 export function App({ services }: { readonly services: Services }): ReactNode {
-  const [store] = useState(() => createAppStore(services));
+  const [liveState] = useState(() => createLiveState(services));
   const [translator] = useState(() => createTranslator(services.device.locale, LOCALES));
   return (
-    <AppStoreContext value={store}>
+    <LiveStateContext value={liveState}>
       <DeviceContext value={services}>
         <I18nextProvider i18n={translator}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -27,6 +27,6 @@ export function App({ services }: { readonly services: Services }): ReactNode {
           </SafeAreaProvider>
         </I18nextProvider>
       </DeviceContext>
-    </AppStoreContext>
+    </LiveStateContext>
   );
 }

@@ -4,12 +4,12 @@ import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DialogHost } from '../components/Dialog';
-import { remark, RemarkHost } from '../components/Remark';
+import { RemarkHost } from '../components/Remark';
 import { CrashGuard } from '../features/recovery/components/CrashGuard';
 import { RepairReportScreen } from '../features/recovery/screens/RepairReportScreen';
 import { RepairScreen } from '../features/recovery/screens/RepairScreen';
+import { useStorageWarning } from '../features/recovery/useStorageWarning';
 import { FEATURES } from '../features/registry';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useApp } from '../state/useApp';
@@ -32,19 +32,15 @@ function Content(): ReactNode {
 
 /** Keeps the splash screen up until the storage and the fonts are in. */
 export function Shell(): ReactNode {
-  const { t } = useTranslation('recovery');
   const skin = useChosenSkin();
   const [fontsLoaded, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
   const isOpening = useApp((state) => state.phase === 'opening');
-  const savesFailing = useApp((state) => state.savesFailing);
   const canDraw = !isOpening && (fontsLoaded || fontError !== null);
   useBrowserPage();
+  useStorageWarning();
   useEffect(() => {
     if (canDraw) SplashScreen.hide();
   }, [canDraw]);
-  useEffect(() => {
-    if (savesFailing) remark(t('saveFailed'));
-  }, [savesFailing, t]);
   if (!canDraw) return null;
   const barInk = skin.scheme === 'dark' ? 'light' : 'dark';
   return (

@@ -1,11 +1,12 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import type { RepairReport } from '../storage/inspect';
+import type { Opened, RepairReport } from '../storage/opening';
 import type { Player } from '../training/player';
 import { compareProfiles } from '../training/profile';
 import type { Appearance } from '../training/settings';
-import type { StoreServices } from './services';
+import type { StateServices } from './services';
 
-export type Phase = 'opening' | 'ready' | 'corrupt' | 'repairing' | 'newerFormat';
+/** `hanging`: an opening or a Repair still waits for the storage. `repairFailed`: Repair could read nothing. */
+export type Phase = 'opening' | 'hanging' | 'repairing' | 'repairFailed' | Opened['status'];
 
 export interface AppData {
   readonly phase: Phase;
@@ -16,15 +17,15 @@ export interface AppData {
   /** The active one of `players`. */
   readonly player: Player | undefined;
   readonly appearance: Appearance;
-  /** True from a failed write until everything has landed. */
-  readonly savesFailing: boolean;
-  /** The last Repair could not read or write the storage. It can be tried again. */
-  readonly repairFailed: boolean;
+  /** Set from a write that fails or hangs until everything has landed. */
+  readonly unsaved: 'failing' | 'hanging' | undefined;
+  /** Saving goes on in the room that the reserve gave up. */
+  readonly isStorageNearlyFull: boolean;
   /** Set by a successful Repair, until it is dismissed. */
   readonly repairReport: RepairReport | undefined;
 }
 
-export interface ActionContext extends StoreServices {
+export interface ActionContext extends StateServices {
   get(): AppData;
   set(change: Partial<AppData>): void;
 }

@@ -1,9 +1,11 @@
 import type { Level } from '../catalogue/puzzle';
 import { withoutDetour } from '../training/bookmarks';
-import { type Player, restorePlayer, withoutHistory } from '../training/player';
+import { type Player, restorePlayer, withoutHistory, withProfile } from '../training/player';
 import {
   checkProfileForm,
   DEFAULT_ELO,
+  editedProfile,
+  formOf,
   newProfile,
   type Profile,
   type ProfileCheck,
@@ -11,6 +13,7 @@ import {
 } from '../training/profile';
 import type { Appearance, Settings } from '../training/settings';
 import { type ActionContext, findPlayer, withoutPlayer, withPlayer } from './appData';
+import { partActions } from './partActions';
 
 export interface ProfileActions {
   /** What the editor starts with, for a stored profile or a new one. It changes nothing. */
@@ -24,7 +27,10 @@ export interface ProfileActions {
   setAppearance(appearance: Appearance): void;
 }
 
-export function profileActions({ get, set, store, clock, newId }: ActionContext): ProfileActions {
+export function profileActions(context: ActionContext): ProfileActions {
+  const { get, set, store, clock, newId } = context;
+  const { savePart } = partActions(context);
+
   function create(profile: Profile): void {
     const saved = withoutHistory(profile);
     const player = restorePlayer(saved, get().catalogue);
@@ -32,17 +38,15 @@ export function profileActions({ get, set, store, clock, newId }: ActionContext)
     set(get().players.length === 0 ? { players: [player], player } : withPlayer(get(), player));
   }
 
-  function edit(player: Player, change: Partial<Profile>): void {
-    const profile = { ...player.profile, ...change };
+  function edit(player: Player, profile: Profile): void {
     store.updateProfile(profile);
-    set(withPlayer(get(), { ...player, profile }));
+    set(withPlayer(get(), withProfile(player, profile)));
   }
 
   return {
     draftProfile(profileId) {
       const profile = findPlayer(get().players, profileId)?.profile;
-      if (!profile) return { id: newId(), name: '', elo: String(DEFAULT_ELO) };
-      return { id: profile.id, name: profile.name, elo: String(profile.referenceElo) };
+      return profile ? formOf(profile) : { id: newId(), name: '', elo: String(DEFAULT_ELO) };
     },
 
     saveProfile(form) {
@@ -50,7 +54,7 @@ export function profileActions({ get, set, store, clock, newId }: ActionContext)
       const check = checkProfileForm(form, profiles);
       if (!check.ok || get().phase !== 'ready') return check;
       const existing = findPlayer(get().players, form.id);
-      if (existing) edit(existing, check.details);
+      if (existing) edit(existing, editedProfile(existing.profile, check.details, check.startRating));
       else create(newProfile(check.details, profiles, clock.now()));
       return check;
     },
@@ -67,17 +71,12 @@ export function profileActions({ get, set, store, clock, newId }: ActionContext)
       const { player } = get();
       if (!player || player.profile.level === level) return;
       const bookmarks = withoutDetour(player.bookmarks);
-      if (bookmarks.length < player.bookmarks.length) store.saveBookmarks(player.profile.id, bookmarks);
-      edit({ ...player, bookmarks }, { level });
+      if (bookmarks.length < player.bookmarks.length)
+        store.savePart(player.profile.id, 'bookmarks', bookmarks);
+      edit({ ...player, bookmarks }, { ...player.profile, level });
     },
 
-    changeSettings(change) {
-      const { player } = get();
-      if (!player) return;
-      const settings = { ...player.settings, ...change };
-      store.saveSettings(player.profile.id, settings);
-      set(withPlayer(get(), { ...player, settings }));
-    },
+    changeSettings: (change) => savePart('settings', (settings) => ({ ...settings, ...change })),
 
     setAppearance(appearance) {
       if (get().phase !== 'ready') return;

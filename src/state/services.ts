@@ -8,7 +8,7 @@ export interface Clock {
   monotonic(): number;
 }
 
-export interface StoreServices {
+export interface StateServices {
   readonly store: ProfileStore;
   readonly clock: Clock;
   loadCatalogue(): Catalogue;

@@ -16,6 +16,7 @@ import { drawTest, type TestRequest } from '../training/testBuilder';
 import { openTest } from '../training/tests';
 import type { Player } from '../training/player';
 import { type ActionContext, findPlayer, withPlayer } from './appData';
+import { partActions } from './partActions';
 
 export interface TrainingActions {
   /** Stores the puzzle as the one that Continue, and its source, return to. */
@@ -32,12 +33,14 @@ export interface TrainingActions {
   startTest(request: TestRequest): Run | undefined;
 }
 
-export function trainingActions({ get, set, store, clock, newId, random }: ActionContext): TrainingActions {
+export function trainingActions(context: ActionContext): TrainingActions {
+  const { get, set, store, clock, newId, random } = context;
+  const { savePart } = partActions(context);
   const outcomes = new WeakMap<OpenAttempt, Outcome>();
 
   function addRunEvent(player: Player, event: RunEvent): Run {
     const runs = withRunEvent(player.runs, event, get().catalogue);
-    store.addRunEvent(player.profile.id, event);
+    store.savePart(player.profile.id, 'runEvents', event);
     set(withPlayer(get(), { ...player, runs }));
     return runs[0];
   }
@@ -49,13 +52,8 @@ export function trainingActions({ get, set, store, clock, newId, random }: Actio
   };
 
   return {
-    rememberPuzzle(puzzle, source) {
-      const { player } = get();
-      if (!player) return;
-      const bookmarks = bookmarksAfterOpening(player, puzzle, source);
-      store.saveBookmarks(player.profile.id, bookmarks);
-      set(withPlayer(get(), { ...player, bookmarks }));
-    },
+    rememberPuzzle: (puzzle, source) =>
+      savePart('bookmarks', (_, player) => bookmarksAfterOpening(player, puzzle, source)),
 
     beginAttempt(problem, rules) {
       const { player } = get();
@@ -71,7 +69,7 @@ export function trainingActions({ get, set, store, clock, newId, random }: Actio
       if (!owner) return { ...open, attempt: closeAttempt(open, ending, clock.now()), newBest: false };
       const { player, outcome } = scoreAttempt(owner, open, ending, clock.now());
       outcomes.set(open, outcome);
-      store.addAttempt(open.profileId, outcome.attempt);
+      store.savePart(open.profileId, 'attempts', outcome.attempt);
       if (player !== owner) set(withPlayer(get(), player));
       return outcome;
     },

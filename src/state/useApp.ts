@@ -2,19 +2,19 @@ import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Player } from '../training/player';
-import type { Actions, AppState, AppStore } from './appStore';
+import type { Actions, AppState, LiveState } from './liveState';
 
-export const AppStoreContext = createContext<AppStore | undefined>(undefined);
+export const LiveStateContext = createContext<LiveState | undefined>(undefined);
 
-export function useAppStore(): AppStore {
-  const store = useContext(AppStoreContext);
-  if (!store) throw new Error('No AppStoreContext lies above this component');
-  return store;
+export function useLiveState(): LiveState {
+  const liveState = useContext(LiveStateContext);
+  if (!liveState) throw new Error('No LiveStateContext lies above this component');
+  return liveState;
 }
 
 /** The selector must return something the state already holds, or a primitive: derive the rest in `useMemo`. */
 export function useApp<Selected>(selector: (state: AppState) => Selected): Selected {
-  return useStore(useAppStore(), selector);
+  return useStore(useLiveState(), selector);
 }
 
 export function useActions(): Actions {
@@ -23,9 +23,9 @@ export function useActions(): Actions {
 
 /** Selects from the active profile. A screen that outlives it, as after a deletion, still has one to draw. */
 export function usePlayer<Selected>(selector: (player: Player) => Selected): Selected {
-  const store = useAppStore();
-  const [playerAtMount] = useState(() => store.getState().player);
-  return useStore(store, (state) => {
+  const liveState = useLiveState();
+  const [playerAtMount] = useState(() => liveState.getState().player);
+  return useStore(liveState, (state) => {
     const player = state.player ?? playerAtMount;
     if (!player) throw new Error('This screen needs an active profile');
     return selector(player);

@@ -1,125 +1,121 @@
-import { Bookmarks } from '../training/bookmarks';
+import type { Catalogue } from '../catalogue/catalogue';
+import { gatherParts, PART_NAMES, partNamed } from '../training/parts';
 import type { SavedPlayer } from '../training/player';
-import { compareProfiles, DEFAULT_ELO, newProfile, type Profile } from '../training/profile';
-import { type Appearance, DEFAULT_APPEARANCE, DEFAULT_SETTINGS } from '../training/settings';
-import { DEVICE_KEY, ownerOf, profileKey } from './keys';
+import { compareProfiles, MAX_PROFILES, type Profile } from '../training/profile';
+import { recordOf } from '../training/recordOf';
+import { type Appearance, DEFAULT_APPEARANCE } from '../training/settings';
+import { isAbsent, readDetails, soundCopies } from './details';
+import { deviceWrite, readAppearance } from './device';
+import { DEVICE_KEY, keysByOwner, nameIn, ownerOf } from './keys';
 import type { Contents, Write } from './keyValueStorage';
-import { ATTEMPT_LOG, TEST_LOG } from './logs';
+import { countIn, readLedgers, recountWrites } from './ledger';
+import type { Loss } from './losses';
 import { readLog } from './pages';
-import { ABSENT, bookmarkWrite, deviceWrite, profileWrites, settingsWrite } from './records';
-import { Device, parseStored, ProfileRecord, SettingsRecord } from './schemas';
-
-const LOSSES = ['details', 'settings', 'lastPuzzle', 'attempts', 'tests'] as const;
-
-/** `details` are the name, Elo and level. With `attempts` and `tests`, some are gone, not always all. */
-export type Loss = (typeof LOSSES)[number];
-
-export interface ProfileReport {
-  readonly profile: Profile;
-  readonly attemptsKept: number;
-  /** Empty when everything was kept or rebuilt. */
-  readonly lost: readonly Loss[];
-}
-
-export interface RepairReport {
-  readonly profiles: readonly ProfileReport[];
-  readonly appearanceLost: boolean;
-}
+import { readRecord } from './records';
+import { unreadKeys } from './setAside';
 
 export interface SavedData {
   readonly appearance: Appearance;
   readonly players: readonly SavedPlayer[];
 }
 
-interface Inspection {
+interface Damage {
+  readonly losses: readonly Loss[];
+  /** The writes after which all that can be read is sound. */
+  readonly mends: readonly Write[];
+}
+
+interface Inspection extends Damage {
   /** All that could be read, with defaults for the rest. */
   readonly data: SavedData;
-  readonly report: RepairReport;
-  /** The writes after which the storage holds exactly `data`; empty when nothing is damaged. */
-  readonly mends: readonly Write[];
   /** Profiles whose creation or deletion was cut short. */
   readonly absentIds: readonly string[];
 }
 
-interface PlayerInspection {
-  readonly player: SavedPlayer;
-  readonly report: ProfileReport;
-  readonly mends: readonly Write[];
-}
-
-function readProfile(contents: Contents, id: string, copy: 'record' | 'spare'): Profile | undefined {
-  const record = parseStored(ProfileRecord, contents.get(profileKey(id, copy)));
-  return record && { id, ...record };
-}
-
-/** Carries the progress of a profile whose record and spare are both gone. Its name suits any language. */
-function standInProfile(id: string, others: readonly Profile[]): Profile {
-  let number = 1;
-  while (others.some((other) => other.name === `#${number}`)) number++;
-  const createdAt = Math.max(0, ...others.map((other) => other.createdAt));
-  return newProfile({ id, name: `#${number}`, referenceElo: DEFAULT_ELO }, others, createdAt);
-}
-
-function readProfiles(contents: Contents, ids: readonly string[]): Profile[] {
-  const profiles = ids.flatMap(
-    (id) => readProfile(contents, id, 'record') ?? readProfile(contents, id, 'spare') ?? [],
-  );
-  for (const id of ids) {
-    if (!profiles.some((profile) => profile.id === id)) profiles.push(standInProfile(id, profiles));
-  }
-  return profiles.sort(compareProfiles);
-}
-
-function inspectPlayer(contents: Contents, profile: Profile): PlayerInspection {
-  const { id } = profile;
-  const record = readProfile(contents, id, 'record');
-  const spare = readProfile(contents, id, 'spare');
-  const settings = parseStored(SettingsRecord, contents.get(profileKey(id, 'settings')));
-  const bookmark = parseStored(Bookmarks, contents.get(profileKey(id, 'bookmark')));
-  const attempts = readLog(contents, id, ATTEMPT_LOG);
-  const tests = readLog(contents, id, TEST_LOG);
-  const isLost: Record<Loss, boolean> = {
-    details: !record && !spare,
-    settings: !settings,
-    lastPuzzle: !bookmark,
-    attempts: attempts.lost,
-    tests: tests.lost,
-  };
+function inspectPlayer(
+  contents: Contents,
+  profileId: string,
+  catalogue: Catalogue,
+  others: readonly Profile[],
+): Damage & { readonly player: SavedPlayer } {
+  const ledgers = readLedgers(contents, profileId);
+  const readings = recordOf(PART_NAMES, (name) => {
+    const part = { ...partNamed(name), profileId, name };
+    const counted = countIn(ledgers, name);
+    return part.kind === 'log' ? readLog(contents, part, counted) : readRecord(contents, part, counted);
+  });
+  const parts = gatherParts((name) => readings[name].value);
+  const details = readDetails(contents, profileId, { attempts: parts.attempts, catalogue, others });
   return {
-    player: {
-      profile,
-      settings: settings ?? DEFAULT_SETTINGS,
-      bookmarks: bookmark ?? [],
-      attempts: attempts.entries,
-      runEvents: tests.entries,
-    },
-    report: { profile, attemptsKept: attempts.entries.length, lost: LOSSES.filter((loss) => isLost[loss]) },
+    player: { profile: details.profile, ...parts },
+    losses: [
+      ...details.losses,
+      ...Object.entries(readings).flatMap(([what, { fate }]) => (fate ? { profileId, what, fate } : [])),
+    ],
     mends: [
-      ...(record && spare ? [] : profileWrites(profile)),
-      ...(settings ? [] : [settingsWrite(id, DEFAULT_SETTINGS)]),
-      ...(bookmark ? [] : [bookmarkWrite(id, [])]),
-      ...tests.mends,
-      ...attempts.mends,
+      ...details.mends,
+      ...PART_NAMES.flatMap((name) => readings[name].mends),
+      ...recountWrites(
+        profileId,
+        ledgers,
+        recordOf(PART_NAMES, (name) => readings[name].keys),
+      ),
     ],
   };
 }
 
+/** Best preserved first. A stray key is no profile, and what is left of one never makes a sixth. */
+function profileIds(contents: Contents, owners: ReadonlyMap<string, readonly string[]>): string[] {
+  return Array.from(owners, ([id, keys]) => ({
+    id,
+    keys: keys.length,
+    copies: soundCopies(contents, id).length,
+  }))
+    .filter(({ id, keys, copies }) => !isAbsent(contents, id) && (keys > 1 || copies > 0))
+    .sort((first, second) => second.keys - first.keys)
+    .filter(({ copies }, rank) => rank < MAX_PROFILES || copies > 1)
+    .sort((first, second) => second.copies - first.copies)
+    .map(({ id }) => id);
+}
+
+function inspectDevice(contents: Contents, isExpected: boolean): Damage {
+  const text = contents.get(DEVICE_KEY);
+  const isLost = text === undefined ? isExpected : text !== null && !readAppearance(contents);
+  if (!isLost) return { losses: [], mends: [] };
+  return { losses: [{ what: 'appearance', fate: 'lost' }], mends: [deviceWrite(DEFAULT_APPEARANCE)] };
+}
+
+function unreadLoss(key: string): Loss {
+  return {
+    profileId: ownerOf(key),
+    what: key === DEVICE_KEY ? 'appearance' : (nameIn(key) ?? key),
+    fate: 'unread',
+  };
+}
+
 /** Opening and Repair both read through this, so they cannot disagree on what is damaged. */
-export function inspect(contents: Contents): Inspection {
-  const ids = Array.from(new Set(Array.from(contents.keys()).flatMap((key) => ownerOf(key) ?? []))).sort();
-  const absentIds = ids.filter((id) => contents.get(profileKey(id, 'record')) === ABSENT);
-  const presentIds = ids.filter((id) => !absentIds.includes(id));
-  const players = readProfiles(contents, presentIds).map((profile) => inspectPlayer(contents, profile));
-  const device = parseStored(Device, contents.get(DEVICE_KEY));
-  const appearanceLost = !device && (contents.has(DEVICE_KEY) || players.length > 0);
-  const deviceMends = appearanceLost ? [deviceWrite(DEFAULT_APPEARANCE)] : [];
+export function inspect(contents: Contents, catalogue: Catalogue): Inspection {
+  const owners = keysByOwner(contents);
+  const ids = profileIds(contents, owners);
+  const players: SavedPlayer[] = [];
+  const damages = [inspectDevice(contents, ids.length > 0)];
+  for (const id of ids) {
+    const { player, ...damage } = inspectPlayer(
+      contents,
+      id,
+      catalogue,
+      players.map(({ profile }) => profile),
+    );
+    players.push(player);
+    damages.push(damage);
+  }
   return {
     data: {
-      appearance: device?.appearance ?? DEFAULT_APPEARANCE,
-      players: players.map(({ player }) => player),
+      appearance: readAppearance(contents) ?? DEFAULT_APPEARANCE,
+      players: players.sort((first, second) => compareProfiles(first.profile, second.profile)),
     },
-    report: { profiles: players.map(({ report }) => report), appearanceLost },
-    mends: [...deviceMends, ...players.flatMap(({ mends }) => mends)],
-    absentIds,
+    losses: [...damages.flatMap(({ losses }) => losses), ...unreadKeys(contents).map(unreadLoss)],
+    mends: damages.flatMap(({ mends }) => mends),
+    absentIds: Array.from(owners.keys()).filter((id) => isAbsent(contents, id)),
   };
 }

@@ -7,11 +7,26 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export type Write = readonly [key: string, value: string];
+/** What saving needs of it. */
+export type WritableStorage = Omit<KeyValueStorage, 'multiGet'>;
+
+/** Undefined removes the key. */
+export type Write = readonly [key: string, value: string | undefined];
 
 /** The text under each key; null where a key exists and cannot be read. */
 export type Contents = ReadonlyMap<string, string | null>;
 
-export async function writeInOrder(storage: KeyValueStorage, writes: readonly Write[]): Promise<void> {
-  for (const [key, value] of writes) await storage.setItem(key, value);
+export async function writeInOrder(storage: WritableStorage, writes: readonly Write[]): Promise<void> {
+  for (const [key, value] of writes) {
+    await (value === undefined ? storage.multiRemove([key]) : storage.setItem(key, value));
+  }
+}
+
+export function afterWrites(contents: Contents, writes: readonly Write[]): Contents {
+  const after = new Map(contents);
+  for (const [key, value] of writes) {
+    if (value === undefined) after.delete(key);
+    else after.set(key, value);
+  }
+  return after;
 }

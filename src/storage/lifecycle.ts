@@ -1,37 +1,50 @@
+import { PART_NAMES, type PartName, partNamed } from '../training/parts';
 import type { SavedPlayer } from '../training/player';
+import { recordOf } from '../training/recordOf';
 import { DEFAULT_APPEARANCE } from '../training/settings';
-import { DEVICE_KEY, ownerOf, ownKeys, profileKey } from './keys';
-import { type KeyValueStorage, writeInOrder } from './keyValueStorage';
-import { ATTEMPT_LOG, TEST_LOG } from './logs';
+import { ABSENT, detailsWrites, recordKey, spareKey } from './details';
+import { deviceWrite } from './device';
+import { DEVICE_KEY, ownerOf, ownKeys } from './keys';
+import { type WritableStorage, type Write, writeInOrder } from './keyValueStorage';
+import { ledgerWrites } from './ledger';
 import { wholeLogWrites } from './pages';
-import { ABSENT, absenceWrite, bookmarkWrite, deviceWrite, profileWrites, settingsWrite } from './records';
+import { recordWrite } from './records';
+
+function partWrites(player: SavedPlayer, name: PartName): Write[] {
+  const part = { ...partNamed(name), profileId: player.profile.id, name };
+  const value = player[name];
+  return part.kind === 'log' ? wholeLogWrites(part, value as readonly unknown[]) : [recordWrite(part, value)];
+}
 
 /** The profile is marked absent until the last write, so it appears whole or not at all. */
-export async function writeProfileKeys(storage: KeyValueStorage, player: SavedPlayer): Promise<void> {
+export async function writeProfileKeys(storage: WritableStorage, player: SavedPlayer): Promise<void> {
   const { id } = player.profile;
-  if ((await storage.getItem(DEVICE_KEY)) === null) await storage.setItem(...deviceWrite(DEFAULT_APPEARANCE));
+  const parts = recordOf(PART_NAMES, (name) => partWrites(player, name));
   await writeInOrder(storage, [
-    absenceWrite(id),
-    settingsWrite(id, player.settings),
-    bookmarkWrite(id, player.bookmarks),
-    ...wholeLogWrites(id, TEST_LOG, player.runEvents),
-    ...wholeLogWrites(id, ATTEMPT_LOG, player.attempts),
-    ...profileWrites(player.profile),
+    ...((await storage.getItem(DEVICE_KEY)) === null ? [deviceWrite(DEFAULT_APPEARANCE)] : []),
+    [recordKey(id), ABSENT],
+    ...Object.values(parts).flat(),
+    ...ledgerWrites(
+      id,
+      recordOf(PART_NAMES, (name) => parts[name].length),
+    ),
+    ...detailsWrites(player.profile),
   ]);
 }
 
 /** The first write deletes the profile, and its mark is the last key to go. */
-export async function removeProfileKeys(storage: KeyValueStorage, profileId: string): Promise<void> {
-  const [recordKey, mark] = absenceWrite(profileId);
-  await storage.setItem(recordKey, mark);
-  const others = (await ownKeys(storage)).filter((key) => ownerOf(key) === profileId && key !== recordKey);
+export async function removeProfileKeys(storage: WritableStorage, profileId: string): Promise<void> {
+  const markKey = recordKey(profileId);
+  const keys = (await ownKeys(storage)).filter((key) => ownerOf(key) === profileId);
+  if (keys.length === 0) return;
+  await storage.setItem(markKey, ABSENT);
+  const others = keys.filter((key) => key !== markKey);
   if (others.length > 0) await storage.multiRemove(others);
-  await storage.multiRemove([recordKey]);
+  await storage.multiRemove([markKey]);
 }
 
-export async function profileExists(storage: KeyValueStorage, profileId: string): Promise<boolean> {
+export async function profileExists(storage: WritableStorage, profileId: string): Promise<boolean> {
   const record =
-    (await storage.getItem(profileKey(profileId, 'record'))) ??
-    (await storage.getItem(profileKey(profileId, 'spare')));
-  return record !== null && record !== ABSENT;
+    (await storage.getItem(recordKey(profileId))) ?? (await storage.getItem(spareKey(profileId)));
+  return record !== null && record.trim() !== ABSENT;
 }

@@ -1,91 +1,105 @@
-import { pageNumbers, profileKey } from './keys';
-import { type Contents, type KeyValueStorage, type Write, writeInOrder } from './keyValueStorage';
-import type { Log } from './logs';
-import { pageCountWrite } from './records';
-import { PageCount, parseStored } from './schemas';
+import * as v from 'valibot';
 
-/** A page is closed at this many characters: about 160 attempts. */
+import type { LogPart } from '../training/parts';
+import { pageKey, pageNumbers } from './keys';
+import type { Contents, WritableStorage, Write } from './keyValueStorage';
+import { countIn, enterInLedger, fetchLedgers, type KeyCount } from './ledger';
+import type { Fate, PartReading } from './losses';
+import { parseStored } from './parseStored';
+import type { Job } from './writeQueue';
+
+/** One profile's copy of a log. */
+interface StoredLog<Entry = unknown> extends LogPart<Entry> {
+  readonly profileId: string;
+  readonly name: string;
+}
+
+/** A page is closed at this many characters: about 140 attempts. */
 const PAGE_LENGTH = 12_000;
 const PAGE_END = '\n]';
-/** Left by Repair in place of a page of which nothing was readable, so that the numbers keep no gap. */
-const LOST_PAGE = '{"lost":true}';
+/** Stands in place of a page of which nothing could be kept, so that the numbers have no gap. */
+export const LOST_PAGE = '{"lost":true}';
 
-const lineOf = <Entry>(log: Log<Entry>, entry: Entry): string => JSON.stringify(log.toRow(entry));
+const lineOf = <Entry>(log: LogPart<Entry>, entry: Entry): string => JSON.stringify(log.toRow(entry));
 /** A JSON array with one row a line, so that the rows of a page that was cut short can still be told apart. */
 const pageOf = (lines: readonly string[]): string => `[\n${lines.join(',\n')}${PAGE_END}`;
-const hasRoom = (page: string): boolean => page.length < PAGE_LENGTH && page.endsWith(PAGE_END);
-const extend = (page: string, line: string): string =>
-  `${page.slice(0, -PAGE_END.length)},\n${line}${PAGE_END}`;
+const withoutEnd = (page: string): string => page.slice(0, -PAGE_END.length);
+const extend = (page: string, line: string): string => `${withoutEnd(page)},\n${line}${PAGE_END}`;
+const hasRoom = (page: string | null | undefined): boolean =>
+  typeof page === 'string' && page.length < PAGE_LENGTH && page.endsWith(PAGE_END);
 
-export function wholeLogWrites<Entry>(
-  profileId: string,
-  log: Log<Entry>,
-  entries: readonly Entry[],
-): Write[] {
+export function wholeLogWrites(log: StoredLog, entries: readonly unknown[]): Write[] {
   const pages: string[] = [];
   for (const entry of entries) {
     const last = pages.length - 1;
-    if (last >= 0 && hasRoom(pages[last])) pages[last] = extend(pages[last], lineOf(log, entry));
+    if (hasRoom(pages[last])) pages[last] = extend(pages[last], lineOf(log, entry));
     else pages.push(pageOf([lineOf(log, entry)]));
   }
-  return [
-    ...pages.map((page, number): Write => [profileKey(profileId, `${log.name}:${number}`), page]),
-    pageCountWrite(profileId, log.name, pages.length),
-  ];
+  return pages.map((page, number) => [pageKey(log.profileId, log.name, number), page]);
 }
 
 /**
- * Extends the page as it is stored now, so that rows from another browser tab survive, and can be run again
- * after a failure without storing the entry twice. Writing the page commits the entry: the count that follows
- * a new page only serves to notice a last page that has gone missing.
+ * Extends the last page as it is stored at the time, so that rows from another browser tab survive. Writing the
+ * page commits the entry, and a write that landed but reported an error is not made twice.
  */
-export async function appendToLog<Entry>(
-  storage: KeyValueStorage,
-  profileId: string,
-  log: Log<Entry>,
-  entry: Entry,
-): Promise<void> {
+export function appendingJob(storage: WritableStorage, log: StoredLog, entry: unknown): Job {
+  const { profileId, name } = log;
   const line = lineOf(log, entry);
-  const counted = parseStored(PageCount, await storage.getItem(profileKey(profileId, log.name)))?.pages ?? 0;
-  for (let number = Math.max(0, counted - 1); ; number++) {
-    const key = profileKey(profileId, `${log.name}:${number}`);
+  let tried: string | undefined;
+
+  async function appendTo(key: string, mayBegin: boolean): Promise<boolean> {
     const page = await storage.getItem(key);
-    const isNew = number >= counted;
-    const recount = isNew ? [pageCountWrite(profileId, log.name, number + 1)] : [];
-    if (page?.includes(line)) return writeInOrder(storage, recount);
-    if (page && hasRoom(page)) return writeInOrder(storage, [[key, extend(page, line)], ...recount]);
-    if (page === null && isNew) return writeInOrder(storage, [[key, pageOf([line])], ...recount]);
+    if (tried && page?.includes(withoutEnd(tried))) return true;
+    if (page === null ? !mayBegin : !hasRoom(page)) return false;
+    tried = page === null ? pageOf([line]) : extend(page, line);
+    await storage.setItem(key, tried);
+    return true;
   }
+
+  return async () => {
+    const counted = countIn(await fetchLedgers(storage, profileId), name).least;
+    let number = Math.max(0, counted - 1);
+    while (!(await appendTo(pageKey(profileId, name, number), number >= counted))) number++;
+    if (number >= counted) await enterInLedger(storage, profileId, name, number + 1);
+  };
 }
 
-interface LogReading<Entry> {
-  readonly entries: readonly Entry[];
-  /** Some page was damaged or missing. */
-  readonly lost: boolean;
-  /** What would make the log sound again; empty when it is. */
-  readonly mends: readonly Write[];
+function pagesExpected(contents: Contents, { profileId, name }: StoredLog, counted: KeyCount): number {
+  const present = pageNumbers(contents, profileId, name).filter((number) => number < counted.most);
+  let pages = Math.max(counted.least, ...present.map((number) => number + 1));
+  while (contents.has(pageKey(profileId, name, pages))) pages++;
+  return pages;
 }
 
-function salvage<Entry>(log: Log<Entry>, page: string): Entry[] {
-  return page.split('\n').flatMap((line) => parseStored(log.rows, `[${line.replace(/,$/, '')}]`) ?? []);
+function salvage<Entry>(log: LogPart<Entry>, page: string): Entry[] {
+  return page.split('\n').flatMap((line) => parseStored(log.schema, `[${line.replace(/,$/, '')}]`) ?? []);
 }
 
-export function readLog<Entry>(contents: Contents, profileId: string, log: Log<Entry>): LogReading<Entry> {
-  const counted = parseStored(PageCount, contents.get(profileKey(profileId, log.name)))?.pages;
-  const present = pageNumbers(Array.from(contents.keys()), profileId, log.name);
-  const pages = Math.max(counted ?? 0, ...present.map((number) => number + 1));
-  const entries: Entry[] = [];
-  const mends: Write[] = [];
-  for (let number = 0; number < pages; number++) {
-    const key = profileKey(profileId, `${log.name}:${number}`);
-    const page = contents.get(key) ?? '';
-    if (page === LOST_PAGE) continue;
-    const sound = parseStored(log.rows, page);
-    const kept = sound ?? salvage(log, page);
-    entries.push(...kept);
-    if (!sound)
-      mends.push([key, kept.length > 0 ? pageOf(kept.map((entry) => lineOf(log, entry))) : LOST_PAGE]);
-  }
-  const recount = counted === undefined ? [pageCountWrite(profileId, log.name, pages)] : [];
-  return { entries, lost: mends.length > 0, mends: [...mends, ...recount] };
+export function readLog<Entry>(
+  contents: Contents,
+  log: StoredLog<Entry>,
+  counted: KeyCount,
+): PartReading & { readonly value: readonly Entry[] } {
+  const Page = v.pipe(log.schema, v.nonEmpty());
+  const pages = Array.from({ length: pagesExpected(contents, log, counted) }, (_, number) => {
+    const key = pageKey(log.profileId, log.name, number);
+    const text = contents.get(key);
+    const sound = text === null || text?.trim() === LOST_PAGE ? [] : parseStored(Page, text);
+    return { key, text, isDamaged: !sound, entries: sound ?? salvage(log, text ?? '') };
+  });
+  // Missing pages at the end are only taken off the count.
+  const keys = pages.map(({ text }) => text !== undefined).lastIndexOf(true) + 1;
+  const mends = pages
+    .slice(0, keys)
+    .filter(({ isDamaged }) => isDamaged)
+    .map(({ key, entries }): Write => [
+      key,
+      entries.length > 0 ? pageOf(entries.map((entry) => lineOf(log, entry))) : LOST_PAGE,
+    ]);
+
+  let fate: Fate | undefined;
+  if (pages.some(({ isDamaged }) => isDamaged)) fate = 'lost';
+  // No page is begun while the one before has room.
+  else if (counted.most > pages.length && !hasRoom(pages.at(-1)?.text)) fate = 'maybeLost';
+  return { value: log.initial.concat(...pages.map(({ entries }) => entries)), fate, mends, keys };
 }

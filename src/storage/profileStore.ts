@@ -1,57 +1,55 @@
-import type { Attempt } from '../training/attempt';
-import type { Bookmarks } from '../training/bookmarks';
+import type { Catalogue } from '../catalogue/catalogue';
+import { type PartChange, type PartName, partNamed } from '../training/parts';
 import type { SavedPlayer } from '../training/player';
 import type { Profile } from '../training/profile';
-import type { Appearance, Settings } from '../training/settings';
-import type { RunEvent } from '../training/runPlan';
-import { inspect, type RepairReport, type SavedData } from './inspect';
-import { DEVICE_KEY } from './keys';
-import { type Contents, type KeyValueStorage, writeInOrder } from './keyValueStorage';
+import type { Appearance } from '../training/settings';
+import { detailsWrites } from './details';
+import { deviceWrite } from './device';
+import type { SavedData } from './inspect';
+import { withIosSafeguards } from './iosSafeguards';
+import { DEVICE_KEY, ownerOf, REPORT_KEY } from './keys';
+import { type KeyValueStorage, type Write, writeInOrder } from './keyValueStorage';
+import { enterInLedger } from './ledger';
 import { profileExists, removeProfileKeys, writeProfileKeys } from './lifecycle';
-import { ATTEMPT_LOG, TEST_LOG } from './logs';
-import { appendToLog } from './pages';
-import { readEverything, readWhatIsReadable } from './reading';
-import { bookmarkWrite, deviceWrite, profileWrites, settingsWrite } from './records';
-import { NewerDevice, parseStored } from './schemas';
-import { createWriteQueue } from './writeQueue';
-
-export type Opened =
-  | { readonly status: 'ready'; readonly data: SavedData; readonly report?: RepairReport }
-  | { readonly status: 'corrupt' | 'newerFormat' };
+import { type Consent, type Opened, type OpeningPlan, planOpening } from './opening';
+import { appendingJob } from './pages';
+import { createReader } from './reading';
+import { recordWrite } from './records';
+import { createReserve } from './reserve';
+import { avoiding, unreadKeys } from './setAside';
+import { createWriteQueue, type Job, type SaveStatus } from './writeQueue';
 
 /** Changes return at once and are written behind, in order, until they land. No promise here rejects. */
 export interface ProfileStore {
-  /** Leaves damaged or newer data untouched. */
-  open(): Promise<Opened>;
-  /** Keeps all that can be read, and reports on it. Still `corrupt` if the storage itself keeps failing. */
-  repair(): Promise<Opened>;
+  /** Writes nothing unless the answer is `ready`. With the player's consent it is Repair. */
+  open(catalogue: Catalogue, consent?: Consent): Promise<Opened>;
+  /** What is stored now, if it is sound. It never writes. */
+  peek(catalogue: Catalogue): Promise<SavedData | undefined>;
+  dismissReport(): void;
   createProfile(player: SavedPlayer): void;
   updateProfile(profile: Profile): void;
   deleteProfile(profileId: string): void;
-  saveSettings(profileId: string, settings: Settings): void;
-  saveBookmarks(profileId: string, bookmarks: Bookmarks): void;
-  addAttempt(profileId: string, attempt: Attempt): void;
-  addRunEvent(profileId: string, event: RunEvent): void;
+  /** Replaces a record, or adds an entry to a log. */
+  savePart<Name extends PartName>(profileId: string, name: Name, change: PartChange<Name>): void;
   saveAppearance(appearance: Appearance): void;
   /** Tries the waiting writes now, and tells whether all of them landed. */
   flush(): Promise<boolean>;
-  watchSaves(listener: (failing: boolean) => void): void;
+  watchSaves(listener: (status: SaveStatus) => void): void;
 }
 
-const CORRUPT: Opened = { status: 'corrupt' };
-const NEWER_FORMAT: Opened = { status: 'newerFormat' };
-
-const isNewer = (contents: Contents): boolean =>
-  parseStored(NewerDevice, contents.get(DEVICE_KEY)) !== undefined;
-
-export function createProfileStore(storage: KeyValueStorage): ProfileStore {
-  const listeners: ((failing: boolean) => void)[] = [];
-  const queue = createWriteQueue((failing) => listeners.forEach((listener) => listener(failing)));
+export function createProfileStore(device: KeyValueStorage): ProfileStore {
+  let unread: readonly string[] = [];
+  const read = createReader(device);
+  const safeguarded = withIosSafeguards(device);
+  const storage = avoiding(safeguarded, (key) => unread.includes(key));
+  const reserve = createReserve(safeguarded);
+  const listeners: ((status: SaveStatus) => void)[] = [];
+  const queue = createWriteQueue(reserve, (status) => listeners.forEach((listener) => listener(status)));
 
   /** A browser tab must not bring back parts of a profile that another tab has deleted. */
-  function change(profileId: string, write: () => Promise<void>): void {
+  function change(profileId: string, job: Job): void {
     queue.add(profileId, async () => {
-      if (await profileExists(storage, profileId)) await write();
+      if (await profileExists(storage, profileId)) await job();
     });
   }
 
@@ -62,36 +60,62 @@ export function createProfileStore(storage: KeyValueStorage): ProfileStore {
     });
   }
 
-  async function open(): Promise<Opened> {
-    const contents = await readEverything(storage);
-    if (isNewer(contents)) return NEWER_FORMAT;
-    const { data, mends, absentIds } = inspect(contents);
-    if (mends.length > 0) return CORRUPT;
-    absentIds.forEach(sweep);
-    return { status: 'ready', data };
+  /** Leaves the key alone if another browser tab has written it since it was read. */
+  function replace([key, value]: Write, expected: string | null | undefined): void {
+    queue.add(ownerOf(key) ?? DEVICE_KEY, async () => {
+      const stored = await storage.getItem(key);
+      if ((stored ?? '').trim() === (expected ?? '').trim()) await writeInOrder(storage, [[key, value]]);
+    });
   }
 
-  async function repair(): Promise<Opened> {
-    const contents = await readWhatIsReadable(storage);
-    if (isNewer(contents)) return NEWER_FORMAT;
-    const { data, report, mends, absentIds } = inspect(contents);
-    await writeInOrder(storage, mends);
+  function carryOut({ contents, writes, absentIds, data }: OpeningPlan): void {
+    const expected = new Map<string, string | null | undefined>(contents);
+    for (const write of writes) {
+      replace(write, expected.get(write[0]));
+      expected.set(...write);
+    }
     absentIds.forEach(sweep);
-    return { status: 'ready', data, report };
+    if (data.players.length > 0) queue.add(DEVICE_KEY, async () => void (await reserve.hold()));
   }
+
+  async function open(catalogue: Catalogue, consent: Consent): Promise<Opened> {
+    const reading = await read();
+    const plan = planOpening(reading, catalogue, consent);
+    if (plan.status !== 'ready') return plan;
+    unread = unreadKeys(reading.contents);
+    safeguarded.remember(
+      reading.contents,
+      plan.writes.map(([key]) => key),
+    );
+    carryOut(plan);
+    return plan;
+  }
+
+  function savePart(profileId: string, name: PartName, value: unknown): void {
+    const part = { ...partNamed(name), profileId, name };
+    if (part.kind === 'log') return change(profileId, appendingJob(storage, part, value));
+    change(profileId, async () => {
+      await writeInOrder(storage, [recordWrite(part, value)]);
+      await enterInLedger(storage, profileId, name, 1);
+    });
+  }
+
+  const writeForDevice = (write: Write): void => queue.add(DEVICE_KEY, () => writeInOrder(storage, [write]));
 
   return {
-    open: () => open().catch(() => CORRUPT),
-    repair: () => repair().catch(() => CORRUPT),
+    open: (catalogue, consent = 'none') => open(catalogue, consent).catch(() => ({ status: 'corrupt' })),
+    async peek(catalogue) {
+      const reading = await read().catch(() => undefined);
+      const plan = reading && planOpening(reading, catalogue, 'none');
+      return plan?.status === 'ready' ? plan.data : undefined;
+    },
+    dismissReport: () => writeForDevice([REPORT_KEY, undefined]),
     createProfile: (player) => queue.add(player.profile.id, () => writeProfileKeys(storage, player)),
-    updateProfile: (profile) => change(profile.id, () => writeInOrder(storage, profileWrites(profile))),
+    updateProfile: (profile) => change(profile.id, () => writeInOrder(storage, detailsWrites(profile))),
     // It goes ahead of waiting writes, because on a full disk it is what makes room for them.
     deleteProfile: (id) => queue.supersede(id, () => removeProfileKeys(storage, id)),
-    saveSettings: (id, settings) => change(id, () => storage.setItem(...settingsWrite(id, settings))),
-    saveBookmarks: (id, bookmark) => change(id, () => storage.setItem(...bookmarkWrite(id, bookmark))),
-    addAttempt: (id, attempt) => change(id, () => appendToLog(storage, id, ATTEMPT_LOG, attempt)),
-    addRunEvent: (id, event) => change(id, () => appendToLog(storage, id, TEST_LOG, event)),
-    saveAppearance: (appearance) => queue.add(DEVICE_KEY, () => storage.setItem(...deviceWrite(appearance))),
+    savePart,
+    saveAppearance: (appearance) => writeForDevice(deviceWrite(appearance)),
     flush: queue.flush,
     watchSaves: (listener) => void listeners.push(listener),
   };

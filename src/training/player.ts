@@ -1,19 +1,13 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { type Attempt, hasResult } from './attempt';
-import type { Bookmarks } from './bookmarks';
+import { gatherParts, PARTS, type Parts } from './parts';
 import type { Profile } from './profile';
 import { emptyProgress, foldResults, type Progress } from './progress';
-import type { RunEvent } from './runPlan';
 import { foldRuns, type Runs, withAnswer } from './runs';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
 
 /** All that is stored of a profile. */
-export interface SavedPlayer {
+export interface SavedPlayer extends Parts {
   readonly profile: Profile;
-  readonly settings: Settings;
-  readonly bookmarks: Bookmarks;
-  readonly attempts: readonly Attempt[];
-  readonly runEvents: readonly RunEvent[];
 }
 
 /** A profile with all that is derived from its attempts. */
@@ -25,7 +19,7 @@ export interface Player extends Omit<SavedPlayer, 'attempts' | 'runEvents'> {
 }
 
 export function withoutHistory(profile: Profile): SavedPlayer {
-  return { profile, settings: DEFAULT_SETTINGS, bookmarks: [], attempts: [], runEvents: [] };
+  return { profile, ...gatherParts((name) => PARTS[name].initial) };
 }
 
 export function restorePlayer({ attempts, runEvents, ...saved }: SavedPlayer, catalogue: Catalogue): Player {
@@ -36,6 +30,13 @@ export function restorePlayer({ attempts, runEvents, ...saved }: SavedPlayer, ca
     progress: foldResults(emptyProgress(catalogue, saved.profile.startRating), results),
     runs: foldRuns(runEvents, results, catalogue),
   };
+}
+
+/** Under another starting rating, the same changes add up from there. */
+export function withProfile(player: Player, profile: Profile): Player {
+  if (profile.startRating === player.profile.startRating) return { ...player, profile };
+  const fresh = emptyProgress(player.progress.catalogue, profile.startRating);
+  return { ...player, profile, progress: foldResults(fresh, player.results) };
 }
 
 export function withAttempt(player: Player, attempt: Attempt): Player {

@@ -36,6 +36,9 @@ test.each([
   ['a'.repeat(21), 'nameTooLong'],
   [' LUCI\u0301A', 'nameTaken'],
   ['STRAUSS', 'nameTaken'],
+  ['\u3164\u2800\ufe0f\u202e\u034f\u{e0020}\u0085\u007f', 'nameEmpty'],
+  ['Lu\u200bci\u00ad\u0301a', 'nameTaken'],
+  ['\u2060 Lucía\u00a0\u3164', 'nameTaken'],
 ])('the name %j gives %s', (name, error) => {
   expect(check(name)).toEqual({ ok: false, errors: { name: error } });
 });

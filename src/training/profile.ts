@@ -1,5 +1,5 @@
 import { type Level, levelFor } from '../catalogue/puzzle';
-import { type Tenths, toTenths } from './rating';
+import { type Tenths, toPoints, toTenths } from './rating';
 
 export const MAX_PROFILES = 5;
 export const MAX_NAME_LENGTH = 20;
@@ -13,6 +13,8 @@ export interface Profile {
   readonly referenceElo: number;
   /** Fixed at creation, so that editing the reference Elo never moves the training rating. */
   readonly startRating: Tenths;
+  /** Repair had to guess the starting rating, so the player may correct it, once. */
+  readonly isStartInDoubt?: true;
   readonly level: Level;
   /** Which piece and colour stand for the profile, from 0 to `MAX_PROFILES - 1`. */
   readonly avatar: number;
@@ -26,34 +28,42 @@ export interface ProfileForm {
   readonly id: string;
   readonly name: string;
   readonly elo: string;
+  /** Only while the starting rating is in doubt. */
+  readonly start?: string;
 }
 
 export interface ProfileErrors {
   readonly name?: 'nameEmpty' | 'nameTooLong' | 'nameTaken';
   readonly elo?: 'eloOutOfRange';
+  readonly start?: 'eloOutOfRange';
   readonly limit?: 'tooManyProfiles';
 }
 
 export type ProfileCheck =
-  | { readonly ok: true; readonly details: ProfileDetails }
+  | { readonly ok: true; readonly details: ProfileDetails; readonly startRating?: Tenths }
   | { readonly ok: false; readonly errors: ProfileErrors };
 
-const VISIBLE_CHARACTER = /[^\s\0-\x1f\u00ad\u200b-\u200f\u2060]/;
+// The blank braille cell and the null notehead count as symbols, and draw nothing.
+const BLANKS = /[\p{White_Space}\u2800\u{1d159}]/gu;
+const INVISIBLES = /[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\ufffc]/gu;
 const WHOLE_NUMBER = /^(\d+|\d[.,]\d{3})$/;
 
 const cleanName = (typed: string): string => typed.trim().normalize('NFC');
-// Upper case first, so that ß meets SS and ς meets σ.
-const withoutCase = (name: string): string => name.toUpperCase().toLowerCase();
 
-/** Counts characters, not UTF-16 units. */
-function nameLength(typed: string): number {
-  return Array.from(cleanName(typed)).length;
+/** What is left of a name once all that cannot be seen, and its letter case, are set aside. */
+function looksOf(name: string): string {
+  const visible = cleanName(name.replace(BLANKS, ' ').replace(INVISIBLES, '').replace(/ +/g, ' '));
+  // Upper case first, so that ß meets SS and ς meets σ.
+  return visible.toUpperCase().toLowerCase();
 }
 
+/** Counts characters, not UTF-16 units. */
+export const isNameTooLong = (name: string): boolean => Array.from(name).length > MAX_NAME_LENGTH;
+
 function nameError(name: string, others: readonly Profile[]): ProfileErrors['name'] {
-  if (!VISIBLE_CHARACTER.test(name)) return 'nameEmpty';
-  if (nameLength(name) > MAX_NAME_LENGTH) return 'nameTooLong';
-  return others.some((other) => withoutCase(other.name) === withoutCase(name)) ? 'nameTaken' : undefined;
+  if (looksOf(name) === '') return 'nameEmpty';
+  if (isNameTooLong(name)) return 'nameTooLong';
+  return others.some((other) => looksOf(other.name) === looksOf(name)) ? 'nameTaken' : undefined;
 }
 
 export function parseElo(typed: string): number | undefined {
@@ -67,9 +77,32 @@ export function checkProfileForm(form: ProfileForm, profiles: readonly Profile[]
   if (others.length >= MAX_PROFILES) return { ok: false, errors: { limit: 'tooManyProfiles' } };
   const name = cleanName(form.name);
   const referenceElo = parseElo(form.elo);
-  const errors = { name: nameError(name, others) };
-  if (referenceElo === undefined) return { ok: false, errors: { ...errors, elo: 'eloOutOfRange' } };
-  return errors.name ? { ok: false, errors } : { ok: true, details: { id: form.id, name, referenceElo } };
+  const startElo = parseElo(form.start ?? '');
+  const errors: ProfileErrors = {
+    name: nameError(name, others),
+    elo: referenceElo === undefined ? 'eloOutOfRange' : undefined,
+    start: form.start !== undefined && startElo === undefined ? 'eloOutOfRange' : undefined,
+  };
+  if (referenceElo === undefined || errors.name || errors.start) return { ok: false, errors };
+  return {
+    ok: true,
+    details: { id: form.id, name, referenceElo },
+    startRating: startElo && toTenths(startElo),
+  };
+}
+
+export function formOf({ id, name, referenceElo, startRating, isStartInDoubt }: Profile): ProfileForm {
+  return { id, name, elo: String(referenceElo), start: isStartInDoubt && String(toPoints(startRating)) };
+}
+
+export function editedProfile(
+  profile: Profile,
+  details: ProfileDetails,
+  startRating = profile.startRating,
+): Profile {
+  const { isStartInDoubt, ...certain } = profile;
+  const isCorrected = isStartInDoubt && startRating !== profile.startRating;
+  return isCorrected ? { ...certain, ...details, startRating } : { ...profile, ...details };
 }
 
 export function newProfile(details: ProfileDetails, others: readonly Profile[], now: number): Profile {

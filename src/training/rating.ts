@@ -11,6 +11,7 @@ export const toTenths = (points: number): Tenths => Math.round(points * 10);
 export const toPoints = (tenths: Tenths): number => tenths / 10;
 
 const K_FACTOR = 20;
+export const LARGEST_STAKE: Tenths = toTenths(K_FACTOR);
 export const RATING_FLOOR: Tenths = toTenths(100);
 
 function chanceOfSolving(rating: Tenths, difficulty: number): number {

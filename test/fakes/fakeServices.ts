@@ -1,5 +1,5 @@
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
-import type { Clock, StoreServices } from '../../src/state/services';
+import type { Clock, StateServices } from '../../src/state/services';
 import { createProfileStore } from '../../src/storage/profileStore';
 import { MemoryStorage } from './memoryStorage';
 import { randomId, seededRandom } from './seeded';
@@ -16,7 +16,7 @@ class FakeClock implements Clock {
   }
 }
 
-interface FakeServices extends StoreServices {
+interface FakeServices extends StateServices {
   readonly storage: MemoryStorage;
   readonly clock: FakeClock;
 }
@@ -25,6 +25,7 @@ let launches = 0;
 
 /** The real `ProfileStore` over memory. Passing the same storage again is a new launch of the app. */
 export function createFakeServices(storage: MemoryStorage = new MemoryStorage()): FakeServices {
+  storage.restart();
   // Ids must differ between launches, while the puzzles drawn stay the same from run to run.
   const idSource = seededRandom(++launches);
   return {

@@ -55,7 +55,7 @@ test('Repair says what it kept and what it lost of a damaged profile', async () 
 });
 
 test('data from a newer version is refused with a message and left alone', async () => {
-  const entries = [[DEVICE_KEY, '{"format":2}']];
+  const entries = [[DEVICE_KEY, '{"format":3}']];
   const { storage } = await launchPhone({ storage: new MemoryStorage(entries) });
   expect(screen.getByText('Update Remate')).toBeOnTheScreen();
   expect(screen.queryByTestId('repair')).toBeNull();

@@ -3,18 +3,23 @@ import * as fc from 'fast-check';
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import { LEVELS, THEMES } from '../../src/catalogue/puzzle';
 import { ownerOf } from '../../src/storage/keys';
-import { APPEARANCES, NOTATIONS } from '../../src/training/settings';
+import { APPEARANCES } from '../../src/training/settings';
+import { PART_NAMES, partNamed } from '../../src/training/parts';
 import { mapOf } from '../../src/training/practiceSource';
-import { TEST_SOURCES } from '../../src/training/runPlan';
+import { RunEvent, TEST_SOURCES } from '../../src/training/runPlan';
 import { openTest } from '../../src/training/tests';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { launch, type LaunchedApp } from './launch';
+import { valuesOf } from './valuesOf';
+
+// Shrinking a whole history takes many minutes.
+fc.configureGlobal({ endOnFailure: true });
 
 /** Small, so that random play meets the same puzzles again. */
 export const catalogue = fakeCatalogue(4);
 
-export interface Step {
+interface Step {
   readonly name: string;
   readonly input: unknown;
   run(app: LaunchedApp): void;
@@ -47,6 +52,17 @@ const requests = fc.record({
   size: fc.constant(5 as const),
 });
 
+/** Every part of the table that has no action of its own, and every kind of run. */
+const partChanges = fc.oneof(
+  ...PART_NAMES.filter((name) => name !== 'attempts' && name !== 'runEvents').map((name) => {
+    const { kind, schema } = partNamed(name);
+    return fc.tuple(fc.constant(name), valuesOf(kind === 'log' ? (schema as any).item : schema));
+  }),
+);
+const runPlans = valuesOf(RunEvent).filter(
+  (event) => 'id' in event && !(event.kind === 'test' && event.ofExercises),
+);
+
 const profileIdAt = ({ state }: LaunchedApp, index: number) =>
   state().players[index % state().players.length]?.profile.id;
 const openTestOf = ({ state }: LaunchedApp) => openTest(state().player?.runs ?? []);
@@ -62,9 +78,8 @@ const steps = fc.oneof(
   }),
   step('choose', 2, fc.nat(4), (app, index) => app.actions.chooseProfile(profileIdAt(app, index))),
   step('level', 1, fc.constantFrom(...LEVELS), (app, level) => app.actions.setLevel(level)),
-  step('settings', 1, fc.constantFrom(...NOTATIONS), (app, notation) =>
-    app.actions.changeSettings({ notation }),
-  ),
+  step('part', 5, partChanges, (app, [name, change]) => app.actions.savePart(name, () => change)),
+  step('run', 1, runPlans, (app, { id, ...plan }) => app.actions.startRun(() => plan)),
   step('appearance', 1, fc.constantFrom(...APPEARANCES), (app, look) => app.actions.setAppearance(look)),
   step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle, mapOf(puzzle))),
   step(
@@ -80,14 +95,16 @@ const steps = fc.oneof(
 
 /** Earlier sizes lie just short of a full page, so that the steps cross into a new one. */
 export const histories = fc.record({
-  earlierAttempts: fc.array(fc.oneof(fc.nat(12), fc.integer({ min: 148, max: 158 }), fc.constant(200)), {
+  earlierAttempts: fc.array(fc.oneof(fc.nat(12), fc.integer({ min: 135, max: 158 }), fc.constant(200)), {
     maxLength: 5,
   }),
   steps: fc.array(steps, { minLength: 20, maxLength: 50, size: 'max' }),
 });
 
-export async function launchAfter(earlierAttempts: readonly number[]): Promise<LaunchedApp> {
-  const storage = new MemoryStorage();
+export async function launchAfter(
+  earlierAttempts: readonly number[],
+  storage = new MemoryStorage(),
+): Promise<LaunchedApp> {
   const profiles = earlierAttempts.map((attempts, index) => ({
     name: `Player ${index}`,
     attempts,
@@ -98,18 +115,28 @@ export async function launchAfter(earlierAttempts: readonly number[]): Promise<L
   await writeDemoProfiles(storage, catalogue, profiles);
   const app = await launch(catalogue, storage);
   app.actions.chooseProfile(profileIdAt(app, 0));
+  await app.store.flush();
+  return app;
+}
+
+/** It always has a profile, and all of it is saved. */
+export async function played(history: { earlierAttempts: number[]; steps: Step[] }): Promise<LaunchedApp> {
+  const app = await launchAfter(history.earlierAttempts);
+  history.steps.forEach(({ run }) => run(app));
+  app.addProfile('Last');
+  await app.store.flush();
   return app;
 }
 
 /** Checks what the app shows against the stored attempts, by sums of its own. */
 export async function expectConsistent(app: LaunchedApp): Promise<void> {
   await app.store.flush();
-  const opened = await app.store.open();
-  if (opened.status !== 'ready') throw new Error(`The storage is ${opened.status}`);
+  const stored = await app.store.peek(catalogue);
+  if (!stored) throw new Error('The storage needs Repair');
   const owners = new Set([...app.storage.entries.keys()].flatMap((key) => ownerOf(key) ?? []));
   expect(owners).toEqual(new Set(app.state().players.map(({ profile }) => profile.id)));
 
-  opened.data.players.forEach(({ profile, attempts }, index) => {
+  stored.players.forEach(({ profile, attempts }, index) => {
     const { progress, runs } = app.state().players[index];
     const rated = attempts.filter((attempt) => attempt.rated);
     expect({

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../../src/catalogue/catalogue';
 import type { Puzzle } from '../../src/catalogue/puzzle';
-import { createAppStore } from '../../src/state/appStore';
+import { createLiveState } from '../../src/state/liveState';
 import type { AttemptResult } from '../../src/training/attempt';
 import { awaitedIn } from '../../src/training/runs';
 import { openTest } from '../../src/training/tests';
@@ -13,7 +13,7 @@ export type LaunchedApp = Awaited<ReturnType<typeof launch>>;
 /** The app without its screens, opened on a storage in memory. */
 export async function launch(catalogue: Catalogue, storage = new MemoryStorage()) {
   const services = { ...createFakeServices(storage), loadCatalogue: () => catalogue };
-  const { getState: state } = createAppStore(services);
+  const { getState: state } = createLiveState(services);
   const { actions } = state();
   await actions.open();
 
@@ -45,6 +45,18 @@ export async function launch(catalogue: Catalogue, storage = new MemoryStorage()
     },
   };
 }
+
+/** Opens the app, by way of Repair if it asks for that, and lets its writes land if they can. */
+export async function repaired(catalogue: Catalogue, storage: MemoryStorage): Promise<LaunchedApp> {
+  const app = await launch(catalogue, storage);
+  await app.actions.repair();
+  await app.store.flush();
+  return app;
+}
+
+/** The first such key. */
+export const keyEnding = ({ entries }: MemoryStorage, ending: string) =>
+  [...entries.keys()].find((key) => key.endsWith(ending))!;
 
 /** Closes the app once its writes have landed, and opens it again. */
 export async function relaunch(app: LaunchedApp, catalogue = app.loadCatalogue()): Promise<LaunchedApp> {

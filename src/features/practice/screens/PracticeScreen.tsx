@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { remark } from '../../../components/Remark';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useApp, useAppStore } from '../../../state/useApp';
+import { useApp, useLiveState } from '../../../state/useApp';
 import { nextPuzzle } from '../../../training/next';
 import { SolveView } from '../../solve/components/SolveView';
 import { useSession } from '../../solve/useSession';
@@ -17,13 +17,13 @@ const SCREEN_OF_PLACE = {
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): ReactNode {
   const { t } = useTranslation(['solve', 'common', 'practice']);
   const { puzzleId, source } = route.params;
-  const store = useAppStore();
+  const liveState = useLiveState();
   const firstPuzzle = useApp((state) => state.catalogue.find(puzzleId));
   const [session, open] = useSession(firstPuzzle, { kind: 'practice', source });
   const { puzzle } = session;
 
   const openNext = (): void => {
-    const { player, clock } = store.getState();
+    const { player, clock } = liveState.getState();
     const next = player && nextPuzzle(player, source, clock.now(), puzzle);
     if (next) open(next);
     else remark(t(`practice:noneLeft.${source.kind}`));

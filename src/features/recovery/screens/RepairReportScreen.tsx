@@ -8,15 +8,20 @@ import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { useActions } from '../../../state/useApp';
-import type { RepairReport } from '../../../storage/inspect';
+import { useActions, useApp } from '../../../state/useApp';
+import type { RepairReport } from '../../../storage/opening';
 import { useSkin } from '../../../theme/skin';
+import { toPoints } from '../../../training/rating';
+import { LossLines } from '../components/LossLines';
 
 export function RepairReportScreen({ report }: { readonly report: RepairReport }): ReactNode {
   const { t } = useTranslation('recovery');
-  const { solved, failed } = useSkin().status;
+  const { solved, failedThenSolved } = useSkin().status;
   const { dismissRepairReport } = useActions();
-  const lostAnything = report.appearanceLost || report.profiles.some(({ lost }) => lost.length > 0);
+  const players = useApp((state) => state.players);
+  const { losses, attemptsKept } = report;
+  const isAllKept = losses.length === 0;
+  const ownerless = losses.filter(({ profileId = '' }) => !attemptsKept.has(profileId));
   return (
     <Screen
       footer={
@@ -29,32 +34,34 @@ export function RepairReportScreen({ report }: { readonly report: RepairReport }
       }
     >
       <Notice
-        icon="checkmark-done"
-        accent={solved.ink}
+        icon={isAllKept ? 'checkmark-done' : 'build-outline'}
+        accent={isAllKept ? solved.ink : failedThenSolved.ink}
         title={t('report.title')}
-        message={t(lostAnything ? 'report.someLost' : 'report.nothingLost')}
+        message={t(isAllKept ? 'report.nothingLost' : 'report.someLost')}
       />
       <View style={layout.stack}>
-        {report.profiles.map(({ profile, attemptsKept, lost }) => (
+        {players.map(({ profile }) => (
           <Card key={profile.id} style={layout.roomyRow}>
             <Avatar avatar={profile.avatar} />
             <View style={layout.fill}>
               <AppText variant="strong">{profile.name}</AppText>
               <AppText variant="caption" color={solved.ink}>
-                {t('report.kept', { count: attemptsKept })}
+                {t('report.kept', { count: attemptsKept.get(profile.id) ?? 0 })}
               </AppText>
-              {lost.map((loss) => (
-                <AppText key={loss} variant="caption" color={failed.ink}>
-                  {t(`report.lost.${loss}`)}
+              <LossLines losses={losses.filter(({ profileId }) => profileId === profile.id)} />
+              {profile.isStartInDoubt && (
+                <AppText variant="caption" tone="inkSoft">
+                  {t('report.startInDoubt', { elo: toPoints(profile.startRating) })}
                 </AppText>
-              ))}
+              )}
             </View>
           </Card>
         ))}
-        {report.appearanceLost && (
-          <AppText variant="caption" color={failed.ink} centred>
-            {t('report.appearanceLost')}
-          </AppText>
+        {ownerless.length > 0 && (
+          <Card>
+            <AppText variant="strong">{t('report.device')}</AppText>
+            <LossLines losses={ownerless} />
+          </Card>
         )}
       </View>
     </Screen>

@@ -1,55 +1,65 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
+import { Announcement } from '../../../components/Announcement';
 import { Button } from '../../../components/Button';
+import { ask } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import type { Phase } from '../../../state/appData';
 import { useActions, useApp } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 
-/** Stands in for the whole app while the saved data cannot be opened. */
+const ICONS = {
+  corrupt: 'build-outline',
+  repairFailed: 'alert-circle-outline',
+  partlyUnread: 'eye-off-outline',
+  hanging: 'hourglass-outline',
+  newerFormat: 'arrow-up-circle-outline',
+} as const;
+
+const hasOwnWords = (phase: Phase): phase is keyof typeof ICONS => phase in ICONS;
+
+function RepairButtons({ phase }: { readonly phase: Phase }): ReactNode {
+  const { t } = useTranslation('recovery');
+  const { repair, goOnWithoutUnread } = useActions();
+  const askToGoOn = (): void =>
+    ask({
+      title: t('goOn.title'),
+      message: t('goOn.message'),
+      finalAnswer: { label: t('goOn.action'), testID: 'repair-go-on-confirm', onPress: goOnWithoutUnread },
+    });
+  return (
+    <>
+      {phase === 'partlyUnread' && (
+        <Button kind="secondary" label={t('goOn.action')} testID="repair-go-on" onPress={askToGoOn} />
+      )}
+      <Button
+        label={phase === 'corrupt' ? t('repair') : t(phase === 'repairing' ? 'repairing' : 'tryAgain')}
+        icon="build-outline"
+        testID="repair"
+        disabled={phase === 'repairing'}
+        onPress={repair}
+      />
+    </>
+  );
+}
+
+/** Stands in for the whole app while the saved data is not open. */
 export function RepairScreen(): ReactNode {
   const { t } = useTranslation('recovery');
   const skin = useSkin();
-  const { repair } = useActions();
   const phase = useApp((state) => state.phase);
-  const repairFailed = useApp((state) => state.repairFailed);
-  if (phase === 'newerFormat') {
-    return (
-      <Screen>
-        <Notice
-          icon="arrow-up-circle-outline"
-          accent={skin.actionInk}
-          title={t('newerFormat.title')}
-          message={t('newerFormat.message')}
-        />
-      </Screen>
-    );
-  }
-  const isRepairing = phase === 'repairing';
+  const topic = hasOwnWords(phase) ? phase : 'corrupt';
+  const canRepair = topic !== 'hanging' && topic !== 'newerFormat';
   return (
-    <Screen
-      footer={
-        <Button
-          label={t(isRepairing ? 'repairing' : 'repair')}
-          icon="build-outline"
-          testID="repair"
-          disabled={isRepairing}
-          onPress={repair}
-        />
-      }
-    >
+    <Screen footer={canRepair && <RepairButtons phase={phase} />}>
       <Notice
-        icon="build-outline"
-        accent={skin.status.failedThenSolved.ink}
-        title={t('corrupt.title')}
-        message={t('corrupt.message')}
+        icon={ICONS[topic]}
+        accent={canRepair ? skin.status.failedThenSolved.ink : skin.actionInk}
+        title={t(`${topic}.title`)}
+        message={t(`${topic}.message`)}
       />
-      {repairFailed && (
-        <AppText role="alert" color={skin.status.failed.ink} centred>
-          {t('repairFailed')}
-        </AppText>
-      )}
+      <Announcement message={phase === 'repairing' ? t('repairing') : t(`${topic}.title`)} />
     </Screen>
   );
 }

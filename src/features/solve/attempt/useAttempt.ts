@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import type { Problem } from '../../../catalogue/puzzle';
 import { isInSight, watchSight } from '../../../device/sight';
-import type { AppState } from '../../../state/appStore';
-import { useAppStore } from '../../../state/useApp';
+import type { AppState } from '../../../state/liveState';
+import { useLiveState } from '../../../state/useApp';
 import { type Attempt, hasResult } from '../../../training/attempt';
 import type { Ending, Outcome, Rules } from '../../../training/scoring';
 import { LiveAttempt, type Pauses } from './liveAttempt';
@@ -40,7 +40,7 @@ export function useAttempt<Served extends Problem>(
   rules: Rules,
   pauses?: Pauses,
 ): Attempts<Served> {
-  const app = useAppStore();
+  const app = useLiveState();
   const navigation = useNavigation();
   const [made, setMade] = useState<readonly Attempt[]>([]);
   const [{ attempt, problem }, setOnBoard] = useState(() => {

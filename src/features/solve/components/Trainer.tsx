@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Problem } from '../../../catalogue/puzzle';
-import { useAppStore } from '../../../state/useApp';
+import { useLiveState } from '../../../state/useApp';
 import { useAttempt } from '../attempt/useAttempt';
 import { type Action, ButtonRow } from '../frame/ButtonRow';
 import { useOwnBack } from '../useOwnBack';
@@ -17,7 +17,7 @@ interface Props<Served extends Problem> {
 /** Leads the player along a way to train: an attempt, its study, and on to what the way says comes next. */
 export function Trainer<Served extends Problem>({ way, first }: Props<Served>): ReactNode {
   const { t } = useTranslation('solve');
-  const app = useAppStore();
+  const app = useLiveState();
   const { attempt, problem, made, begin } = useAttempt(first, way.rules);
   const { exit, ending, onBack, allowsRetry, isLesson = false } = way;
   const leave = useOwnBack(onBack && (() => onBack(made)));

@@ -14,7 +14,7 @@ export function useRecap(
 ): Recap | undefined {
   const { t } = useTranslation(['solve', 'common']);
   const formats = useFormats();
-  const isUnsaved = useApp((state) => state.savesFailing);
+  const isUnsaved = useApp((state) => state.unsaved !== undefined);
   const figure = useChangeFigure(problem, outcome?.attempt, outcome?.rating);
   if (!outcome) return undefined;
   const { attempt, bestMs, newBest, rating } = outcome;

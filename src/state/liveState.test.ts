@@ -101,7 +101,7 @@ describe('attempts', () => {
     expect(app.actions.recordAttempt(open, { result: 'abandoned', activeMs: 2 })).toBe(outcome);
     expect(app.actions.recordAttempt(spare, { result: 'failed', activeMs: 3 }).attempt.rated).toBe(false);
     await app.store.flush();
-    expect(await app.store.open()).toMatchObject({ data: { players: [{ attempts: { length: 2 } }] } });
+    expect(await app.store.peek(catalogue)).toMatchObject({ players: [{ attempts: { length: 2 } }] });
   });
 
   test('an attempt goes to the profile that began it', () => {
