@@ -1,11 +1,14 @@
 import { Command } from 'commander';
+import { answerCommand } from './commands/answer';
 import { buildCommand } from './commands/build';
 import { compareCommand } from './commands/compare';
 import { exercisesCommand } from './commands/exercises';
+import { explainCommand } from './commands/explain';
 import { importCommand } from './commands/import';
 import { mineCommand } from './commands/mine';
 import { namesCommand } from './commands/names';
 import { rateCommand } from './commands/rate';
+import { refereeCommand } from './commands/referee';
 import { retagCommand } from './commands/retag';
 import { tagCommand } from './commands/tag';
 import { trainCommand } from './commands/train';
@@ -19,6 +22,9 @@ const verbs = [
   exercisesCommand,
   verifyCommand,
   compareCommand,
+  answerCommand,
+  explainCommand,
+  refereeCommand,
   trainCommand,
   rateCommand,
   tagCommand,

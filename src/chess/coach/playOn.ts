@@ -58,10 +58,11 @@ export function* playOn({ line, solution, isSolutionKnown }: OwnLine): Sliced<Pl
   const fork = line.findIndex(
     ({ move }, index) => move !== solution[index]?.move || index === line.length - 1,
   );
-  const isOtherDefence = line[fork] === played && played.before.turn !== solver;
+  const movesLeft = (solution.length - line.length + 1) / 2;
+  const triesDefences =
+    fork > 0 && movesLeft > 0 && [line[fork], played].every(({ before }) => before.turn !== solver);
   const found =
-    (isOtherDefence ? yield* provedMate(played, (solution.length - fork) / 2) : undefined) ??
-    (yield* searchedReply(played));
+    (triesDefences ? yield* provedMate(played, movesLeft) : undefined) ?? (yield* searchedReply(played));
 
   const secrets = isSolutionKnown ? [] : solution.slice(fork).filter(({ before }) => before.turn === solver);
   const isSecret = (ply: Ply): boolean => secrets.some((secret) => isSameMove(secret, ply));

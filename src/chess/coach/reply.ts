@@ -1,16 +1,17 @@
 import { bestMove } from '../engine/bestMove';
 import { makePly, type Ply } from '../line';
+import type { Move } from '../move';
 import type { Position } from '../position';
 import { makeProvers, type Provers } from './prover';
 import { MOST_NODES, type Sliced } from './slices';
 
 /** How far a short look for a mate goes, and the positions that it may take. */
-const BY_CHECKS = { moves: 7, nodes: 1200 };
-const BY_ANY_MOVES = { moves: 3, nodes: 1500 };
+const BY_CHECKS = { moves: 7, nodes: 2500 };
+const BY_ANY_MOVES = { moves: 4, nodes: 3000 };
 /** A mate this short is never missed, so that "no quick mate" is a proof. */
 const QUICK_MATE = 2;
 /** After so many positions in all, only quick mates are looked for. */
-const ALL_LOOKS_NODES = 14_000;
+const ALL_LOOKS_NODES = 16_000;
 
 export interface Reply {
   readonly ply: Ply;
@@ -43,8 +44,8 @@ export function* findReply(position: Position, mustHold = 0): Sliced<Reply> {
     const ply = yield* budget.within(MOST_NODES, prover.matingMove(position, matesIn));
     if (ply) return { ply, matesIn, matedIn: 0 };
   }
-  const lengths = new Map<number, number>();
-  function* mateAfter(move: number): Sliced<number> {
+  const lengths = new Map<Move, number>();
+  function* mateAfter(move: Move): Sliced<number> {
     const length = lengths.get(move) ?? (yield* mateSeen(provers, position.after(move), mustHold));
     lengths.set(move, length);
     return length;

@@ -1,5 +1,5 @@
 import { checkMates } from '../mateInOne';
-import { toOf } from '../move';
+import { type Move, toOf } from '../move';
 import { type Color, makePiece, opposite, Role } from '../piece';
 import type { Position } from '../position';
 import { capturedBy, checkingMoves, legalMoves, materialLead, squaresOf } from '../rules';
@@ -41,21 +41,26 @@ function allowsMate(position: Position): boolean {
   return checkingMoves(position).some((check) => checkMates(position, check));
 }
 
-/**
- * The position once the side to move has taken back on a square for as long as that pays. If `mayTurnAway`,
- * it takes a piece elsewhere instead when that wins more.
- */
-export function afterRecaptures(position: Position, square: Square, mayTurnAway = true): Position {
-  const best = legalMoves(position)
-    .filter((move) =>
-      toOf(move) === square ? capturedBy(position, move) : mayTurnAway && capturedBy(position, move),
-    )
+/** The end of the exchange that wins most, if one wins `least` points without allowing mate in one. */
+function afterExchange(position: Position, moves: readonly Move[], least: number): Position | undefined {
+  const best = moves
+    .filter((move) => capturedBy(position, move) !== 0 && pointsTaken(position, move) >= least)
     .map((move) => {
       const after = position.after(move);
-      return { after, to: toOf(move), gain: pointsTaken(position, move) - exchangeGain(after, toOf(move)) };
+      return { move, after, gain: pointsTaken(position, move) - exchangeGain(after, toOf(move)) };
     })
-    .filter(({ to, gain }) => gain > (to === square ? 0 : 1))
     .sort((first, second) => second.gain - first.gain)
-    .find(({ after }) => !allowsMate(after));
-  return best ? afterRecaptures(best.after, best.to, false) : position;
+    .find(({ after, gain }) => gain >= least && !allowsMate(after));
+  return best && afterRecaptures(best.after, toOf(best.move));
+}
+
+/** The position once both sides have taken back on a square for as long as it pays. */
+export function afterRecaptures(position: Position, square: Square): Position {
+  const recaptures = legalMoves(position).filter((move) => toOf(move) === square);
+  return afterExchange(position, recaptures, 1) ?? position;
+}
+
+/** The position once the side to move has won more than a pawn, wherever that can be done at once. */
+export function afterBestExchange(position: Position): Position | undefined {
+  return afterExchange(position, legalMoves(position), 2);
 }

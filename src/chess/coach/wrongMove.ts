@@ -9,7 +9,7 @@ import { lengthOf } from './prover';
 import { findReply } from './reply';
 import type { Sliced } from './slices';
 import { matesThreatened, type Parry, parryOf } from './threat';
-import { afterRecaptures, type Trade, tradeBetween } from './trade';
+import { afterBestExchange, afterRecaptures, type Trade, tradeBetween } from './trade';
 
 /** With less of a lead than this, the verdict rests on something that counting pieces does not show. */
 const LEAD_BEHIND: Record<Verdict, number> = {
@@ -42,10 +42,19 @@ export function solutionSquares(solution: readonly Ply[]): Square[] {
   return solution.filter((_, index) => index % 2 === 0).map(({ move }) => toOf(move));
 }
 
+/** Undefined where a count of the pieces would mislead: the real story is then deeper than an exchange. */
 function tradeAfter({ before }: Ply, defence: Ply, verdict: Verdict | undefined): Trade | undefined {
-  const end = afterRecaptures(defence.after, toOf(defence.move));
-  if (verdict && materialLead(end, before.turn) < LEAD_BEHIND[verdict]) return undefined;
-  return tradeBetween(before, end, before.turn);
+  const solver = before.turn;
+  const plainEnd = afterRecaptures(defence.after, toOf(defence.move));
+  const bestEnd = afterBestExchange(defence.after) ?? plainEnd;
+  const plain = tradeBetween(before, plainEnd, solver);
+  const best = tradeBetween(before, bestEnd, solver);
+  const isRepaidElsewhere = best.points > plain.points && best.points >= -1;
+  if (isRepaidElsewhere && best.lost.length > 0) return undefined;
+  const trade = isRepaidElsewhere ? best : plain;
+  if (trade.points > 0) return verdict === 'loses' || verdict === 'mated' ? undefined : trade;
+  const isExplained = !verdict || materialLead(bestEnd, solver) >= LEAD_BEHIND[verdict];
+  return isExplained || trade.points >= -1 ? trade : undefined;
 }
 
 function threatMet(

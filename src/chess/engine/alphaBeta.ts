@@ -1,11 +1,12 @@
 import type { Sliced } from '../coach/slices';
 import { Geometry } from '../geometry';
 import * as mateInOne from '../mateInOne';
-import { MAX_MOVES, type Move, MoveFlag } from '../move';
+import { MAX_MOVES, type Move, MoveFlag, NO_MOVE } from '../move';
 import * as moveGeneration from '../moveGeneration';
 import { type Color, Role } from '../piece';
 import type { Position } from '../position';
 import { pieceValuesIn, ROLE_VALUES } from './pieceValues';
+import { ScoreTable } from './scoreTable';
 
 const { generateChecks, generateMoves, givesCheck } = moveGeneration;
 const { checkMates, mayMateAtOnce } = mateInOne;
@@ -17,7 +18,9 @@ const VALUES = ROLE_VALUES;
 /** The score of giving mate, less one for each ply that it takes. */
 export const MATE_SCORE = 30_000;
 const DEEPEST_PLY = 30;
-const TABLE_MASK = (1 << 14) - 1;
+/** Forcing moves are followed further, up to so many plies from the root. */
+const FORCING_PLIES = { threat: 6, onlyMove: 10 };
+const FEW_ANSWERS = 3;
 /** About 3 ms on an interpreter. */
 const SLICE_WORK = 250;
 const ORDER = { remembered: 1 << 24, capture: 1 << 20, check: 1 << 19, killer: 1 << 18 };
@@ -31,14 +34,16 @@ export class AlphaBeta {
   private readonly values: Int16Array;
   private readonly stack = new Int32Array(MAX_MOVES * DEEPEST_PLY);
   private readonly ranks = new Int32Array(MAX_MOVES * DEEPEST_PLY);
-  /** By hash: the move that was best when the position was last searched. */
-  private readonly remembered = new Int32Array(TABLE_MASK + 1);
+  private readonly table = new ScoreTable();
+  /** The hash at each ply of the line being searched. */
+  private readonly path = new Int32Array(DEEPEST_PLY + 1);
   private readonly killers = new Int32Array(DEEPEST_PLY + 1);
   private readonly history = new Int32Array(64 * 64);
   private readonly rootBalance: number;
 
   constructor(root: Position) {
     this.position = root.clone();
+    this.path[0] = root.hashLow;
     this.values = pieceValuesIn(root);
     this.rootBalance = root.board.reduce(
       (sum, piece, square) => sum + this.values[(piece << 6) | square] * (piece >> 3 === root.turn ? 1 : -1),
@@ -77,53 +82,62 @@ export class AlphaBeta {
     balance: number,
     start: number,
   ): Sliced<number> {
-    const { position, stack } = this;
+    const { position, stack, table } = this;
     if (this.work >= this.pauseAt) {
       this.pauseAt = this.work + SLICE_WORK;
       yield;
     }
+    this.path[position.ply] = position.hashLow;
+    // Coming back to a position is how a perpetual check shows.
+    if (position.ply >= 4 && this.path[position.ply - 4] === position.hashLow) return 0;
     if (depth <= 0 || position.ply >= DEEPEST_PLY) return this.settle(alpha, beta, balance, start, true);
-    this.work += 4;
+    this.work += 2;
+    const known = table.cutOff(position, depth, alpha, beta);
+    if (known !== undefined) return known;
     const isCheck = position.isCheck();
-    const end = generateMoves(position, stack, start);
-    if (end === start) return isCheck ? position.ply - MATE_SCORE : 0;
-    if (!isCheck && depth > 1 && balance >= beta && end - start > 10) {
+    if (!isCheck && balance >= beta && this.hasPiece()) {
       const { enPassant } = position;
       this.pass(-1);
-      const score = -(yield* this.search(depth - 3, -beta, 1 - beta, -balance, end));
+      const score = -(yield* this.search(depth - 3, -beta, 1 - beta, -balance, start));
       this.pass(enPassant);
       if (score >= beta) return beta;
+      // A threat of mate is as forcing as a check, so it earns the same extra ply.
+      if (score < DEEPEST_PLY - MATE_SCORE && position.ply < FORCING_PLIES.threat) depth++;
     }
+    const end = generateMoves(position, stack, start);
+    if (end === start) return isCheck ? position.ply - MATE_SCORE : 0;
 
-    const entry = (position.hashLow ^ position.turn) & TABLE_MASK;
-    this.rank(start, end, this.remembered[entry]);
+    this.rank(start, end, table.bestMove(position));
+    const rest = depth - 1 + (isCheck ? this.extraPlies(end - start) : 0);
     let best = -MATE_SCORE;
-    for (let index = start; index < end; index++) {
+    let bestMove = NO_MOVE;
+    for (let index = start; index < end && best < beta; index++) {
       const move = this.takeNext(index, end);
       const next = balance + this.gainOf(move);
-      const checks = (this.ranks[index] & 1) === 1;
-      if (depth === 1 && !checks && !isCheck && next <= alpha) {
-        if (next > best) best = next;
+      const isQuiet = !isCheck && (this.ranks[index] & 1) === 0;
+      if (isQuiet && depth === 1 && next <= alpha) {
+        best = Math.max(best, next);
         continue;
       }
-      const isLate = depth > 2 && index - start > 3 && !isCheck && this.ranks[index] < ORDER.killer;
-      const rest = isCheck && (end - start < 4 || position.ply < 3) ? depth : depth - 1;
+      const isLate = isQuiet && depth > 2 && index - start > 2 && this.ranks[index] < ORDER.killer;
+      const glance = isLate ? rest - (depth > 4 && index - start > 10 ? 2 : 1) : rest;
       position.play(move);
       let score = alpha + 1;
-      if (isLate) score = -(yield* this.search(rest - 1, -alpha - 1, -alpha, -next, end));
+      if (isLate || (index > start && beta > alpha + 1))
+        score = -(yield* this.search(glance, -alpha - 1, -alpha, -next, end));
       if (score > alpha) score = -(yield* this.search(rest, -beta, -alpha, -next, end));
       position.undo();
       if (score > best) best = score;
-      if (score <= alpha) continue;
-      alpha = score;
-      this.remembered[entry] = move;
-      if (score < beta) continue;
-      if (position.board[(move >> 6) & 63] === 0) {
-        this.killers[position.ply] = move;
-        this.history[move & 4095] += depth * depth;
+      if (score > alpha) {
+        alpha = score;
+        bestMove = move;
       }
-      break;
     }
+    if (best >= beta && position.board[(bestMove >> 6) & 63] === 0) {
+      this.killers[position.ply] = bestMove;
+      this.history[bestMove & 4095] += depth * depth;
+    }
+    table.record(position, depth, bestMove ? best : -MATE_SCORE, best < beta ? best : MATE_SCORE, bestMove);
     return best;
   }
 
@@ -191,6 +205,21 @@ export class AlphaBeta {
     return end;
   }
 
+  /** The fewer answers a check leaves, the less of the depth it uses up. */
+  private extraPlies(answers: number): number {
+    const { ply } = this.position;
+    if (answers === 1 && ply < FORCING_PLIES.onlyMove) return 2;
+    return answers <= FEW_ANSWERS || ply < 3 ? 1 : 0;
+  }
+
+  /** With only king and pawns, having to move is too often a harm for a pass to prove anything. */
+  private hasPiece(): boolean {
+    const { board, squares, slotEnds, turn } = this.position;
+    for (let slot = (turn << 4) + 1; slot < slotEnds[turn]; slot++)
+      if ((board[squares[slot]] & 7) !== Pawn) return true;
+    return false;
+  }
+
   private pass(enPassant: number): void {
     this.position.turn = (this.position.turn ^ 1) as Color;
     this.position.enPassant = enPassant;
@@ -214,7 +243,7 @@ export class AlphaBeta {
         (move === remembered ? ORDER.remembered : 0) +
         (givesCheck(position, move) ? ORDER.check + 1 : 0);
     }
-    this.work += (end - start) >> 2;
+    this.work += 2 + ((end - start) >> 2);
   }
 
   /** Brings the highest ranked of the moves left to `start`. */

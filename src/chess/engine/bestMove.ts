@@ -5,7 +5,7 @@ import { legalMoves } from '../rules';
 import { AlphaBeta, MATE_SCORE } from './alphaBeta';
 
 /** About half a second on an interpreter. Counting work, not time, gives every device the same move. */
-const MOST_WORK = 60_000;
+const MOST_WORK = 80_000;
 const DEEPEST = 12;
 
 /** In how many moves the opponent is proved to mate after a move, or 0 if no mate is found. */

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Trade } from '../../chess/coach/trade';
 import { type Role, ROLE_NAMES } from '../../chess/piece';
+import { listOf, pieceWords } from './naming';
 
 /** More pieces than these make a list that nobody can take in. */
 const MOST_A_SIDE = 2;
@@ -12,11 +13,11 @@ interface TradeWords {
   readonly lost: string;
 }
 
-function listOf(t: TFunction<'coach'>, roles: readonly Role[]): string {
-  const [first = '', second] = roles.map((role) => t(`material.one.${ROLE_NAMES[role]}`));
-  if (!second) return first;
-  if (first !== second) return t('material.pair', { first, second });
-  return t('material.two', { pieces: t(`material.several.${ROLE_NAMES[roles[0]]}`) });
+function named(t: TFunction<'coach'>, roles: readonly Role[]): string {
+  if (roles.length === 0) return '';
+  if (roles[0] === roles[1]) return t('material.two', { pieces: pieceWords(t, roles[0]).plural });
+  const names = roles.map((role) => t(`material.one.${ROLE_NAMES[role]}`));
+  return listOf(t, names);
 }
 
 function kindOf({ won, lost, points }: Trade): TradeWords['kind'] {
@@ -31,5 +32,5 @@ export function tradeWords(t: TFunction<'coach'>, trade: Trade): TradeWords | un
   const { won, lost, hasPromotion } = trade;
   if (hasPromotion || Math.max(won.length, lost.length) > MOST_A_SIDE) return undefined;
   if (won.length + lost.length > MOST_IN_ALL) return undefined;
-  return { kind: kindOf(trade), won: listOf(t, won), lost: listOf(t, lost) };
+  return { kind: kindOf(trade), won: named(t, won), lost: named(t, lost) };
 }

@@ -3,10 +3,11 @@ import type { Mark } from '../../board/types';
 import { isKingMove, type Parry } from '../../chess/coach/threat';
 import type { Refutation } from '../../chess/coach/wrongMove';
 import type { Ply } from '../../chess/line';
-import { toOf } from '../../chess/move';
+import { promotionOf, toOf } from '../../chess/move';
 import { COLOR_NAMES, Role, ROLE_NAMES, roleOf } from '../../chess/piece';
 import { capturedBy, isCheckmate } from '../../chess/rules';
 import { squareName } from '../../chess/square';
+import { pieceWords } from './naming';
 import { arrowOf, type Note, taggedMove } from './note';
 import { tradeWords } from './tradeWords';
 
@@ -18,17 +19,25 @@ function victimOf({ before, move }: Ply): Role {
   return roleOf(capturedBy(before, move));
 }
 
-function captureSentence(t: TFunction<'coach'>, { trade }: Refutation, defence: Ply, cast: Cast): string {
+function captureSentence(
+  t: TFunction<'coach'>,
+  { played, trade }: Refutation,
+  defence: Ply,
+  cast: Cast,
+): string {
   const victim = victimOf(defence);
   const name = ROLE_NAMES[victim];
-  const taker = isKingMove(defence) ? 'ByKing' : '';
-  const isLost =
-    victim !== Role.Pawn && trade?.lost[0] === victim && trade.won.every((role) => role === Role.Pawn);
-  const words = trade && victim !== Role.Pawn && !isLost ? tradeWords(t, trade) : undefined;
-  if (words && words.kind !== 'loses') {
-    return t(`wrongMove.capture.${words.kind}`, { ...cast, ...words, pieces: t(`material.several.${name}`) });
-  }
-  return t(`wrongMove.capture.${isLost ? 'lost' : 'taken'}${taker}`, { ...cast, piece: t(`pieces.${name}`) });
+  const taking = (how: 'lost' | 'taken', piece = pieceWords(t, victim).the): string =>
+    t(`wrongMove.capture.${how}${isKingMove(defence) ? 'ByKing' : ''}`, { ...cast, piece });
+  if (name === 'pawn' || name === 'king') return taking('taken');
+  if (promotionOf(played.move) && toOf(played.move) === toOf(defence.move))
+    return taking('taken', t(`wrongMove.promoted.${name}`));
+  if (trade?.lost[0] === victim && trade.won.every((role) => role === Role.Pawn)) return taking('lost');
+  const words = trade && tradeWords(t, trade);
+  if (!words) return taking('taken');
+  // A pawn more or less is not the point when pieces come off.
+  const kind = words.kind !== 'trades' && Math.abs(trade.points) <= 1 ? 'even' : words.kind;
+  return t(`wrongMove.capture.${kind}`, { ...cast, ...words, pieces: pieceWords(t, victim).plural });
 }
 
 function parrySentence(
@@ -40,14 +49,15 @@ function parrySentence(
   return t(`wrongMove.parry.${parry.how === 'other' && verdict === 'mates' ? 'delays' : parry.how}`, {
     ...cast,
     threat: threat ? taggedMove(threat) : t('wrongMove.unnamedThreat'),
-    piece: 'role' in parry ? t(`pieces.${ROLE_NAMES[parry.role]}`) : '',
+    piece: 'role' in parry ? pieceWords(t, parry.role).the : '',
     square: 'square' in parry ? squareName(parry.square) : '',
   });
 }
 
 function slowMoveSentence(t: TFunction<'coach'>, played: Ply, cast: Cast): string {
   const victim = victimOf(played);
-  if (victim) return t('wrongMove.noThreat.grab', { ...cast, piece: t(`pieces.${ROLE_NAMES[victim]}`) });
+  if (victim)
+    return t('wrongMove.noThreat.grab', { ...cast, piece: t(`material.one.${ROLE_NAMES[victim]}`) });
   return t(`wrongMove.noThreat.${played.before.isCheck() ? 'outOfCheck' : 'earlier'}`, cast);
 }
 

@@ -35,6 +35,6 @@ export function readAnswers(path: string): AnswerRecords {
 /** One record a line. The rename means that an interrupted run leaves the old file whole. */
 export function writeAnswers(path: string, records: AnswerRecords): void {
   const draft = `${path}.draft`;
-  writeFileSync(draft, `${JSON.stringify(records, null, 1)}\n`);
+  writeFileSync(draft, `${JSON.stringify(records, null, 2)}\n`);
   renameSync(draft, path);
 }

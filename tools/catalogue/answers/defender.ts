@@ -11,10 +11,28 @@ import type { Stockfish } from '../mining/stockfish';
 import { isAsGood, plainReplies } from './plainReplies';
 import { isMate, isMated, MATE, type Score, scoreOf } from './score';
 
-/** Stockfish's nodes: a first look, and a second unless the first has settled the outcome. */
-const EFFORT = { tempting: [4000, 24_000], other: [1200, 3000] } as const;
-/** A defender this far ahead at the first look stays ahead. */
-const SETTLED = 450;
+/**
+ * Stockfish's nodes at a first look, and at each further one that the defender's score is still `below`.
+ * A defender who is well ahead stays ahead, while behind a hopeless score there is often a mate.
+ */
+const EFFORT = {
+  tempting: {
+    first: 4000,
+    further: [
+      { below: 450, nodes: 24_000 },
+      { below: -650, nodes: 100_000 },
+    ],
+  },
+  other: {
+    first: 1200,
+    further: [
+      { below: 450, nodes: 4000 },
+      { below: -650, nodes: 12_000 },
+    ],
+  },
+};
+/** Once a mate is found depths fly by, and this ends the search. */
+const DEEPEST = 16;
 /** Our own search looks this many moves past the limit for mates that a short look by Stockfish misses. */
 const LOOK_AHEAD = 3;
 const LOOK_AHEAD_NODES = 1500;
@@ -50,30 +68,35 @@ export class Defender {
     throw new Error(`Nothing stops mate after ${formatUci(played.move)} in ${formatFen(played.before)}`);
   }
 
-  /** The best reply, behind a plainer one if that is as good. */
+  /** The best reply, behind any plainer ones that are as good. */
   private async choices(played: Ply, solution: readonly Ply[], open: readonly Move[]): Promise<Defence[]> {
     const { after } = played;
-    const [firstLook, secondLook] = this.isTempting(played) ? EFFORT.tempting : EFFORT.other;
+    const { first, further } = this.isTempting(played) ? EFFORT.tempting : EFFORT.other;
     const mateAfter = (reply: Move): number => this.mateSeen(after.after(reply), solution);
     let replies = open;
-    let best = await this.search(after, replies, firstLook);
+    let best = await this.search(after, replies, first);
     if (!isMate(best.score) && mateAfter(best.reply) > 0) {
       const lengths = open.map((reply) => mateAfter(reply) || Infinity);
       const longest = Math.max(...lengths);
       replies = open.filter((_, index) => lengths[index] === longest);
-      best = await this.search(after, replies, firstLook);
+      best = await this.search(after, replies, first);
       if (longest < Infinity) best = { ...best, score: longest - MATE };
     }
-    if (!isMate(best.score) && best.score < SETTLED) {
-      const deeper = await this.search(after, replies, secondLook);
+    for (const { below, nodes } of further) {
+      if (isMate(best.score) || best.score >= below) break;
+      const deeper = await this.search(after, replies, nodes);
       if (isMate(deeper.score) || mateAfter(deeper.reply) === 0) best = deeper;
     }
     const { reply, score } = best;
-    const plain = isMated(-score) ? replies : plainReplies(played, solution, replies);
-    if (plain.includes(reply)) return [best];
-    const other = await this.search(after, plain, firstLook);
-    const isSafe = isMated(score) || mateAfter(other.reply) === 0;
-    return isSafe && isAsGood(other.score, score) ? [{ reply: other.reply, score }, best] : [best];
+    if (isMated(-score)) return [best];
+    const plainer: Defence[] = [];
+    for (const plain of plainReplies(played, solution, isMated(score) ? open : replies)) {
+      if (plain.includes(reply) || (plainer.length > 0 && !isMated(score))) break;
+      const other = await this.search(after, plain, first);
+      const isSafe = isMated(score) || mateAfter(other.reply) === 0;
+      if (isSafe && isAsGood(other.score, score)) plainer.push({ reply: other.reply, score });
+    }
+    return [...plainer, best];
   }
 
   /** Checks, captures, answers to a check and new threats of mate: the moves that players try. */
@@ -83,9 +106,14 @@ export class Defender {
   }
 
   private async search(position: Position, replies: readonly Move[], nodes: number): Promise<Defence> {
-    const limit = `nodes ${nodes} depth 16 searchmoves ${replies.map(formatUci).join(' ')}`;
-    const [best] = await this.engine.analyse(formatFen(position), limit);
-    return { reply: parseUci(position, best.move), score: scoreOf(best) };
+    const limit = `nodes ${nodes} depth ${DEEPEST} searchmoves ${replies.map(formatUci).join(' ')}`;
+    const look = async (): Promise<Defence> => {
+      const [best] = await this.engine.analyse(formatFen(position), limit);
+      return { reply: parseUci(position, best.move), score: scoreOf(best) };
+    };
+    const defence = await look();
+    // Stopped by its node limit, Stockfish may report a mate before it has tried the other replies.
+    return isMated(defence.score) && replies.length > 1 ? look() : defence;
   }
 
   /** The length of a mate that a short look finds, by checks or after the solution's move; 0 proves nothing. */

@@ -13,31 +13,28 @@ function netGain(position: Position, move: Move): number {
   return pointsTaken(position, move) - exchangeGain(position.after(move), toOf(move));
 }
 
-/** The moves that pass the test, or all of them if none does. */
-function ifAny(moves: readonly Move[], passes: (move: Move) => boolean): readonly Move[] {
-  const passed = moves.filter(passes);
-  return passed.length > 0 ? passed : moves;
-}
-
 /**
- * The replies that a player would understand: taking a piece just left hanging, or else any that throws
- * nothing away and does not point at a square of the solution.
+ * The kinds of reply that a player would understand, the plainest first: taking a piece just left hanging,
+ * then any other that throws nothing away and does not point at a square of the solution.
  */
 export function plainReplies(
   played: Ply,
   solution: readonly Ply[],
   replies: readonly Move[],
-): readonly Move[] {
+): (readonly Move[])[] {
   const { after, move } = played;
   const gains = new Map(replies.map((reply) => [reply, netGain(after, reply)]));
   const gainOf = (reply: Move): number => gains.get(reply) ?? 0;
+  // A rook for an attacking knight or bishop is a price that any player understands.
+  const fairPrice = (reply: Move): number => (pointsTaken(after, reply) >= 3 ? 2 : 0);
   const secrets = solutionSquares(solution);
-  const sound = ifAny(
-    replies,
-    (reply) => gainOf(reply) >= 0 && (promotionOf(reply) ?? Role.Queen) === Role.Queen,
+  const sound = replies.filter(
+    (reply) => gainOf(reply) >= -fairPrice(reply) && (promotionOf(reply) ?? Role.Queen) === Role.Queen,
   );
-  const taking = ifAny(sound, (reply) => toOf(reply) === toOf(move) && gainOf(reply) > 1);
-  return ifAny(taking, (reply) => toOf(reply) === toOf(move) || !secrets.includes(toOf(reply)));
+  const taking = sound.filter((reply) => toOf(reply) === toOf(move) && gainOf(reply) > 1);
+  const others = sound.filter((reply) => !taking.includes(reply));
+  const discreet = others.filter((reply) => toOf(reply) === toOf(move) || !secrets.includes(toOf(reply)));
+  return [taking, discreet.length > 0 ? discreet : others].filter((kind) => kind.length > 0);
 }
 
 /** Whether a reply leads to the same outcome as the best one, beyond doubt. */

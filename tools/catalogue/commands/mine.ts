@@ -1,12 +1,7 @@
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { LARGEST_GROUP } from '../groups';
 import { mine } from '../mining/mine';
-import { poolOption, stockfishOption } from './options';
-
-function parsePositive(text: string): number {
-  if (!(Number(text) > 0)) throw new InvalidArgumentError('It must be a number above 0.');
-  return Number(text);
-}
+import { parsePositive, poolOption, stockfishOption } from './options';
 
 export const mineCommand = new Command('mine')
   .description('find and prove new puzzles on every core; stop it at any time, and it resumes from the pool')

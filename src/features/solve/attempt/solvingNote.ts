@@ -1,8 +1,9 @@
 import { fromOf } from '../../../chess/move';
-import { ROLE_NAMES, roleOf } from '../../../chess/piece';
+import { roleOf } from '../../../chess/piece';
 import { squareName } from '../../../chess/square';
 import { movesLeftAfter, type Play } from '../../../training/solving/play';
 import { ideaHint } from '../../coach/ideas/ideaHint';
+import { pieceWords } from '../../coach/naming';
 import { arrowOf, type Note, taggedMove } from '../../coach/note';
 import { castlingWords } from '../castlingWords';
 import { sentences, type Voices } from '../voices';
@@ -17,7 +18,7 @@ function hintNote({ t, coach }: Voices, { solution, played, hint }: Play): Note 
       marks: [ring, arrowOf(toFind.move, 'good')],
     };
   if (hint === 'piece') {
-    const piece = coach(`pieces.${ROLE_NAMES[roleOf(toFind.before.board[square])]}`);
+    const piece = pieceWords(coach, roleOf(toFind.before.board[square])).the;
     return { text: t('hint.piece', { piece, square: squareName(square) }), marks: [ring] };
   }
   const { text, marks } = ideaHint(coach, solution, played.length);
