@@ -4,6 +4,7 @@ import { buildCommand } from './commands/build';
 import { compareCommand } from './commands/compare';
 import { exercisesCommand } from './commands/exercises';
 import { explainCommand } from './commands/explain';
+import { ideasCommand } from './commands/ideas';
 import { importCommand } from './commands/import';
 import { mineCommand } from './commands/mine';
 import { namesCommand } from './commands/names';
@@ -30,6 +31,7 @@ const verbs = [
   tagCommand,
   retagCommand,
   namesCommand,
+  ideasCommand,
   importCommand,
 ];
 for (const verb of verbs) program.addCommand(verb);

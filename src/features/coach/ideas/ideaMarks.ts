@@ -5,6 +5,7 @@ import type { Resistance } from '../../../chess/ideas/resistance';
 import type { Ply } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
 import type { PlacedPiece } from '../../../chess/patterns/mateNet';
+import { roleOf } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import type { Square } from '../../../chess/square';
 import { arrowOf } from '../note';
@@ -16,8 +17,13 @@ function covered(shown: Position, { role }: PlacedPiece, squares: readonly Squar
   );
 }
 
+function blocked(shown: Position, { role, square }: PlacedPiece): Mark[] {
+  return roleOf(shown.board[square]) === role ? [{ kind: 'blocked', square }] : [];
+}
+
 function fenceMarks(shown: Position, fence: Fence | undefined): Mark[] {
-  return fence?.kind === 'covers' ? covered(shown, fence.piece, fence.squares) : [];
+  if (fence?.kind === 'covers') return covered(shown, fence.piece, fence.squares);
+  return fence?.kind === 'blocked' ? fence.blockers.flatMap((blocker) => blocked(shown, blocker)) : [];
 }
 
 /** A later move has an arrow only if its piece already stands where the arrow starts. */
@@ -48,7 +54,7 @@ export function marksOfResistance([, { after }, next]: readonly Ply[], resistanc
     case 'forced':
       return fenceMarks(after, resistance.fence);
     case 'choice':
-      return [];
+      return resistance.variations.slice(0, 1).map(({ defence }) => arrowOf(defence.move, 'defence'));
     case 'parry':
       return arrowIfReady(after, next);
     default:
