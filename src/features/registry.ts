@@ -2,6 +2,7 @@ import { browse } from './browse/feature';
 import { coach } from './coach/feature';
 import type { Feature } from './feature';
 import { homeFor } from './home/feature';
+import { learn } from './learn/feature';
 import { mistakes } from './mistakes/feature';
 import { practice } from './practice/feature';
 import { profiles } from './profiles/feature';
@@ -13,7 +14,7 @@ import { solve } from './solve/feature';
 import { tests } from './tests/feature';
 
 /** In the order of their cards and rows on Home. */
-const ON_HOME: readonly Feature[] = [browse, mistakes, tests, practice, progress];
+const ON_HOME: readonly Feature[] = [browse, mistakes, tests, practice, learn, progress];
 
 export const FEATURES: readonly Feature[] = [
   homeFor(ON_HOME),

@@ -38,6 +38,11 @@ function log<Entry>(
   return { kind: 'log', schema, initial: [], toRow };
 }
 
+const StepIndex = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** The lesson left half-way: the step reached, and those that drew a wrong answer. */
+const LessonInHand = v.object({ id: v.string(), at: StepIndex, missed: v.array(StepIndex) });
+
 /** All that is stored of a profile beside its details. A profile that lacks a part opens with its initial value. */
 export const PARTS = {
   // With every setting optional, any object at all would pass for sound settings.
@@ -50,6 +55,7 @@ export const PARTS = {
   saved: record(v.array(v.string()), []),
   /** The most stars won, by lesson id. */
   lessons: record(v.record(v.string(), v.picklist([1, 2, 3])), {}),
+  lessonInHand: record(v.nullable(LessonInHand), null, { isDispensable: true }),
   /** The ids of one-time offers that the player has seen. */
   declined: record(v.array(v.string()), []),
   attempts: log(AttemptRows, rowOfAttempt),

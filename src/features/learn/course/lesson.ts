@@ -1,5 +1,7 @@
+import type { Problem } from '../../../catalogue/puzzle';
 import type { Tag } from '../../../chess/patterns/tags';
 import type { Language } from '../../../i18n/language';
+import type { Goal } from '../questions/judge';
 
 /** Kept beside the diagram whose squares they name. `*Stars*` make a word bold. */
 export type Words = Readonly<Record<Language, string>>;
@@ -31,4 +33,55 @@ export interface PatternLesson {
   readonly example: string;
   /** Six or more ids, from a bare mate in 1 to a real combination. */
   readonly exercises: readonly string[];
+}
+
+export interface PictureStep extends Picture {
+  readonly kind: 'picture';
+  /** Absent from a pattern's picture. */
+  readonly title?: Words;
+  readonly words: Words;
+  /** Moves to step through from the picture, in UCI. */
+  readonly line?: readonly string[];
+  /** Said under the title. A mate to come begins with the line or the first arrow, and its side is at the bottom. */
+  readonly shows?: 'check' | 'mate' | 'stalemate' | 'mateInOne' | 'mateInTwo';
+}
+
+/** Answered with one move or one button. The answers and their explanations are read from the board. */
+interface QuestionStep {
+  readonly kind: 'question';
+  readonly goal: Goal;
+  readonly fen: string;
+  /** In place of the goal's own instruction. */
+  readonly words?: Words;
+}
+
+/** An example is stepped through, and an exercise is solved. */
+interface ExerciseStep {
+  readonly kind: 'example' | 'exercise';
+  /** The id of a bundled exercise, or a problem made for this lesson. */
+  readonly exercise: string | Problem;
+}
+
+export type Step = PictureStep | QuestionStep | ExerciseStep;
+
+export function ask(goal: Goal, fen: string, words?: Words): Step {
+  return { kind: 'question', goal, fen, words };
+}
+
+export function show(picture: Omit<PictureStep, 'kind'>): Step {
+  return { kind: 'picture', ...picture };
+}
+
+export function solve(ids: readonly string[]): Step[] {
+  return ids.map((exercise) => ({ kind: 'exercise', exercise }));
+}
+
+/** For what games seldom give. `moves` begin with the set-up move. */
+export function compose(id: string, fen: string, moves: string): Step {
+  return { kind: 'exercise', exercise: { id, fen, moves: moves.split(' '), difficulty: 0 } };
+}
+
+/** Whether the player has to answer it. */
+export function isTask({ kind }: Step): boolean {
+  return kind === 'question' || kind === 'exercise';
 }

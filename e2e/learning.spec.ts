@@ -1,0 +1,44 @@
+import { solverTurns } from '../src/chess/line';
+import { exerciseOf, stepsOf } from '../src/features/learn/course/course';
+import { TOUR } from '../src/features/learn/course/tour';
+import { expect, test } from './fixtures';
+
+test('a beginner is offered the tour, and then First steps, and may turn either down', async ({ app }) => {
+  await app.createProfile('Tom', '600');
+  await expect(app.get('home-first-steps')).toBeHidden();
+  await app.tap('tour');
+  await app.move(TOUR.mistake, 'mouse drag');
+  await expect(app.get('lesson-note')).toHaveAccessibleName(/^One wrong move ends a puzzle/);
+  await app.tap('lesson-next', 'lesson-next', 'lesson-next');
+  await app.move(exerciseOf(TOUR.exercise).moves[1]);
+  await app.tap('summary-done', 'home-first-steps-decline');
+  await app.page.reload();
+  await expect(app.get('home-rating')).toHaveText('600.0');
+  await expect(app.get(/^(tour|home-first-steps)$/)).toHaveCount(0);
+});
+
+test("a pattern's lesson is unrated, and ends by offering its rated puzzles", async ({ ana }) => {
+  await ana.page.context().setOffline(true);
+  await ana.tap('home-learn', 'open-backRankMate', 'lesson-next');
+  for (const step of stepsOf('backRankMate')) {
+    if (step.kind === 'example') {
+      await ana.tap(
+        ...exerciseOf(step.exercise)
+          .moves.slice(1)
+          .map(() => 'solve-next'),
+        'lesson-next',
+      );
+    } else if (step.kind === 'exercise') {
+      for (const move of solverTurns(exerciseOf(step.exercise).moves)) await ana.move(move);
+      await ana.tap('solve-next');
+    }
+  }
+  await expect(ana.get('summary-title')).toHaveText('Perfect!');
+  await expect(ana.get('summary-puzzles')).toContainText('These are rated');
+  await ana.tap('summary-puzzles');
+  expect((await ana.puzzleOnBoard()).tags).toContain('backRankMate');
+  await ana.tap('back', 'summary-done');
+  await expect(ana.get('open-backRankMate')).toHaveAccessibleName(/3 of 3 stars/);
+  await ana.tap('back');
+  await expect(ana.get('home-rating')).toHaveText('1500.0');
+});

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { mateLength, solverOf } from '../../../catalogue/puzzle';
+import { useActions } from '../../../state/useApp';
+import { Trainer } from '../../solve/components/Trainer';
+import { Walkthrough } from '../../solve/components/Walkthrough';
+import type { Action } from '../../solve/frame/ButtonRow';
+import type { Heading, Way } from '../../solve/way';
+import { exerciseOf, type LessonId } from '../course/course';
+import { isTask } from '../course/lesson';
+import type { OpenLesson } from '../useLesson';
+import { useWords } from '../useWords';
+import { PictureView } from './PictureView';
+import { QuestionView } from './QuestionView';
+
+const RULES = { rated: false, hints: true };
+
+interface Props {
+  readonly id: LessonId;
+  readonly lesson: OpenLesson;
+  readonly heading: Heading;
+}
+
+/** Shows the step in hand. Steps of one kind that follow each other share a board. */
+export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
+  const { t } = useTranslation('learn');
+  const say = useWords();
+  const { beginAttempt, recordAttempt } = useActions();
+  const { steps, at, missed, left, goTo, goOn, noteAnswer } = lesson;
+  const step = steps[at];
+  const following = steps.at(at + 1);
+
+  const label = (): string => {
+    if (!following) return t('buttons.finish');
+    if (following.kind === 'example') return t('buttons.example');
+    return t(!isTask(step) && isTask(following) ? 'buttons.nowYou' : 'buttons.next');
+  };
+  const onward: Action = { label: label(), icon: 'arrow-forward', testID: 'lesson-next', onPress: goOn };
+
+  switch (step.kind) {
+    case 'picture': {
+      const resume =
+        left && at === 0
+          ? {
+              label: t('buttons.resume', { number: left.at + 1 }),
+              testID: 'lesson-resume',
+              onPress: () => goTo(left),
+            }
+          : undefined;
+      return <PictureView key={at} step={step} heading={heading} onward={onward} resume={resume} />;
+    }
+    case 'question': {
+      const onAnswer = (isRight: boolean): void => {
+        noteAnswer(isRight);
+        if (missed.includes(at)) return;
+        // The first answer is a result like an exercise's, so that a beginner's day counts too.
+        const open = beginAttempt({ id: `${id}-${at}`, fen: step.fen, moves: [], difficulty: 0 }, RULES);
+        recordAttempt(open, { result: isRight ? 'solved' : 'failed', activeMs: 0 });
+      };
+      return (
+        <QuestionView
+          goal={step.goal}
+          fen={step.fen}
+          text={step.words && say(step.words)}
+          heading={heading}
+          onward={onward}
+          onAnswer={onAnswer}
+        />
+      );
+    }
+    case 'example': {
+      const problem = exerciseOf(step.exercise);
+      const opening = { text: t(`example.start.${solverOf(problem)}`, { length: mateLength(problem) }) };
+      return (
+        <Walkthrough
+          key={at}
+          problem={problem}
+          heading={heading}
+          headline={t('example.title')}
+          opening={opening}
+          ending={onward}
+        />
+      );
+    }
+    case 'exercise': {
+      const problem = exerciseOf(step.exercise);
+      const way: Way = {
+        rules: RULES,
+        allowsRetry: true,
+        isLesson: true,
+        heading: () => heading,
+        next: () => (following?.kind === 'exercise' ? exerciseOf(following.exercise) : undefined),
+        onOpen: (opened) => opened === problem || goOn(),
+        onResult: ({ result }) => noteAnswer(result === 'solved'),
+        ending: onward,
+      };
+      return <Trainer way={way} first={problem} />;
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { PatternLesson } from './lesson';
+
+export const IDEA_LESSONS: readonly PatternLesson[] = [];

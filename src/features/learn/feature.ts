@@ -1,0 +1,34 @@
+import type { NavigationAction } from '@react-navigation/native';
+import type { Feature } from '../feature';
+import { LearnCard, WayInRow } from './components/onHome';
+import type { LessonId } from './course/course';
+import { learnLocales } from './locales';
+import { FirstStepsScreen } from './screens/FirstStepsScreen';
+import { LearnScreen } from './screens/LearnScreen';
+import { LessonScreen } from './screens/LessonScreen';
+import { TourScreen } from './screens/TourScreen';
+import { wayInFor } from './standing';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Learn: undefined;
+    FirstSteps: undefined;
+    Lesson: {
+      /** A pattern's lesson has its tag for an id. */
+      id: LessonId;
+      /** Its summary then offers the next lesson. */
+      isInCourse?: boolean;
+      /** Where its summary leads, in place of going back. */
+      onward?: NavigationAction;
+    };
+    Tour: undefined;
+  }
+}
+
+export const learn: Feature = {
+  locales: learnLocales,
+  screens: { Learn: LearnScreen, FirstSteps: FirstStepsScreen },
+  boardScreens: { Lesson: LessonScreen, Tour: TourScreen },
+  homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, Row: WayInRow }],
+  homeCard: LearnCard,
+};

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+import { createProfile, launchPhone, press, tapSquares } from './phone';
+
+jest.useFakeTimers();
+
+const expectNote = (text: string) => expect(screen.getByTestId('lesson-note')).toHaveAccessibleName(text);
+
+test('a wrong answer is explained and tried again, and the lesson and its stars survive a kill', async () => {
+  const { storage } = await launchPhone();
+  await createProfile();
+  await press('home-learn', 'learn-first-steps', 'open-moveKing', 'lesson-next');
+  await tapSquares('d4 d3');
+  expectNote('The king may not go to d3: the rook on d8 would attack him there.');
+  await press('lesson-again');
+  await tapSquares('d4 c5');
+  expectNote('Your king is safe: nothing attacks him on c5.');
+
+  screen.unmount();
+  await launchPhone({ storage });
+  await press('home-learn', 'learn-next', 'lesson-resume', 'lesson-hint', 'lesson-hint');
+  expectNote('Move the king from g1 to h1.');
+  for (const move of ['g1 h1', 'g1 h2', 'h4 g3']) {
+    await tapSquares(move);
+    await press('lesson-next');
+  }
+  await tapSquares('e1 f1');
+
+  screen.unmount();
+  await launchPhone({ storage });
+  expect(screen.getByTestId('home-rating')).toHaveTextContent('1500.0');
+  await press('home-learn', 'learn-first-steps');
+  expect(screen.getByTestId('open-moveKing')).toContainElement(screen.getByLabelText('2 of 3 stars'));
+});
