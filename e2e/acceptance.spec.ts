@@ -1,7 +1,6 @@
 import { parseLine } from '../src/chess/line';
-import { RESOURCES } from '../src/i18n/resources';
 import tokens from '../src/theme/tokens.json';
-import { flatten } from '../test/flatten';
+import { stringsIn } from '../test/stringsIn';
 import { findPuzzle } from '../tools/browser/puzzles';
 import { visitEveryScreen } from './everyScreen';
 import { expect, setVisibility, storedEntries, test } from './fixtures';
@@ -131,8 +130,8 @@ test('10. Finished puzzle', async ({ ana: app }) => {
 test.describe(() => {
   test.use({ locale: 'es-MX' });
   test('11. Device language Spanish', async ({ app, page }) => {
-    const spanish = Object.values(flatten(RESOURCES.es));
-    const english = Object.values(flatten(RESOURCES.en)).filter(
+    const spanish = Object.values(stringsIn('es'));
+    const english = Object.values(stringsIn('en')).filter(
       (text) => text.length > 1 && !spanish.includes(text),
     );
     await expect(app.text('Crea tu primer perfil')).toBeVisible();

@@ -25,8 +25,8 @@ export async function visitEveryScreen(app: Driver, look: (screen: string) => Pr
   await visit('test runner', 'dialog-cancel', 'test-resume');
   await visit('test history', 'back', 'test-history');
   await visit('test summary', 'past-test');
-  await visit('test review', 'test-answer');
-  await visit('themes', 'back', 'summary-done', 'home-themes');
+  await visit('second look', 'test-answer');
+  await visit('themes', 'back', 'summary-done', 'back', 'back', 'home-themes');
   await visit('map', 'theme-M3');
   await app.tap('map-continue');
   await app.fail();

@@ -57,3 +57,8 @@ export function mateLength(puzzle: Pick<Puzzle, 'moves'>): number {
 export function solverOf(puzzle: Pick<Puzzle, 'fen'>): ColorName {
   return puzzle.fen.includes(' w ') ? 'black' : 'white';
 }
+
+/** Kings and pawns included, before the set-up move. */
+export function menIn({ fen }: Pick<Puzzle, 'fen'>): number {
+  return fen.replace(/ .*|[\d/]/g, '').length;
+}

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Diagram } from '../board/Diagram';
-import type { Puzzle } from '../catalogue/puzzle';
+import type { Problem } from '../catalogue/puzzle';
 import { parseLine } from '../chess/line';
 import { Color } from '../chess/piece';
 import { usePlayer } from '../state/useApp';
@@ -13,7 +13,7 @@ export const PuzzleThumbnail = memo(function PuzzleThumbnail({
   puzzle,
   size,
 }: {
-  readonly puzzle: Puzzle;
+  readonly puzzle: Problem;
   readonly size: number;
 }): ReactNode {
   const autoFlip = usePlayer((player) => player.settings.autoFlip);

@@ -1,12 +1,12 @@
 import type { ComponentType } from 'react';
 import type { Locales } from '../i18n/strings';
 import type { ScreenSet } from '../navigation/routes';
+import type { Day } from '../training/days';
 import type { Player } from '../training/player';
 
 export interface OnHome {
   readonly player: Player;
-  /** The local midnight that began it. */
-  readonly today: number;
+  readonly today: Day;
 }
 
 /** A slim row that Home shows only while it applies. */

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { type Language, languageFor } from './language';
 
 const DATE_LOCALES = { en: enUS, es };
+const WEEKDAY_AND_DATE = { en: 'EEEE d MMMM', es: "EEEE d 'de' MMMM" };
 const DECIMAL_MARKS = { en: '.', es: ',' };
 
 interface Formats {
@@ -15,6 +16,7 @@ interface Formats {
   /** Always signed, with a true minus. A loss keeps its sign even when it rounds to nothing. */
   ratingChange(tenths: number, isLoss?: boolean): string;
   dateAndTime(time: number): string;
+  weekdayAndDate(time: number): string;
   /** In words during the last week, then as a date. */
   day(time: number, now: number): string;
 }
@@ -26,6 +28,7 @@ export function formatsFor(language: Language, t: TFunction): Formats {
     rating,
     ratingChange: (tenths, isLoss = tenths < 0) => (isLoss ? '−' : '+') + rating(Math.abs(tenths)),
     dateAndTime: (time) => format(time, 'PPp', { locale }),
+    weekdayAndDate: (time) => format(time, WEEKDAY_AND_DATE[language], { locale }),
     day(time, now) {
       const count = differenceInCalendarDays(now, time);
       if (count < 0 || count > 6) return format(time, 'PP', { locale });

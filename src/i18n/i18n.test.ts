@@ -1,5 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { flatten } from '../../test/flatten';
+import { stringsIn } from '../../test/stringsIn';
 import { stopwatchText, formatsFor } from './formats';
 import { languageFor } from './language';
 import { spokenMove } from './notation';
@@ -10,29 +9,21 @@ const [english, spanish] = ['en', 'es'].map((language) => {
   return { t, ...formatsFor(language, t) };
 });
 
-const stringsIn = (language: string) =>
-  Object.fromEntries(
-    readdirSync('src', { recursive: true, encoding: 'utf8' })
-      .filter((file) => new RegExp(`\\b${language}\\.json$`).test(file))
-      .map((file) => [file.replace(/..\.json$/, ''), JSON.parse(readFileSync(`src/${file}`, 'utf8'))]),
-  );
-const RESOURCES = { en: stringsIn('en'), es: stringsIn('es') };
-
 const variablesByKey = (strings) =>
   Object.fromEntries(
-    Object.entries(flatten(strings)).map(([key, text]) => [
+    Object.entries(strings).map(([key, text]) => [
       key,
       [...new Set(text.match(/(?<=\{\{)\w+|<\w+\/>/g))].sort(),
     ]),
   );
 
 test('both languages have the same keys, with the same variables', () => {
-  expect(variablesByKey(RESOURCES.es)).toEqual(variablesByKey(RESOURCES.en));
+  expect(variablesByKey(stringsIn('es'))).toEqual(variablesByKey(stringsIn('en')));
 });
 
 // i18next would fill a later variable into a name that looks like its placeholder.
 test('a name is always the only variable in its string', () => {
-  const withNames = Object.values(variablesByKey(RESOURCES.en)).filter((names) => names.includes('name'));
+  const withNames = Object.values(variablesByKey(stringsIn('en'))).filter((names) => names.includes('name'));
   expect(new Set(withNames.flat())).toEqual(new Set(['name']));
 });
 

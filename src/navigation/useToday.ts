@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useApp } from '../state/useApp';
+import { type Day, dayOf } from '../training/days';
 
-/** The local midnight that began today. The screen follows it at midnight, on resume and on coming to the top. */
-export function useToday(): number {
+/** The screen follows the day at midnight, on resume and on coming to the top. */
+export function useToday(): Day {
   const clock = useApp((state) => state.clock);
   const navigation = useNavigation();
   const watch = useCallback(
@@ -28,5 +28,5 @@ export function useToday(): number {
     },
     [clock, navigation],
   );
-  return useSyncExternalStore(watch, () => startOfDay(clock.now()).getTime());
+  return useSyncExternalStore(watch, () => dayOf(clock.now()));
 }

@@ -1,13 +1,17 @@
-import { type Puzzle, THEMES, themesAt } from '../catalogue/puzzle';
+import { type Puzzle, type Theme, themesAt } from '../catalogue/puzzle';
 import type { Tag } from '../chess/patterns/tags';
-import { distanceFromRating, type Group, nearest, nearestInGroup } from './nearest';
+import { distanceFromRating, type Group, nearest, withStatus } from './nearest';
 import type { Player } from './player';
 import type { PracticeSource } from './practiceSource';
 import { dueReviews, type Progress, progressOn, statusOf } from './progress';
 import { isUnseen, isUnsolved, type PuzzleProgress } from './puzzleProgress';
 
-/** A theme takes its turn while its best puzzle is at most this much further off than the best of all. */
+/** A theme is in the draw while its best puzzle is at most this much further off than the best of all. */
 const THEME_MIX_POINTS = 100;
+/** A long mate takes longer, so it comes less often. */
+const LOTS: Readonly<Record<Theme, number>> = { M1: 2, M2: 4, M3: 4, M4: 2, M5P: 1 };
+/** Points above the rating: about three solves in four, one in two, and one in four. */
+const PACE_OFFSETS = { easier: -200, even: 0, harder: 200 };
 
 /** In map order, wrapping round, so `after` itself comes last. */
 export function nextUnsolved(
@@ -40,17 +44,25 @@ function nextMistake(
     .puzzle;
 }
 
-function nextAtRating({ profile: { level }, progress }: Player, after?: Puzzle): Puzzle | undefined {
+export function nextAtRating(
+  { profile: { level }, progress, settings }: Player,
+  after?: Puzzle,
+): Puzzle | undefined {
+  const offset = PACE_OFFSETS[settings.pace];
+  const distanceOf = (puzzle: Puzzle): number => distanceFromRating(progress, puzzle, offset);
   const bestOfEachTheme = themesAt(level).flatMap((theme) => {
-    const around = nearestInGroup(progress, { level, theme }, isUnseen, 3);
-    const others = around.filter((puzzle) => puzzle.id !== after?.id);
-    return nearest(progress, others) ?? [];
+    const others = withStatus(progress, { level, theme }, isUnseen).filter(
+      (puzzle) => puzzle.id !== after?.id,
+    );
+    return nearest(progress, others, offset) ?? [];
   });
-  const best = nearest(progress, bestOfEachTheme);
+  const best = nearest(progress, bestOfEachTheme, offset);
   if (!best || !after) return best;
-  const reach = distanceFromRating(progress, best) + THEME_MIX_POINTS;
-  const close = bestOfEachTheme.filter((puzzle) => distanceFromRating(progress, puzzle) <= reach);
-  return close.find((puzzle) => THEMES.indexOf(puzzle.theme) > THEMES.indexOf(after.theme)) ?? close[0];
+  const lots = bestOfEachTheme
+    .filter((puzzle) => distanceOf(puzzle) <= distanceOf(best) + THEME_MIX_POINTS)
+    .flatMap((puzzle) => new Array<Puzzle>(LOTS[puzzle.theme]).fill(puzzle));
+  // An id is a hash, so it serves as a die that Home's Continue and Next both read alike.
+  return lots[parseInt(after.id, 36) % lots.length];
 }
 
 /** New puzzles of the player's level, then the pattern's mistakes, then new ones of any level. */

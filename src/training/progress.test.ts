@@ -59,31 +59,43 @@ test('Mistakes lists the newest failure first, even if the clock was set back', 
 });
 
 describe('Review', () => {
-  const mended = afterPlaying(afterPlaying(fresh, 'failed', [first]), 'solved', [first, second]);
+  // March 2026, in which the clocks change in Europe and America.
+  const at = (day: number, hour = 0) => new Date(2026, 2, 2 + day, hour).getTime();
+  const solved = (player: typeof fresh, startedAt: number, hinted = false) =>
+    afterPlaying(player, 'solved', [first], { startedAt, hinted });
+  const failed = afterPlaying(fresh, 'failed', [first]);
+  const mended = solved(afterPlaying(failed, 'solved', [second]), at(0, 20));
   const dueAt = (player: typeof fresh) =>
     dueReviews(player.progress, Infinity).map((entry) => entry.review?.dueAt);
 
-  test('brings a mended mistake back after 1, 3, 7 and 21 days, and then no more', () => {
+  test('brings a mended mistake back after 1, 3, 7 and 21 calendar days, and then no more', () => {
     let player = mended;
     for (const day of [1, 4, 11, 32]) {
-      expect(dueReviews(player.progress, day * DAY - 1)).toEqual([]);
-      expect(dueReviews(player.progress, day * DAY)).toMatchObject([{ puzzle: first }]);
-      player = afterPlaying(player, 'solved', [first], { startedAt: day * DAY });
+      expect(dueReviews(player.progress, at(day) - 1)).toEqual([]);
+      expect(dueReviews(player.progress, at(day))).toMatchObject([{ puzzle: first }]);
+      player = solved(player, at(day, 19));
     }
     expect(dueAt(player)).toEqual([]);
   });
 
+  test('dates a result by its end', () => {
+    expect(dueAt(solved(failed, at(1) - 1_000))).toEqual([at(2)]);
+  });
+
+  test('is not hidden by a solve dated in the future', () => {
+    const ahead = solved(failed, at(900));
+    expect(dueReviews(ahead.progress, at(1))).toHaveLength(1);
+    expect(dueAt(solved(ahead, at(1)))).toEqual([at(4)]);
+  });
+
   test('is not advanced by an early or a hinted solve', () => {
-    expect(dueAt(afterPlaying(mended, 'solved', [first], { startedAt: DAY / 2 }))).toEqual([DAY]);
-    expect(dueAt(afterPlaying(mended, 'solved', [first], { startedAt: DAY, hinted: true }))).toEqual([
-      2 * DAY,
-    ]);
+    expect(dueAt(solved(mended, at(0, 23)))).toEqual([at(1)]);
+    expect(dueAt(solved(mended, at(1), true))).toEqual([at(2)]);
   });
 
   test('sends a failure back to Mistakes, and starts over from there', () => {
-    const passed = afterPlaying(mended, 'solved', [first], { startedAt: DAY });
-    const failed = afterPlaying(passed, 'failed', [first], { startedAt: 4 * DAY });
-    expect(dueAt(failed)).toEqual([]);
-    expect(dueAt(afterPlaying(failed, 'solved', [first], { startedAt: 5 * DAY }))).toEqual([6 * DAY]);
+    const again = afterPlaying(solved(mended, at(1)), 'failed', [first], { startedAt: at(4) });
+    expect(dueAt(again)).toEqual([]);
+    expect(dueAt(solved(again, at(5)))).toEqual([at(6)]);
   });
 });

@@ -1,22 +1,19 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-
 import type { Attempt } from './attempt';
+import { type Day, dayOf } from './days';
 
 const GAPS_IN_DAYS = [1, 3, 7, 21];
 
-/** When a mistake that was later solved comes back. Both moments are local midnights. */
+/** When a mistake that was later solved comes back. */
 export interface Review {
   /** How many reviews it has passed. */
   readonly step: number;
-  readonly restsFrom: number;
-  readonly dueAt: number;
+  readonly restsFrom: Day;
+  readonly dueAt: Day;
 }
 
 function schedule(step: number, solve: Attempt): Review | undefined {
   if (step === GAPS_IN_DAYS.length) return undefined;
-  const dayAfter = (days: number): number => startOfDay(addDays(solve.endedAt, days)).getTime();
-  return { step, restsFrom: dayAfter(0), dueAt: dayAfter(GAPS_IN_DAYS[step]) };
+  return { step, restsFrom: dayOf(solve.endedAt), dueAt: dayOf(solve.endedAt, GAPS_IN_DAYS[step]) };
 }
 
 export function firstReview(solve: Attempt): Review | undefined {

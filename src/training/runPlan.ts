@@ -22,6 +22,13 @@ const RunPlan = v.variant('kind', [
     source: v.picklist(TEST_SOURCES),
     themes: v.array(v.picklist(THEMES)),
   }),
+  v.object({
+    ...EVERY_RUN,
+    kind: v.literal('today'),
+    date: v.pipe(v.string(), v.isoDate()),
+    /** Comes before a beginner's exercises. */
+    lessonId: v.optional(v.string()),
+  }),
 ]);
 
 type AnyPlan = v.InferOutput<typeof RunPlan>;

@@ -1,6 +1,6 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
-import { ratingSeries, statisticsOf } from './statistics';
+import { percentOf, ratingSeries, statisticsOf } from './statistics';
 
 const catalogue = fakeCatalogue(30);
 const fresh = fakePlayer(catalogue);
@@ -58,4 +58,8 @@ test('the weakest pattern needs five first tries and a failure among them', () =
     ['sacrifice', 9, 10],
     ['backRankMate', 0, 5],
   ]);
+});
+
+test('a share is 100% only when it is all, and 0% only when it is none', () => {
+  expect([0, 1, 578, 866, 867].map((part) => percentOf(part, 867))).toEqual([0, 1, 67, 99, 100]);
 });

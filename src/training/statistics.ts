@@ -61,6 +61,12 @@ function median(values: readonly number[]): number | undefined {
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 }
 
+/** Only all is 100, and only none is 0. */
+export function percentOf(part: number, whole: number): number {
+  const percent = (100 * part) / whole;
+  return Number.isInteger(percent) ? percent : Math.min(99, Math.max(1, Math.round(percent)));
+}
+
 function accuracyOf({ tried, solved }: Omit<Accuracy, 'accuracy'>): Accuracy {
   return { tried, solved, accuracy: tried === 0 ? 0 : solved / tried };
 }

@@ -1,5 +1,6 @@
 import { type Puzzle, type Theme, THEMES } from '../catalogue/puzzle';
-import { nearestInGroup } from './nearest';
+import { deal } from './deal';
+import { isBeginner, nearestFew, withStatus } from './nearest';
 import type { Player } from './player';
 import { countsOf, type Progress } from './progress';
 import { isUnseen } from './puzzleProgress';
@@ -10,7 +11,7 @@ export type TestSize = (typeof TEST_SIZES)[number];
 
 const MISTAKES_FOR_A_TEST = 5;
 /** New puzzles come from this many per theme around the rating, so that a score says something. */
-const CANDIDATES_PER_THEME = 200;
+const CANDIDATES_PER_THEME = 60;
 
 export interface TestRequest {
   readonly source: TestSource;
@@ -44,16 +45,6 @@ export function previewTest({ profile, progress }: Player, request: TestRequest)
   return unseen === 0 ? { size: 0, problem: 'noNewPuzzles' } : { size: Math.min(request.size, unseen) };
 }
 
-/** Takes a random puzzle out of each pile in turn. The piles must hold `size` between them. */
-function deal(piles: readonly Puzzle[][], size: number, random: () => number): Puzzle[] {
-  const dealt: Puzzle[] = [];
-  for (let turn = Math.floor(random() * piles.length); dealt.length < size; turn++) {
-    const pile = piles[turn % piles.length];
-    dealt.push(...pile.splice(Math.floor(random() * pile.length), 1));
-  }
-  return dealt;
-}
-
 export function testOf(source: TestSource, puzzles: readonly Puzzle[]): RunRequest<'test'> {
   return {
     kind: 'test',
@@ -76,7 +67,12 @@ export function drawTest(
     request.source === 'mistakes'
       ? [progress.mistakes.map((mistake) => mistake.puzzle)]
       : chosenThemes(request).map((theme) =>
-          nearestInGroup(progress, { level: profile.level, theme }, isUnseen, CANDIDATES_PER_THEME),
+          nearestFew(
+            progress,
+            withStatus(progress, { level: profile.level, theme }, isUnseen),
+            CANDIDATES_PER_THEME,
+          ),
         );
-  return testOf(request.source, deal(piles, size, random));
+  const puzzles = deal(piles, size, random);
+  return testOf(request.source, isBeginner(progress) ? nearestFew(progress, puzzles, size) : puzzles);
 }

@@ -1,4 +1,13 @@
+import type { Attempt } from '../../training/attempt';
 import type { Feature } from '../feature';
 import { resultsLocales } from './locales';
+import { SecondLookScreen } from './screens/SecondLookScreen';
 
-export const results: Feature = { locales: resultsLocales };
+declare module '../../navigation/routes' {
+  interface Routes {
+    /** `context` names the list that the attempts come from. */
+    SecondLook: { attempts: readonly Attempt[]; index: number; context: string };
+  }
+}
+
+export const results: Feature = { locales: resultsLocales, boardScreens: { SecondLook: SecondLookScreen } };

@@ -6,7 +6,6 @@ import type { Feature } from '../feature';
 import { testsLocales } from './locales';
 import { TestBuilderScreen } from './screens/TestBuilderScreen';
 import { TestHistoryScreen } from './screens/TestHistoryScreen';
-import { TestReviewScreen } from './screens/TestReviewScreen';
 import { TestRunnerScreen } from './screens/TestRunnerScreen';
 import { TestSummaryScreen } from './screens/TestSummaryScreen';
 
@@ -15,7 +14,6 @@ declare module '../../navigation/routes' {
     TestBuilder: { source: TestSource };
     TestRunner: { runId: string };
     TestSummary: { runId: string };
-    TestReview: { runId: string; index: number };
     TestHistory: undefined;
   }
 }
@@ -23,7 +21,7 @@ declare module '../../navigation/routes' {
 export const tests: Feature = {
   locales: testsLocales,
   screens: { TestBuilder: TestBuilderScreen, TestSummary: TestSummaryScreen, TestHistory: TestHistoryScreen },
-  boardScreens: { TestRunner: TestRunnerScreen, TestReview: TestReviewScreen },
+  boardScreens: { TestRunner: TestRunnerScreen },
   homeRows: [{ applies: ({ player }) => openTest(player.runs) !== undefined, Row: ResumeTestRow }],
   homeCard: TestsCard,
 };

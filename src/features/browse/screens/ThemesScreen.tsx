@@ -2,36 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LEVELS, themesAt } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
-import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useStartPractice } from '../../practice/useStartPractice';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
-import { useSkin } from '../../../theme/skin';
-import { continuation } from '../../../training/continue';
+import { placeOnMap } from '../../../training/continue';
 import { countsOf } from '../../../training/progress';
-import { toPoints } from '../../../training/rating';
+import { AtMyRating } from '../components/AtMyRating';
 import { bandOf, LevelSection } from '../components/LevelSection';
 import { ThemeCard } from '../components/ThemeCard';
 
 export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
-  const skin = useSkin();
   const formats = useFormats();
   const { setLevel } = useActions();
   const player = useShownPlayer();
-  const startPractice = useStartPractice(player);
   const {
     profile: { name, level },
     progress,
   } = player;
-  const next = continuation(player);
   return (
     <Screen top={<TitleBar overline={`${name} · ${formats.rating(progress.rating)}`} title={t('themes')} />}>
       <LevelSection rating={progress.rating}>
@@ -47,25 +40,15 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
             </>
           )}
         </Segmented>
-        <Row
-          leading={<IconTile icon="locate" accent={skin.actionInk} />}
-          title={t('atMyRating.title')}
-          caption={t('atMyRating.caption', { rating: Math.round(toPoints(progress.rating)) })}
-          testID="at-my-rating"
-          onPress={() => startPractice({ kind: 'atMyRating' })}
-        />
       </LevelSection>
+      <AtMyRating player={player} />
       <Section label={t(`common:levels.${level}`)} note={t('solvedOf', { ...countsOf(progress, level) })}>
         {themesAt(level).map((theme) => (
           <ThemeCard
             key={theme}
             theme={theme}
             counts={countsOf(progress, level, theme)}
-            nextNumber={
-              next?.source.kind === 'map' && next.puzzle.theme === theme
-                ? next.puzzle.indexInGroup
-                : undefined
-            }
+            nextNumber={placeOnMap(player, { level, theme })?.indexInGroup}
             onPress={() => navigation.navigate('PuzzleMap', { level, theme })}
           />
         ))}

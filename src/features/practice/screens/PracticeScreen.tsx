@@ -1,55 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { remark } from '../../../components/Remark';
+import type { Puzzle } from '../../../catalogue/puzzle';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useApp, useLiveState } from '../../../state/useApp';
+import { useActions, useApp } from '../../../state/useApp';
 import { nextPuzzle } from '../../../training/next';
-import { SolveView } from '../../solve/components/SolveView';
-import { useSession } from '../../solve/useSession';
-
-const SCREEN_OF_PLACE = {
-  mistakes: 'Mistakes',
-  review: 'Home',
-  atMyRating: 'Themes',
-  pattern: 'Progress',
-} as const;
+import { Trainer } from '../../solve/components/Trainer';
+import type { Way } from '../../solve/way';
+import { useSource } from '../useSource';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): ReactNode {
-  const { t } = useTranslation(['solve', 'common', 'practice']);
+  const { t } = useTranslation(['practice', 'common']);
   const { puzzleId, source } = route.params;
-  const liveState = useLiveState();
-  const firstPuzzle = useApp((state) => state.catalogue.find(puzzleId));
-  const [session, open] = useSession(firstPuzzle, { kind: 'practice', source });
-  const { puzzle } = session;
-
-  const openNext = (): void => {
-    const { player, clock } = liveState.getState();
-    const next = player && nextPuzzle(player, source, clock.now(), puzzle);
-    if (next) open(next);
-    else remark(t(`practice:noneLeft.${source.kind}`));
+  const { name, returnLabel, returnThere } = useSource(source);
+  const { rememberPuzzle } = useActions();
+  const clock = useApp((state) => state.clock);
+  const first = useApp((state) => state.catalogue.find(puzzleId));
+  const way: Way<Puzzle> = {
+    rules: { rated: true, hints: true },
+    allowsRetry: true,
+    next: (player, after) => nextPuzzle(player, source, clock.now(), after),
+    heading({ level, indexInGroup }) {
+      const number = t('common:puzzleNumber', { number: indexInGroup });
+      // A short phone shows only the title, so that is where a drill is named.
+      return source.kind === 'map'
+        ? { context: t(`common:levels.${level}`), title: number }
+        : { context: number, title: name };
+    },
+    onOpen: (puzzle) => rememberPuzzle(puzzle, source),
+    exit: { label: returnLabel, icon: 'grid-outline', onPress: returnThere },
+    ending: {
+      label: t('finish'),
+      onPress: (made) => navigation.replace('PracticeSummary', { source, made }),
+    },
   };
-  const returnToPlace = (): void => {
-    if (source.kind === 'map') navigation.popTo('PuzzleMap', { level: source.level, theme: source.theme });
-    else navigation.popTo(SCREEN_OF_PLACE[source.kind]);
-  };
-
-  return (
-    <SolveView
-      session={session}
-      context={t(`common:levels.${puzzle.level}`)}
-      title={t('common:puzzleNumber', { number: puzzle.indexInGroup })}
-      exits={{
-        primary: { label: t('next'), icon: 'arrow-forward', testID: 'solve-next', onPress: openNext },
-        others: [
-          { label: t('retry'), icon: 'refresh', testID: 'solve-retry', onPress: () => open(puzzle) },
-          {
-            label: t(`practice:backTo.${source.kind}`),
-            icon: 'grid-outline',
-            testID: 'solve-back',
-            onPress: returnToPlace,
-          },
-        ],
-      }}
-    />
-  );
+  return <Trainer way={way} first={first} />;
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
 import { size } from '../../../theme/tokens';
-import type { Accuracy } from '../../../training/statistics';
+import { type Accuracy, percentOf } from '../../../training/statistics';
 
 interface Props extends Accuracy {
   readonly name: string;
@@ -26,7 +26,7 @@ export function AccuracyLine({ name, note, color, tried, solved, accuracy }: Pro
           {note ? `${note} · ${count}` : count}
         </AppText>
         <AppText variant="figure" style={styles.percent}>
-          {tried > 0 ? t('percent', { value: Math.round(accuracy * 100) }) : '–'}
+          {tried > 0 ? t('percent', { value: percentOf(solved, tried) }) : '–'}
         </AppText>
       </View>
       <Meter parts={[{ share: accuracy, color }]} />

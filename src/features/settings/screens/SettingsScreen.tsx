@@ -7,20 +7,27 @@ import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
+import { SizeChoice } from '../../../components/SizeChoice';
 import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions, useApp } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
-import { APPEARANCES, INPUT_MODES, NOTATIONS } from '../../../training/settings';
+import { APPEARANCES, INPUT_MODES, NOTATIONS, TODAY_SIZES } from '../../../training/settings';
 import { ChoiceSection } from '../components/ChoiceSection';
 
-const SWITCHES = [
-  { setting: 'coordinates', icon: 'grid-outline', tint: 'M2' },
-  { setting: 'sound', icon: 'volume-medium-outline', tint: 'M4' },
-  { setting: 'autoFlip', icon: 'swap-vertical', tint: 'M1' },
-] as const;
+const SWITCHES = {
+  board: [
+    { setting: 'coordinates', icon: 'grid-outline', tint: 'M2' },
+    { setting: 'sound', icon: 'volume-medium-outline', tint: 'M4' },
+    { setting: 'autoFlip', icon: 'swap-vertical', tint: 'M1' },
+  ],
+  solving: [
+    { setting: 'autoNext', icon: 'play-forward-outline', tint: 'M3' },
+    { setting: 'hideFigures', icon: 'eye-off-outline', tint: 'M5P' },
+  ],
+} as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation('settings');
@@ -28,24 +35,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { changeSettings, setAppearance } = useActions();
   const appearance = useApp((state) => state.appearance);
   const { profile, settings } = useShownPlayer();
+  const switchesOf = (group: keyof typeof SWITCHES): ReactNode => (
+    <Section label={t(group)}>
+      {SWITCHES[group].map(({ setting, icon, tint }) => (
+        <Row
+          key={setting}
+          role="switch"
+          aria-checked={settings[setting]}
+          testID={`setting-${setting}`}
+          leading={<IconTile icon={icon} accent={skin.themeAccent[tint]} />}
+          title={t(`${setting}.title`)}
+          caption={t(`${setting}.caption`)}
+          onPress={() => changeSettings({ [setting]: !settings[setting] })}
+        >
+          <Toggle on={settings[setting]} />
+        </Row>
+      ))}
+    </Section>
+  );
   return (
     <Screen top={<TitleBar overline={t('overline', { name: profile.name })} title={t('title')} />}>
-      <Section label={t('board')}>
-        {SWITCHES.map(({ setting, icon, tint }) => (
-          <Row
-            key={setting}
-            role="switch"
-            aria-checked={settings[setting]}
-            testID={`setting-${setting}`}
-            leading={<IconTile icon={icon} accent={skin.themeAccent[tint]} />}
-            title={t(`${setting}.title`)}
-            caption={t(`${setting}.caption`)}
-            onPress={() => changeSettings({ [setting]: !settings[setting] })}
-          >
-            <Toggle on={settings[setting]} />
-          </Row>
-        ))}
-      </Section>
+      {switchesOf('board')}
       <Section label={t('notation.label')}>
         <Segmented
           label={t('notation.label')}
@@ -72,6 +82,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         nameOf={(input) => t(`input.${input}`)}
         value={settings.input}
         onChange={(input) => changeSettings({ input })}
+      />
+      {switchesOf('solving')}
+      <SizeChoice
+        label={t('todaySize')}
+        testID="today-size"
+        options={TODAY_SIZES}
+        value={settings.todaySize}
+        onChange={(todaySize) => changeSettings({ todaySize })}
       />
       <ChoiceSection
         label={t('appearance.label')}

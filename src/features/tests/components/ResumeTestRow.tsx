@@ -7,7 +7,7 @@ import type { Player } from '../../../training/player';
 import { openTest } from '../../../training/tests';
 
 export function ResumeTestRow({ player }: { readonly player: Player }): ReactNode {
-  const { t } = useTranslation('tests');
+  const { t } = useTranslation(['tests', 'results']);
   const skin = useSkin();
   const navigation = useNavigation();
   const test = openTest(player.runs);
@@ -17,7 +17,10 @@ export function ResumeTestRow({ player }: { readonly player: Player }): ReactNod
       icon="clipboard-outline"
       accent={skin.cardAccent.tests}
       title={t('resume')}
-      caption={t('position', { number: test.answers.length + 1, size: test.plan.puzzleIds.length })}
+      caption={t('results:puzzleInRun', {
+        number: test.answers.length + 1,
+        size: test.plan.puzzleIds.length,
+      })}
       testID="test-resume"
       onPress={() => navigation.navigate('TestRunner', { runId: test.plan.id })}
     />

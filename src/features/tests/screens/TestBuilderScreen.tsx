@@ -6,8 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ask } from '../../../components/Dialog';
 import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
-import { Segmented } from '../../../components/Segmented';
+import { SizeChoice } from '../../../components/SizeChoice';
 import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
@@ -99,21 +98,13 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
           onChange={(themes) => setRequest({ ...request, themes })}
         />
       )}
-      <Section label={t('size')}>
-        <Segmented
-          label={t('size')}
-          testID="size"
-          options={TEST_SIZES}
-          value={request.size}
-          onChange={(chosen) => setRequest({ ...request, size: chosen })}
-        >
-          {(option, tone) => (
-            <AppText variant="figure" tone={tone}>
-              {option}
-            </AppText>
-          )}
-        </Segmented>
-      </Section>
+      <SizeChoice
+        label={t('size')}
+        testID="size"
+        options={TEST_SIZES}
+        value={request.size}
+        onChange={(chosen) => setRequest({ ...request, size: chosen })}
+      />
     </Screen>
   );
 }

@@ -1,26 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mateLength } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
-import { STATUS_ICONS } from '../../../components/statusIcons';
-import { IconTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import { TrendPill } from '../../../components/TrendPill';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSkin } from '../../../theme/skin';
 import { radius, space } from '../../../theme/tokens';
-import { useApp } from '../../../state/useApp';
 import { scoreOf } from '../../../training/attempt';
+import { ResultList } from '../../results/components/ResultList';
 import { RunStrip } from '../../results/components/RunStrip';
 import { useRun } from '../../results/useRun';
 
@@ -29,17 +24,17 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
   const skin = useSkin();
   const formats = useFormats();
   const test = useRun(route.params.runId);
-  const catalogue = useApp((state) => state.catalogue);
+  const isFromHistory = navigation.getState().routes.some(({ name }) => name === 'TestHistory');
   const score = scoreOf(test.answers);
   return (
     <Screen
       top={<TitleBar overline={formats.dateAndTime(test.plan.createdAt)} title={t('summary.title')} />}
       footer={
         <Button
-          label={t('summary.done')}
+          label={t('common:done')}
           icon="checkmark"
           testID="summary-done"
-          onPress={() => navigation.popTo('Home')}
+          onPress={() => navigation.popTo(isFromHistory ? 'TestHistory' : 'Home')}
         />
       }
     >
@@ -63,26 +58,12 @@ export function TestSummaryScreen({ navigation, route }: ScreenProps<'TestSummar
           {score.ratingDelta !== undefined && <TrendPill change={score.ratingDelta} />}
         </View>
       </Card>
-      <Section label={t('common:puzzles', { count: test.answers.length })} note={t('summary.reviewHint')}>
-        {test.answers.map(({ puzzleId, result, activeMs, rated, ratingDelta }, index) => {
-          const puzzle = catalogue.find(puzzleId);
-          if (!puzzle) return null;
-          const solved = result === 'solved';
-          const status = solved ? 'solved' : 'failed';
-          const facts = [t(`common:status.${status}`), stopwatchText(activeMs)];
-          if (rated) facts.push(formats.ratingChange(ratingDelta, !solved));
-          return (
-            <Row
-              key={puzzle.id}
-              leading={<IconTile icon={STATUS_ICONS[status]} accent={skin.status[status].ink} />}
-              title={`${t('common:mateIn', { length: mateLength(puzzle) })} · ${t('common:puzzleNumber', { number: puzzle.indexInGroup })}`}
-              caption={facts.join(' · ')}
-              testID="test-answer"
-              onPress={() => navigation.navigate('TestReview', { runId: test.plan.id, index })}
-            />
-          );
-        })}
-      </Section>
+      <ResultList
+        label={t('common:puzzles', { count: test.answers.length })}
+        attempts={test.answers}
+        context={t('test')}
+        testID="test-answer"
+      />
     </Screen>
   );
 }
