@@ -72,7 +72,7 @@ function checkSentence(cast: Cast): string {
   return voice.say('mate.doubleCovering', { pieces, squares: voice.squares(held) });
 }
 
-/** Every square still has its piece, with one verb for all: "the bishop covers d7; the knight e7; c7 is blocked". */
+/** Every square still has its piece, in one sentence: "the bishop covers d7; c7 is blocked". */
 function terseSentence({ voice, nameOf, blockers }: Cast, duties: readonly Duty[]): string {
   const clauses = duties.map((duty, index) => {
     const values = { piece: nameOf(duty.piece), squares: voice.squares(squaresHeld(duty)) };
