@@ -12,14 +12,16 @@ import { results } from './results/feature';
 import { settings } from './settings/feature';
 import { solve } from './solve/feature';
 import { tests } from './tests/feature';
+import { today } from './today/feature';
 
 /** In the order of their cards and rows on Home. */
-const ON_HOME: readonly Feature[] = [browse, mistakes, tests, practice, learn, progress];
+const ON_HOME: readonly Feature[] = [browse, mistakes, tests, today, learn, progress];
 
 export const FEATURES: readonly Feature[] = [
   homeFor(ON_HOME),
   ...ON_HOME,
   coach,
+  practice,
   profiles,
   recovery,
   results,

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import type { IconName } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { Section } from '../../../components/Section';
+import { IconTile } from '../../../components/Tile';
+import { useSkin } from '../../../theme/skin';
+import { dayOf } from '../../../training/days';
+import { dueReviews } from '../../../training/progress';
+import type { OnHome } from '../../feature';
+import { isReadyForPuzzles } from '../../learn/standing';
+import { useLessonTitle } from '../../learn/useLessonTitle';
+import { lessonFor } from '../beginnersDay';
+
+export function Tomorrow({ player, today }: OnHome): ReactNode {
+  const { t } = useTranslation('today');
+  const skin = useSkin();
+  const titleOf = useLessonTitle();
+  const outlook = (): [icon: IconName, title: string, caption: string] => {
+    const lesson = isReadyForPuzzles(player) ? undefined : lessonFor(player);
+    if (lesson) return ['school-outline', titleOf(lesson), t('tomorrow.lesson')];
+    const count = dueReviews(player.progress, dayOf(today, 1)).length;
+    if (count > 0) return ['repeat', t('reviews', { count }), t('tomorrow.reviews')];
+    return ['sunny-outline', t('tomorrow.noReviews'), t('tomorrow.fresh')];
+  };
+  const [icon, title, caption] = outlook();
+  return (
+    <Section label={t('tomorrow.label')}>
+      <Card style={layout.roomyRow} testID="today-tomorrow">
+        <IconTile icon={icon} accent={skin.status.failedThenSolved.ink} />
+        <View style={layout.fill}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="caption" tone="inkSoft">
+            {caption}
+          </AppText>
+        </View>
+      </Card>
+    </Section>
+  );
+}
