@@ -17,7 +17,16 @@ export async function visitEveryScreen(app: Driver, look: (screen: string) => Pr
   await visit('level', 'back', 'home-level');
   await visit('mistakes', 'back', 'home-mistakes');
   await visit('progress', 'back', 'home-progress');
-  await visit('settings', 'back', 'home-settings');
+  await visit('learn', 'back', 'home-learn');
+  await visit('first steps', 'learn-first-steps');
+  await visit('tour', 'tour');
+  await visit('lesson picture', 'back', 'open-stalemate');
+  await visit('lesson question', 'lesson-next-0');
+  await visit('wrong answer', 'lesson-mate');
+  for (const [index, claim] of 'stalemate mate stalemate neither mate neither stalemate'.split(' ').entries())
+    await app.tap(`lesson-${claim}`, `lesson-next-${index + 1}`);
+  await visit('lesson summary');
+  await visit('settings', 'summary-done', 'back', 'back', 'home-settings');
   await visit('about', 'settings-about');
   await visit('licences', 'about-licences');
   await visit('test builder', 'back', 'back', 'back', 'home-tests');

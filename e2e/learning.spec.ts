@@ -9,7 +9,7 @@ test('a beginner is offered the tour, and then First steps, and may turn either 
   await app.tap('tour');
   await app.move(TOUR.mistake, 'mouse drag');
   await expect(app.get('lesson-note')).toHaveAccessibleName(/^One wrong move ends a puzzle/);
-  await app.tap('lesson-next', 'lesson-next', 'lesson-next');
+  await app.tap('tour-wrong', 'tour-coach', 'tour-stake');
   await app.move(exerciseOf(TOUR.exercise).moves[1]);
   await app.tap('summary-done', 'home-first-steps-decline');
   await app.page.reload();
@@ -19,14 +19,14 @@ test('a beginner is offered the tour, and then First steps, and may turn either 
 
 test("a pattern's lesson is unrated, and ends by offering its rated puzzles", async ({ ana }) => {
   await ana.page.context().setOffline(true);
-  await ana.tap('home-learn', 'open-backRankMate', 'lesson-next');
+  await ana.tap('home-learn', 'open-backRankMate', 'lesson-next-0');
   for (const step of stepsOf('backRankMate')) {
     if (step.kind === 'example') {
       await ana.tap(
         ...exerciseOf(step.exercise)
           .moves.slice(1)
           .map(() => 'solve-next'),
-        'lesson-next',
+        'lesson-next-1',
       );
     } else if (step.kind === 'exercise') {
       for (const move of solverTurns(exerciseOf(step.exercise).moves)) await ana.move(move);

@@ -8,7 +8,7 @@ const expectNote = (text: string) => expect(screen.getByTestId('lesson-note')).t
 test('a wrong answer is explained and tried again, and the lesson and its stars survive a kill', async () => {
   const { storage } = await launchPhone();
   await createProfile();
-  await press('home-learn', 'learn-first-steps', 'open-moveKing', 'lesson-next');
+  await press('home-learn', 'learn-first-steps', 'open-moveKing', 'lesson-next-0');
   await tapSquares('d4 d3');
   expectNote('The king may not go to d3: the rook on d8 would attack him there.');
   await press('lesson-again');
@@ -19,9 +19,9 @@ test('a wrong answer is explained and tried again, and the lesson and its stars 
   await launchPhone({ storage });
   await press('home-learn', 'learn-next', 'lesson-resume', 'lesson-hint', 'lesson-hint');
   expectNote('Move the king from g1 to h1.');
-  for (const move of ['g1 h1', 'g1 h2', 'h4 g3']) {
+  for (const [index, move] of ['g1 h1', 'g1 h2', 'h4 g3'].entries()) {
     await tapSquares(move);
-    await press('lesson-next');
+    await press(`lesson-next-${index + 2}`);
   }
   await tapSquares('e1 f1');
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useActions, usePlayer } from '../../state/useApp';
 import { type LessonId, stepsOf } from './course/course';
-import type { Step } from './course/lesson';
+import { isTask, type Step } from './course/lesson';
 import { starsFor, withStars } from './standing';
 
 interface Headway {
@@ -9,6 +9,8 @@ interface Headway {
   readonly at: number;
   /** The steps that drew a wrong answer. */
   readonly missed: readonly number[];
+  /** The step in hand has had its right answer. */
+  readonly isPassed?: boolean;
 }
 
 export interface OpenLesson extends Headway {
@@ -25,25 +27,22 @@ export function useLesson(id: LessonId): OpenLesson {
   const { savePart } = useActions();
   const steps = useMemo(() => stepsOf(id), [id]);
   const inHand = usePlayer((player) => player.lessonInHand);
-  const [{ at, missed }, goTo] = useState<Headway>({ at: 0, missed: [] });
+  const [{ at, missed, isPassed }, goTo] = useState<Headway>({ at: 0, missed: [] });
 
   const noteAnswer = (isRight: boolean): void => {
-    if (!isRight) {
-      const headway = { at, missed: [...new Set([...missed, at])] };
-      goTo(headway);
-      savePart('lessonInHand', () => ({ id, ...headway }));
-    } else if (at + 1 < steps.length) {
-      savePart('lessonInHand', () => ({ id, at: at + 1, missed: [...missed] }));
-    } else {
-      savePart('lessons', (lessons) => withStars(lessons, id, starsFor(missed.length)));
-      savePart('lessonInHand', () => null);
-    }
+    if (isPassed) return;
+    const nowMissed = isRight || missed.includes(at) ? [...missed] : [...missed, at];
+    const reached = isRight ? at + 1 : at;
+    const isOver = reached === steps.length;
+    goTo({ at, missed: nowMissed, isPassed: isRight });
+    if (isOver) savePart('lessons', (lessons) => withStars(lessons, id, starsFor(missed.length)));
+    savePart('lessonInHand', () => (isOver ? null : { id, at: reached, missed: nowMissed }));
   };
   const goOn = (): void => {
     // An exercise can also be passed by seeing its solution.
-    if (at + 1 === steps.length) noteAnswer(true);
+    if (isTask(steps[at])) noteAnswer(true);
     goTo({ at: at + 1, missed });
   };
   const left = inHand?.id === id && inHand.at < steps.length ? inHand : undefined;
-  return { steps, at, missed, left, goTo, goOn, noteAnswer };
+  return { steps, at, missed, isPassed, left, goTo, goOn, noteAnswer };
 }

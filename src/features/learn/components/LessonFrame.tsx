@@ -19,6 +19,8 @@ interface Props {
   readonly note: Note;
   readonly others?: readonly Action[];
   readonly main?: Action;
+  /** At the end of the title bar. */
+  readonly controls?: ReactNode;
 }
 
 /** A board with words under it, as pictures, questions and the tour show it. */
@@ -31,6 +33,7 @@ export function LessonFrame({
   note,
   others,
   main,
+  controls,
 }: Props): ReactNode {
   const { status, cardAccent } = useSkin();
   // A wrong answer costs nothing here, so it is amber and not red.
@@ -42,6 +45,7 @@ export function LessonFrame({
         <BoardHeader
           overline={heading.context}
           title={heading.title}
+          controls={controls}
           strip={heading.strip}
           emblem={<IconEmblem icon={icon} color={light ?? cardAccent.learn} />}
           headline={headline}

@@ -8,6 +8,7 @@ import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading, Way } from '../../solve/way';
 import { exerciseOf, type LessonId } from '../course/course';
 import { isTask } from '../course/lesson';
+import { isFirstStep } from '../firstSteps';
 import type { OpenLesson } from '../useLesson';
 import { useWords } from '../useWords';
 import { PictureView } from './PictureView';
@@ -23,7 +24,7 @@ interface Props {
 
 /** Shows the step in hand. Steps of one kind that follow each other share a board. */
 export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
-  const { t } = useTranslation('learn');
+  const { t } = useTranslation(['learn', 'coach']);
   const say = useWords();
   const { beginAttempt, recordAttempt } = useActions();
   const { steps, at, missed, left, goTo, goOn, noteAnswer } = lesson;
@@ -35,7 +36,13 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
     if (following.kind === 'example') return t('buttons.example');
     return t(!isTask(step) && isTask(following) ? 'buttons.nowYou' : 'buttons.next');
   };
-  const onward: Action = { label: label(), icon: 'arrow-forward', testID: 'lesson-next', onPress: goOn };
+  // An id for each step, so that a double tap cannot skip a picture.
+  const onward: Action = {
+    label: label(),
+    icon: 'arrow-forward',
+    testID: `lesson-next-${at}`,
+    onPress: goOn,
+  };
 
   switch (step.kind) {
     case 'picture': {
@@ -84,11 +91,15 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
     }
     case 'exercise': {
       const problem = exerciseOf(step.exercise);
+      const reminder = isFirstStep(id)
+        ? step.words && say(step.words)
+        : t(`coach:patterns.${id}.description`);
       const way: Way = {
         rules: RULES,
         allowsRetry: true,
         isLesson: true,
         heading: () => heading,
+        briefing: () => (reminder ? { label: t('picture.label'), text: reminder } : undefined),
         next: () => (following?.kind === 'exercise' ? exerciseOf(following.exercise) : undefined),
         onOpen: (opened) => opened === problem || goOn(),
         onResult: ({ result }) => noteAnswer(result === 'solved'),

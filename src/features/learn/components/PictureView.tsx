@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { parseFen } from '../../../chess/fen';
 import { parseLine } from '../../../chess/line';
 import { Color } from '../../../chess/piece';
+import { usePlayer } from '../../../state/useApp';
 import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading } from '../../solve/way';
 import type { PictureStep } from '../course/lesson';
@@ -21,6 +22,7 @@ interface Props {
 export function PictureView({ step, heading, onward, resume }: Props): ReactNode {
   const { t } = useTranslation(['learn', 'solve']);
   const say = useWords();
+  const autoFlip = usePlayer((player) => player.settings.autoFlip);
   const [played, setPlayed] = useState(0);
   const board = useMemo(() => {
     const { fen, shows, squares, arrows = [], line = [] } = step;
@@ -52,7 +54,8 @@ export function PictureView({ step, heading, onward, resume }: Props): ReactNode
       icon="eye-outline"
       headline={step.title ? say(step.title) : t('picture.title')}
       caption={t(`picture.${step.title ? (step.shows ?? 'look') : 'bare'}`)}
-      board={board}
+      // The words say which side is at the bottom, whatever the setting.
+      board={{ ...board, isFlipped: board.side === Color.Black && !autoFlip }}
       note={{ text: say(step.words), label: step.title ? undefined : t('picture.label') }}
       others={other && [other]}
       main={played < (step.line?.length ?? 0) ? stepOn : onward}

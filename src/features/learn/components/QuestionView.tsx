@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Color, COLOR_NAMES } from '../../../chess/piece';
+import { GlyphButton } from '../../../components/Button';
 import { mateNote } from '../../coach/ideas/mateNote';
 import type { Note } from '../../coach/note';
 import type { Action } from '../../solve/frame/ButtonRow';
@@ -44,14 +45,14 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
     const { isRight } = give(answer);
     onAnswer?.(isRight);
   };
-  const buttons = (): { others?: Action[]; main?: Action } => {
+  const buttons = (): { others?: Action[]; main?: Action; controls?: ReactNode } => {
     if (finding?.isRight) return { main: onward };
-    const hint: Action = {
+    const hint = {
       label: t('buttons.hint'),
       icon: 'bulb-outline',
       testID: 'lesson-hint',
       onPress: askHint,
-    };
+    } as const;
     if (ply) {
       return {
         others: [hint],
@@ -65,7 +66,8 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
     }));
     return claims.length === 1
       ? { others: [hint], main: { ...claims[0], label: t('buttons.itIsMate') } }
-      : { others: [hint, ...claims] };
+      : // Beside three answers, the hint would look like a fourth.
+        { others: claims, controls: <GlyphButton {...hint} /> };
   };
 
   const result = finding && (finding.isRight ? 'solved' : 'failed');

@@ -60,6 +60,8 @@ interface ExerciseStep {
   readonly kind: 'example' | 'exercise';
   /** The id of a bundled exercise, or a problem made for this lesson. */
   readonly exercise: string | Problem;
+  /** What to look for. In a pattern's lesson its description says that. */
+  readonly words?: Words;
 }
 
 export type Step = PictureStep | QuestionStep | ExerciseStep;
@@ -72,13 +74,13 @@ export function show(picture: Omit<PictureStep, 'kind'>): Step {
   return { kind: 'picture', ...picture };
 }
 
-export function solve(ids: readonly string[]): Step[] {
-  return ids.map((exercise) => ({ kind: 'exercise', exercise }));
+export function solve(exercises: readonly (string | Problem)[], words?: Words): Step[] {
+  return exercises.map((exercise) => ({ kind: 'exercise', exercise, words }));
 }
 
 /** For what games seldom give. `moves` begin with the set-up move. */
-export function compose(id: string, fen: string, moves: string): Step {
-  return { kind: 'exercise', exercise: { id, fen, moves: moves.split(' '), difficulty: 0 } };
+export function compose(id: string, fen: string, moves: string): Problem {
+  return { id, fen, moves: moves.split(' '), difficulty: 0 };
 }
 
 /** Whether the player has to answer it. */

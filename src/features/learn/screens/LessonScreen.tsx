@@ -14,13 +14,16 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
   const { t } = useTranslation('learn');
   const { id } = route.params;
   const lesson = useLesson(id);
-  const { steps, at, missed } = lesson;
+  const { steps, at, missed, isPassed } = lesson;
+  const reached = isPassed ? at + 1 : at;
   const context = isFirstStep(id)
     ? t('firstStepsPlace', { number: FIRST_STEPS.indexOf(id) + 1, whole: FIRST_STEPS.length })
     : t(NAMED_MATES.some((mate) => mate === id) ? 'namedMates' : 'ideas');
   const strip = (
     <StepStrip
-      steps={steps.map((_, index) => (missed.includes(index) ? 'failed' : index < at ? 'solved' : 'ahead'))}
+      steps={steps.map((_, index) =>
+        missed.includes(index) ? 'failed' : index < reached ? 'solved' : 'ahead',
+      )}
       label={t('step', { number: at + 1, whole: steps.length })}
     />
   );

@@ -94,7 +94,7 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactNode {
       caption={t(`tour.${name}.caption`)}
       board={{ side: Color.White, ...boards[name] }}
       note={name === 'coach' ? explanation : { text: t(`tour.${name}.words`, facts) }}
-      main={{ label: t('buttons.next'), icon: 'arrow-forward', testID: 'lesson-next', onPress: goOn }}
+      main={{ label: t('buttons.next'), icon: 'arrow-forward', testID: `tour-${name}`, onPress: goOn }}
     />
   );
 }

@@ -12,6 +12,15 @@ export const GAME_OVER: Record<FirstStep<'gameOver'>, readonly Step[]> = {
         es: 'El rey está en jaque y las negras no pueden moverlo, ni capturar, ni tapar. Es *jaque mate*. ¡Ganan las blancas!',
       },
     }),
+    show({
+      fen: '3R2k1/5ppp/8/8/8/8/8/6K1 b - -',
+      shows: 'mate',
+      title: { en: 'Read the marks', es: 'Lee las marcas' },
+      words: {
+        en: 'A *little rook* shows that the rook covers that square: it attacks it. A *cross* shows that the king’s own piece is in the way.',
+        es: 'Una *torrecita* indica que la torre controla esa casilla: la ataca. Una *cruz* indica que al rey le estorba una pieza suya.',
+      },
+    }),
     ask('mateOrNot', '3R2k1/5pp1/7p/8/8/8/8/6K1 b - -'),
     ask('mateOrNot', '4k3/4Q3/4K3/8/8/8/8/8 b - -'),
     ask('mateOrNot', '4R1k1/5ppp/8/2b5/8/8/8/7K b - -'),

@@ -8,8 +8,8 @@ export const MATE_IN_ONE: Record<FirstStep<'mateInOne'>, readonly Step[]> = {
       shows: 'mate',
       title: { en: 'Along the edge', es: 'Por el borde' },
       words: {
-        en: 'The rook checks along the *edge*, and the white king shuts the way out. The small pictures show who guards each square.',
-        es: 'La torre da jaque por el *borde* y el rey blanco cierra la salida. Los dibujitos indican quién vigila cada casilla.',
+        en: 'The rook checks along the *edge*, and the white king shuts the way out. See how the two kings stand face to face.',
+        es: 'La torre da jaque por el *borde* y el rey blanco cierra la salida. Fíjate: los dos reyes están frente a frente.',
       },
     }),
     ask('mate', '2k5/8/2K5/8/8/8/8/7R w - -'),
@@ -34,7 +34,7 @@ export const MATE_IN_ONE: Record<FirstStep<'mateInOne'>, readonly Step[]> = {
       shows: 'mate',
       title: { en: 'The queen’s kiss', es: 'El beso de la dama' },
       words: {
-        en: 'The queen stands *right next to* the king and guards all his squares. He cannot take her, because her own king protects her.',
+        en: 'The queen stands *right next to* the king and covers all his squares. He cannot take her, because her own king protects her.',
         es: 'La dama se pone *pegada* al rey y le quita todas las casillas. Él no puede capturarla, porque la defiende el rey blanco.',
       },
     }),
@@ -57,8 +57,8 @@ export const MATE_IN_ONE: Record<FirstStep<'mateInOne'>, readonly Step[]> = {
       shows: 'mate',
       title: { en: 'Down the diagonal', es: 'Por la diagonal' },
       words: {
-        en: 'A bishop only attacks squares of *one colour*. It can give mate when the king’s other squares are guarded or full.',
-        es: 'El alfil solo ataca casillas de *un color*. Da mate cuando las demás casillas del rey están vigiladas u ocupadas.',
+        en: 'A bishop only attacks squares of *one colour*. It can give mate when the king’s other squares are covered or full.',
+        es: 'El alfil solo ataca casillas de *un color*. Da mate cuando las demás casillas del rey están controladas u ocupadas.',
       },
     }),
     ask('mate', 'k1K5/p7/8/8/8/8/8/5B2 w - -'),

@@ -18,7 +18,10 @@ export const MATE_IN_TWO: Record<FirstStep<'mateInTwo'>, readonly Step[]> = {
       en: 'The king had to step back. Now *finish* the job.',
       es: 'El rey ha tenido que retroceder. Ahora, *remata*.',
     }),
-    ...solve(['9hzt6s7y', 'rak8ssxq', '5argl0ea', 'otgh6gsc', 'i6oxm0zf']),
+    ...solve(['9hzt6s7y', 'rak8ssxq', '5argl0ea', 'otgh6gsc', 'i6oxm0zf'], {
+      en: 'Find a check that leaves Black *only one answer*. Then give mate.',
+      es: 'Busca un jaque que deje a las negras *una sola respuesta*. Después, da mate.',
+    }),
   ],
   giveToMate: [
     show({
@@ -35,7 +38,10 @@ export const MATE_IN_TWO: Record<FirstStep<'mateInTwo'>, readonly Step[]> = {
       en: 'Black took your queen. Show why that was *your plan*.',
       es: 'Las negras han capturado tu dama. Demuestra que ese era *tu plan*.',
     }),
-    ...solve(['xwyghb15', '79dm8n3b', 'h11o6wum', 'zhy3hpem']),
+    ...solve(['xwyghb15', '79dm8n3b', 'h11o6wum', 'zhy3hpem'], {
+      en: 'Try a check even if Black can *take* your piece. What could you do next?',
+      es: 'Prueba un jaque aunque te puedan *capturar* la pieza. ¿Qué harías después?',
+    }),
   ],
   closeTheDoor: [
     show({
@@ -45,7 +51,7 @@ export const MATE_IN_TWO: Record<FirstStep<'mateInTwo'>, readonly Step[]> = {
       shows: 'mateInTwo',
       title: { en: 'No check yet', es: 'Todavía sin jaque' },
       words: {
-        en: 'If you check now, the king runs away. First take his *way out* from him with a quiet move. Mate comes next.',
+        en: 'If you check now, the king runs away. First shut his *way out* with a quiet move. Mate comes next.',
         es: 'Si das jaque ahora, el rey se escapa. Primero quítale la *salida* con una jugada tranquila. El mate viene después.',
       },
     }),
@@ -53,10 +59,18 @@ export const MATE_IN_TWO: Record<FirstStep<'mateInTwo'>, readonly Step[]> = {
       en: 'The door is shut. *Now* give check.',
       es: 'La puerta está cerrada. *Ahora sí*: da jaque.',
     }),
-    compose('doorOfTheQueen', '5k2/1Q6/8/4K3/8/8/8/8 b - -', 'f8g8 e5f6 g8h8 b7g7'),
-    compose('doorOfTheKing', '6k1/2R5/8/5K2/8/8/8/8 b - -', 'g8h8 f5g6 h8g8 c7c8'),
-    compose('doorOfTheKnight', '7k/R7/1p6/8/4N3/8/8/6K1 b - -', 'b6b5 e4f6 b5b4 a7h7'),
-    compose('doorOfTheRook', '3k4/8/3K4/8/8/8/8/1R6 b - -', 'd8e8 b1f1 e8d8 f1f8'),
+    ...solve(
+      [
+        compose('doorOfTheQueen', '5k2/1Q6/8/4K3/8/8/8/8 b - -', 'f8g8 e5f6 g8h8 b7g7'),
+        compose('doorOfTheKing', '6k1/2R5/8/5K2/8/8/8/8 b - -', 'g8h8 f5g6 h8g8 c7c8'),
+        compose('doorOfTheKnight', '7k/R7/1p6/8/4N3/8/8/6K1 b - -', 'b6b5 e4f6 b5b4 a7h7'),
+        compose('doorOfTheRook', '3k4/8/3K4/8/8/8/8/1R6 b - -', 'd8e8 b1f1 e8d8 f1f8'),
+      ],
+      {
+        en: 'Do not check yet. Find the *quiet move* that takes away the king’s way out.',
+        es: 'No des jaque todavía. Busca la *jugada tranquila* que le quita la salida al rey.',
+      },
+    ),
   ],
   readyForPuzzles: [
     show({
@@ -69,6 +83,9 @@ export const MATE_IN_TWO: Record<FirstStep<'mateInTwo'>, readonly Step[]> = {
         es: 'Antes de mover, imagínalo *todo*. Aquí la dama da jaque, el caballo la captura y la torre da mate en d8.',
       },
     }),
-    ...solve(['qpdsel6q', '5fcju8jt', 'p7aelwiy', 'nrdtwq93', 'nviis8h4', '2skc23a9']),
+    ...solve(['qpdsel6q', '5fcju8jt', 'p7aelwiy', 'nrdtwq93', 'nviis8h4', '2skc23a9'], {
+      en: 'This is like a real puzzle. Which *colour* are you? Is it mate in *1* or in *2*?',
+      es: 'Esto ya es como un problema de verdad. ¿Qué *color* llevas? ¿Es mate en *1* o en *2*?',
+    }),
   ],
 };

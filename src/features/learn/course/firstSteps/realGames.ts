@@ -22,7 +22,10 @@ export const REAL_GAMES: Record<FirstStep<'realGames'>, readonly Step[]> = {
         es: 'Esta jugada se escribe <plain>Qxf7#</plain>: la pieza y la casilla a la que va. La *x* es captura, *+* es jaque y *#* es mate.',
       },
     }),
-    ...solve(['ddskpofb', 'tmv3pd9w', 'qb6tjrd2', 'q14gx1lx', '6ve84d8w', 'hq2qqpd5']),
+    ...solve(['ddskpofb', 'tmv3pd9w', 'qb6tjrd2', 'q14gx1lx', '6ve84d8w', 'hq2qqpd5'], {
+      en: 'Find the black king. Which *checks* do you have? Which one leaves him no way out?',
+      es: 'Busca el rey negro. ¿Qué *jaques* tienes? ¿Cuál lo deja sin salida?',
+    }),
   ],
   asBlack: [
     show({
@@ -35,6 +38,9 @@ export const REAL_GAMES: Record<FirstStep<'realGames'>, readonly Step[]> = {
         es: 'Ahora llevas las *negras* y el tablero está girado. Tus peones siguen avanzando hacia arriba. ¡Atrapa al *rey blanco*!',
       },
     }),
-    ...solve(['n8r91ra8', 'u1liz2yk', '214qsv1l', '1naa1jnm', '2t1oao8i', 'c152o0tj']),
+    ...solve(['n8r91ra8', 'u1liz2yk', '214qsv1l', '1naa1jnm', '2t1oao8i', 'c152o0tj'], {
+      en: 'You have the *black* pieces. Find the white king, and give him mate.',
+      es: 'Llevas las piezas *negras*. Busca el rey blanco y dale mate.',
+    }),
   ],
 };
