@@ -5,7 +5,7 @@ import { capturedBy } from '../rules';
 import { lengthOf, makeProvers } from './prover';
 import { findReply } from './reply';
 import { MOST_NODES, type Sliced } from './slices';
-import { type Trade, tradeBetween } from './trade';
+import { afterRecaptures, type Trade, tradeBetween } from './trade';
 
 interface OwnLine {
   /** From the same position as `solution`. It has left the solution, and ends with the player's move. */
@@ -27,8 +27,8 @@ export interface PlayedOn {
   /** The player is proved to mate in so many moves after the reply. */
   readonly playerMatesIn?: number;
   readonly isRecapture: boolean;
-  /** For the player's side, from where the line left the solution up to the reply. */
-  readonly trade: Trade;
+  /** The player's, since the line left the solution. Absent while they have yet to take back. */
+  readonly trade?: Trade;
 }
 
 type Outlook = Pick<PlayedOn, 'sequel' | 'isWithheld' | 'appMatesIn' | 'playerMatesIn'>;
@@ -44,6 +44,10 @@ function* searchedReply({ after }: Ply): Sliced<Outlook> {
   if (!hasLegalMove(after)) return { sequel: [] };
   const { ply, matesIn, matedIn } = yield* findReply(after);
   return { sequel: [ply], appMatesIn: matesIn || undefined, playerMatesIn: matedIn || undefined };
+}
+
+function canBeTakenBack({ before, move, after }: Ply): boolean {
+  return capturedBy(before, move) !== 0 && afterRecaptures(after, toOf(move)) !== after;
 }
 
 function isSameMove(first: Ply, second: Ply): boolean {
@@ -68,6 +72,7 @@ export function* playOn({ line, solution, isSolutionKnown }: OwnLine): Sliced<Pl
   const isSecret = (ply: Ply): boolean => secrets.some((secret) => isSameMove(secret, ply));
   const sequel = found.sequel.some(isSecret) ? found.sequel.slice(0, 1) : found.sequel;
   const outlook: Outlook = sequel.some(isSecret) ? { sequel: [], isWithheld: true } : { ...found, sequel };
+  const reply: Ply | undefined = outlook.sequel[0];
   return {
     ...outlook,
     played,
@@ -75,6 +80,9 @@ export function* playOn({ line, solution, isSolutionKnown }: OwnLine): Sliced<Pl
       previous !== undefined &&
       capturedBy(previous.before, previous.move) !== 0 &&
       toOf(previous.move) === toOf(played.move),
-    trade: tradeBetween(line[fork].before, (outlook.sequel[0] ?? played).after, played.before.turn),
+    trade:
+      reply && canBeTakenBack(reply)
+        ? undefined
+        : tradeBetween(line[fork].before, (reply ?? played).after, played.before.turn),
   };
 }

@@ -1,10 +1,10 @@
 import { squaresBetween } from '../geometry';
+import { matesInOne } from '../ideas/lookahead';
 import { makePly, type Ply } from '../line';
-import { checkMates } from '../mateInOne';
 import { MateSearch } from '../mateSearch';
 import { fromOf, toOf } from '../move';
 import { type Role, roleOf } from '../piece';
-import { attackersOf, capturedBy, checkingMoves, legalMoves } from '../rules';
+import { attackersOf, capturedBy, legalMoves } from '../rules';
 import type { Square } from '../square';
 import { pinnerOf } from './pins';
 
@@ -33,9 +33,7 @@ export function threatensMate({ after }: Ply, movesLeft: number): boolean {
 /** The mates that a quiet move would give with one more move. */
 export function matesThreatened({ after }: Ply): Ply[] {
   const position = after.afterPass();
-  return checkingMoves(position)
-    .filter((check) => checkMates(position, check))
-    .map((mate) => makePly(position, mate));
+  return matesInOne(position).map((mate) => makePly(position, mate));
 }
 
 function standsBetween({ move }: Ply, from: Square, to: Square): boolean {

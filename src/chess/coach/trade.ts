@@ -1,8 +1,8 @@
-import { checkMates } from '../mateInOne';
+import { matesInOne } from '../ideas/lookahead';
 import { type Move, toOf } from '../move';
 import { type Color, makePiece, opposite, Role } from '../piece';
 import type { Position } from '../position';
-import { capturedBy, checkingMoves, legalMoves, materialLead, squaresOf } from '../rules';
+import { capturedBy, legalMoves, materialLead, squaresOf } from '../rules';
 import type { Square } from '../square';
 import { exchangeGain, pointsTaken } from './material';
 
@@ -37,10 +37,6 @@ export function tradeBetween(start: Position, end: Position, color: Color): Trad
   return { lost, won, hasPromotion, points: materialLead(end, color) - materialLead(start, color) };
 }
 
-function allowsMate(position: Position): boolean {
-  return checkingMoves(position).some((check) => checkMates(position, check));
-}
-
 /** The end of the exchange that wins most, if one wins `least` points without allowing mate in one. */
 function afterExchange(position: Position, moves: readonly Move[], least: number): Position | undefined {
   const best = moves
@@ -50,7 +46,7 @@ function afterExchange(position: Position, moves: readonly Move[], least: number
       return { move, after, gain: pointsTaken(position, move) - exchangeGain(after, toOf(move)) };
     })
     .sort((first, second) => second.gain - first.gain)
-    .find(({ after, gain }) => gain >= least && !allowsMate(after));
+    .find(({ after, gain }) => gain >= least && matesInOne(after).length === 0);
   return best && afterRecaptures(best.after, toOf(best.move));
 }
 

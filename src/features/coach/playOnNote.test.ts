@@ -55,3 +55,10 @@ test('a reply that belongs to a hidden solution is left for the player to find',
     ' | The best answer to Kd8 is a move of the solution. Can you find it for White?',
   );
 });
+
+test('material is not counted in the middle of an exchange', () => {
+  const doubledRooks = ['3r2k1/p4ppp/3b4/8/8/8/4RPPP/4R1K1 b - - 0 1', 'd6c7 e2e8 d8e8 e1e8'];
+  expect(noteOn(doubledRooks, 'd6c7 g2g3 c7b6 e2e3')).toBe(
+    'No quick mate | Black answers Bxe3. You can take back.',
+  );
+});

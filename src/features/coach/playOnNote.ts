@@ -6,7 +6,8 @@ import { isCheckmate, isStalemate } from '../../chess/rules';
 import { type Note, type NotePill, taggedMove } from './note';
 import { tradeWords } from './tradeWords';
 
-function materialSoFar(t: TFunction<'coach'>, trade: Trade): string {
+function materialSoFar(t: TFunction<'coach'>, trade: Trade | undefined): string {
+  if (!trade) return t('playOn.canTakeBack');
   const words = tradeWords(t, trade);
   if (words) return t(`playOn.soFar.${words.kind}`, { ...words });
   if (trade.points === 0) return t('playOn.soFar.even');

@@ -40,8 +40,9 @@ test('a piece left hanging is taken, unless another move is really better', asyn
 });
 
 test('a score near a border gets no verdict', () => {
-  expect([3 - MATE, -400, -200, 20, 200, 400, MATE - 3].map(verdictOf)).toEqual([
+  expect([3 - MATE, -1200, -400, -200, 20, 200, 400, MATE - 3].map(verdictOf)).toEqual([
     'mates',
+    undefined,
     'wins',
     undefined,
     'level',

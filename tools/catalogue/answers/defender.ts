@@ -93,8 +93,9 @@ export class Defender {
     for (const plain of plainReplies(played, solution, isMated(score) ? open : replies)) {
       if (plain.includes(reply) || (plainer.length > 0 && !isMated(score))) break;
       const other = await this.search(after, plain, first);
-      const isSafe = isMated(score) || mateAfter(other.reply) === 0;
-      if (isSafe && isAsGood(other.score, score)) plainer.push({ reply: other.reply, score });
+      const length = mateAfter(other.reply);
+      if (isAsGood(length > 0 ? length - MATE : other.score, score))
+        plainer.push({ reply: other.reply, score });
     }
     return [...plainer, best];
   }

@@ -8,6 +8,8 @@ import { isMated, type Score } from './score';
 
 const SAME_WITHIN = 40;
 const DECIDED = 500;
+/** Throwing pieces away often puts a mate off by so many moves, and teaches nothing. */
+const SPITE_MOVES = 2;
 
 function netGain(position: Position, move: Move): number {
   return pointsTaken(position, move) - exchangeGain(position.after(move), toOf(move));
@@ -39,7 +41,7 @@ export function plainReplies(
 
 /** Whether a reply leads to the same outcome as the best one, beyond doubt. */
 export function isAsGood(score: Score, best: Score): boolean {
-  if (isMated(best)) return true;
+  if (isMated(best)) return score >= best - SPITE_MOVES;
   if (best >= DECIDED) return score >= DECIDED;
   return score >= best - Math.max(SAME_WITHIN, -best / 10);
 }

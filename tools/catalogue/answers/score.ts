@@ -23,9 +23,12 @@ export function isMated(score: Score): boolean {
 /** In centipawns. Between them a deeper search may well disagree, so there is no verdict. */
 const LEVEL_WITHIN = 50;
 const DECISIVE_FROM = 300;
+/** Many scores beyond this turn out to be long mates. */
+const CRUSHING_FROM = 950;
 
 export function verdictOf(score: Score): Verdict | undefined {
   if (score >= DECISIVE_FROM) return isMate(score) ? 'mated' : 'loses';
-  if (score <= -DECISIVE_FROM) return isMate(score) ? 'mates' : 'wins';
+  if (score <= -CRUSHING_FROM) return isMate(score) ? 'mates' : undefined;
+  if (score <= -DECISIVE_FROM) return 'wins';
   return Math.abs(score) <= LEVEL_WITHIN ? 'level' : undefined;
 }

@@ -12,7 +12,8 @@ import { seededRandom } from '../mining/random';
 import { findStockfish, Stockfish } from '../mining/stockfish';
 import { parsePositive, stockfishOption } from './options';
 
-const SEED = 1;
+/** The bands of the verdicts were set on the puzzles of seed 1. */
+const SEED = 2;
 
 interface RefereeOptions {
   readonly puzzles: number;
