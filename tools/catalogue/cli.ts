@@ -2,6 +2,8 @@ import { Command } from 'commander';
 import { answerCommand } from './commands/answer';
 import { buildCommand } from './commands/build';
 import { compareCommand } from './commands/compare';
+import { distanceCommand } from './commands/distance';
+import { endingsCommand } from './commands/endings';
 import { exercisesCommand } from './commands/exercises';
 import { explainCommand } from './commands/explain';
 import { ideasCommand } from './commands/ideas';
@@ -33,6 +35,8 @@ const verbs = [
   namesCommand,
   ideasCommand,
   importCommand,
+  endingsCommand,
+  distanceCommand,
 ];
 for (const verb of verbs) program.addCommand(verb);
 
