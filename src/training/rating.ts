@@ -14,7 +14,7 @@ const K_FACTOR = 20;
 export const LARGEST_STAKE: Tenths = toTenths(K_FACTOR);
 export const RATING_FLOOR: Tenths = toTenths(100);
 
-function chanceOfSolving(rating: Tenths, difficulty: number): number {
+export function chanceOfSolving(rating: Tenths, difficulty: number): number {
   return 1 / (1 + 10 ** ((difficulty - toPoints(rating)) / 400));
 }
 

@@ -21,7 +21,10 @@ const RunPlan = v.variant('kind', [
     kind: v.literal('test'),
     source: v.picklist(TEST_SOURCES),
     themes: v.array(v.picklist(THEMES)),
+    /** In a test taken again, the id of its first round. */
+    repeats: v.optional(v.string()),
   }),
+  v.object({ ...EVERY_RUN, kind: v.literal('saved') }),
   v.object({
     ...EVERY_RUN,
     kind: v.literal('today'),
