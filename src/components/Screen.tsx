@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { skinnedSheet } from '../theme/skin';
 import { size, space } from '../theme/tokens';
 import { layout } from './layout';
+import { UnsavedSlot } from './UnsavedSlot';
 
 interface Props {
+  /** Holds an `UnsavedSlot`, as a `TitleBar` does. */
   readonly top?: ReactNode;
   /** Stays in view under the content. */
   readonly footer?: ReactNode;
@@ -28,6 +30,11 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
     <View style={[styles.screen, safeArea]}>
       {backdrop}
       {top && <View style={layout.column}>{top}</View>}
+      {!top && !selfScrolling && (
+        <View style={[layout.column, styles.noBar]}>
+          <UnsavedSlot />
+        </View>
+      )}
       {selfScrolling ? (
         children
       ) : (
@@ -51,5 +58,6 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
 const useSheet = skinnedSheet((skin) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: skin.canvas },
   content: { flexGrow: 1, gap: 18, paddingTop: space.hair, paddingBottom: space.gutter },
+  noBar: { zIndex: 1, height: space.section, paddingTop: space.tight },
   footer: { paddingVertical: space.base, borderTopWidth: size.border, borderColor: skin.line },
 }));

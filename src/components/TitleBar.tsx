@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { GlyphButton } from './Button';
 import { layout } from './layout';
+import { UnsavedSlot } from './UnsavedSlot';
 
 export const TITLE_BAR_HEIGHT = 64;
 
@@ -40,9 +41,11 @@ export function TitleBar({ overline, title, leading, children }: Props): ReactNo
     <View style={[layout.roomyRow, styles.bar]}>
       {leading ?? <BackButton />}
       <View style={layout.fill}>
-        <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
-          {overline}
-        </AppText>
+        <UnsavedSlot>
+          <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
+            {overline}
+          </AppText>
+        </UnsavedSlot>
         <AppText variant="title" role="heading" {...BAR_TEXT} numberOfLines={2}>
           {title}
         </AppText>

@@ -7,9 +7,9 @@ import { type ReactNode, useEffect } from 'react';
 import { DialogHost } from '../components/Dialog';
 import { RemarkHost } from '../components/Remark';
 import { CrashGuard } from '../features/recovery/components/CrashGuard';
+import { SaveWatch } from '../features/recovery/components/SaveWatch';
 import { RepairReportScreen } from '../features/recovery/screens/RepairReportScreen';
 import { RepairScreen } from '../features/recovery/screens/RepairScreen';
-import { useStorageWarning } from '../features/recovery/useStorageWarning';
 import { FEATURES } from '../features/registry';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useApp } from '../state/useApp';
@@ -37,7 +37,6 @@ export function Shell(): ReactNode {
   const isOpening = useApp((state) => state.phase === 'opening');
   const canDraw = !isOpening && (fontsLoaded || fontError !== null);
   useBrowserPage();
-  useStorageWarning();
   useEffect(() => {
     if (canDraw) SplashScreen.hide();
   }, [canDraw]);
@@ -47,9 +46,11 @@ export function Shell(): ReactNode {
     <SkinContext value={skin}>
       <StatusBar style={barInk} />
       <NavigationBar style={barInk} />
-      <CrashGuard>
-        <Content />
-      </CrashGuard>
+      <SaveWatch>
+        <CrashGuard>
+          <Content />
+        </CrashGuard>
+      </SaveWatch>
       <DialogHost />
       <RemarkHost />
     </SkinContext>

@@ -13,6 +13,7 @@ export interface StorageActions {
   /** Ends a Repair that cannot read everything. What it cannot read stays stored. */
   goOnWithoutUnread(): Promise<void>;
   dismissRepairReport(): void;
+  retrySaving(): void;
   /** Takes in what another browser tab has saved. A phone has no need of it. */
   refresh(): Promise<void>;
 }
@@ -55,6 +56,8 @@ export function storageActions({ get, set, store, loadCatalogue }: ActionContext
       store.dismissReport();
       set({ repairReport: undefined });
     },
+
+    retrySaving: () => void store.flush(),
 
     async refresh() {
       const before = get();

@@ -34,7 +34,10 @@ export const spareKey = (profileId: string): string => profileKey(profileId, 'sp
 
 /** The spare copy lets Repair bring back the name and the starting rating. The record's write commits. */
 export function detailsWrites({ id, ...details }: Profile): Write[] {
-  return [spareKey(id), recordKey(id)].map((key) => [key, JSON.stringify(details)]);
+  return [spareKey(id), recordKey(id)].map((key) => [
+    key,
+    JSON.stringify(details, Object.keys(Details.entries)),
+  ]);
 }
 
 /** Its creation or deletion was cut short. */

@@ -26,7 +26,8 @@ export const ledgerKeys = (profileId: string): string[] => [
 ];
 
 export function ledgerWrites(profileId: string, ledger: Ledger): Write[] {
-  return ledgerKeys(profileId).map((key) => [key, JSON.stringify(ledger)]);
+  const parts = Object.keys(ledger).filter((part) => part in Ledger.entries || ledger[part] !== 0);
+  return ledgerKeys(profileId).map((key) => [key, JSON.stringify(ledger, parts.sort())]);
 }
 
 /** The copies that are sound. */

@@ -6,7 +6,7 @@ import { ABSENT, detailsWrites, recordKey, spareKey } from './details';
 import { deviceWrite } from './device';
 import { DEVICE_KEY, ownerOf, ownKeys } from './keys';
 import { type WritableStorage, type Write, writeInOrder } from './keyValueStorage';
-import { ledgerWrites } from './ledger';
+import { ledgerKeys, ledgerWrites } from './ledger';
 import { wholeLogWrites } from './pages';
 import { recordWrite } from './records';
 
@@ -44,7 +44,9 @@ export async function removeProfileKeys(storage: WritableStorage, profileId: str
 }
 
 export async function profileExists(storage: WritableStorage, profileId: string): Promise<boolean> {
-  const record =
-    (await storage.getItem(recordKey(profileId))) ?? (await storage.getItem(spareKey(profileId)));
-  return record !== null && record.trim() !== ABSENT;
+  for (const key of [recordKey(profileId), spareKey(profileId), ...ledgerKeys(profileId)]) {
+    const text = await storage.getItem(key);
+    if (text !== null) return text.trim() !== ABSENT;
+  }
+  return false;
 }

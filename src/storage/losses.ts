@@ -39,6 +39,10 @@ export function readUntoldLosses(contents: Contents): Loss[] {
   return parseStored(v.array(Loss), contents.get(REPORT_KEY)) ?? [];
 }
 
+/** A loss that is half mended looks like a possible one. */
 export function isAmong(losses: readonly Loss[], { profileId, what, fate }: Loss): boolean {
-  return losses.some((loss) => loss.profileId === profileId && loss.what === what && loss.fate === fate);
+  const fates = fate === 'maybeLost' ? [fate, 'lost'] : [fate];
+  return losses.some(
+    (loss) => loss.profileId === profileId && loss.what === what && fates.includes(loss.fate),
+  );
 }

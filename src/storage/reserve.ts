@@ -2,7 +2,7 @@ import { RESERVE_KEY } from './keys';
 import type { WritableStorage } from './keyValueStorage';
 
 /** In characters: about 700 attempts. */
-export const RESERVE_LENGTH = 64_000;
+const RESERVE_LENGTH = 64_000;
 
 /** Room that is taken while there is some, and given up when a write fails. Neither promise rejects. */
 export interface Reserve {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEVICE_KEY } from '../../src/storage/keys';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { PITFALLS } from '../pitfallPuzzles';
+import { keyEnding } from '../storage/launch';
 import { launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
@@ -17,11 +18,15 @@ test('a failed write is shown, play goes on, and the result lands once the disk 
   const { storage } = await openPuzzle();
   storage.writeFault = 'refused';
   await tapSquares('e2 e8 e1 e8');
-  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
-  await press('back');
+  await wait(60_000);
+  expect(screen.getByTestId('unsaved')).toHaveTextContent(/Not saved: free up space/);
+  await press('back', 'unsaved');
+  expect(screen.getByText(/keep Remate open/)).toBeOnTheScreen();
+  await press('save-again');
   expect(screen.getByTestId('home-rating')).toHaveTextContent('1510.0');
   storage.writeFault = undefined;
-  await wait(60_000);
+  await wait(2_000);
+  expect(screen.queryByTestId('unsaved')).toBeNull();
   screen.unmount();
   await launchPhone({ storage });
   expect(screen.getByTestId('home-rating')).toHaveTextContent('1510.0');
@@ -42,16 +47,38 @@ test('a failed open leads to Repair, which can be tried again and loses nothing'
 
 test('Repair says what it kept and what it lost of a damaged profile', async () => {
   const storage = await storageAfterOneSolve();
-  storage.entries.set(
-    [...storage.entries.keys()].find((key) => key.endsWith('settings')),
-    '{"coord',
-  );
+  storage.entries.set(keyEnding(storage, ':settings'), '{"coord');
   await launchPhone({ storage });
   await press('repair');
   expect(screen.getByText('Kept: 1 attempt')).toBeOnTheScreen();
   expect(screen.getByText(/^Lost: the settings/)).toBeOnTheScreen();
   await press('repair-continue');
   expect(screen.getByTestId('home-rating')).toHaveTextContent('1510.0');
+});
+
+test('a profile that lost its record is given back its name and starting rating', async () => {
+  const storage = await storageAfterOneSolve();
+  for (const copy of [':record', ':spare']) storage.entries.delete(keyEnding(storage, copy));
+  await launchPhone({ storage });
+  await press('repair', 'repair-continue', 'home-profiles');
+  fireEvent.press(screen.getByLabelText('Edit or delete #1'));
+  await wait();
+  await press('profile-edit');
+  fireEvent.changeText(screen.getByTestId('profile-name'), 'Ana');
+  fireEvent.changeText(screen.getByTestId('profile-start'), '1501');
+  await press('profile-save', 'back');
+  expect(screen.getByTestId('home-rating')).toHaveTextContent('1511.0');
+});
+
+test('a launch that hangs says so, and goes on when the storage answers', async () => {
+  const storage = new MemoryStorage();
+  const answer = storage.hang();
+  await launchPhone({ storage });
+  await wait(4_000);
+  expect(screen.getByText('Waiting for your data')).toBeOnTheScreen();
+  answer();
+  await wait();
+  expect(screen.getByTestId('profile-add')).toBeOnTheScreen();
 });
 
 test('data from a newer version is refused with a message and left alone', async () => {

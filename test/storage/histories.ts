@@ -2,16 +2,15 @@ import * as fc from 'fast-check';
 
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import { LEVELS, THEMES } from '../../src/catalogue/puzzle';
-import { ownerOf } from '../../src/storage/keys';
+import { ownerOf, RESERVE_KEY } from '../../src/storage/keys';
 import { APPEARANCES } from '../../src/training/settings';
-import { PART_NAMES, partNamed } from '../../src/training/parts';
 import { mapOf } from '../../src/training/practiceSource';
-import { RunEvent, TEST_SOURCES } from '../../src/training/runPlan';
+import { TEST_SOURCES } from '../../src/training/runPlan';
 import { openTest } from '../../src/training/tests';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { launch, type LaunchedApp } from './launch';
-import { valuesOf } from './valuesOf';
+import { changesTo, PLAIN_PARTS, runRequests } from './valuesOf';
 
 // Shrinking a whole history takes many minutes.
 fc.configureGlobal({ endOnFailure: true });
@@ -52,16 +51,7 @@ const requests = fc.record({
   size: fc.constant(5 as const),
 });
 
-/** Every part of the table that has no action of its own, and every kind of run. */
-const partChanges = fc.oneof(
-  ...PART_NAMES.filter((name) => name !== 'attempts' && name !== 'runEvents').map((name) => {
-    const { kind, schema } = partNamed(name);
-    return fc.tuple(fc.constant(name), valuesOf(kind === 'log' ? (schema as any).item : schema));
-  }),
-);
-const runPlans = valuesOf(RunEvent).filter(
-  (event) => 'id' in event && !(event.kind === 'test' && event.ofExercises),
-);
+const partChanges = fc.oneof(...PLAIN_PARTS.map((name) => fc.tuple(fc.constant(name), changesTo(name))));
 
 const profileIdAt = ({ state }: LaunchedApp, index: number) =>
   state().players[index % state().players.length]?.profile.id;
@@ -79,7 +69,7 @@ const steps = fc.oneof(
   step('choose', 2, fc.nat(4), (app, index) => app.actions.chooseProfile(profileIdAt(app, index))),
   step('level', 1, fc.constantFrom(...LEVELS), (app, level) => app.actions.setLevel(level)),
   step('part', 5, partChanges, (app, [name, change]) => app.actions.savePart(name, () => change)),
-  step('run', 1, runPlans, (app, { id, ...plan }) => app.actions.startRun(() => plan)),
+  step('run', 1, runRequests, (app, request) => app.actions.startRun(() => request)),
   step('appearance', 1, fc.constantFrom(...APPEARANCES), (app, look) => app.actions.setAppearance(look)),
   step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle, mapOf(puzzle))),
   step(
@@ -163,7 +153,7 @@ export async function killsDuring(
   work: () => Promise<unknown>,
 ): Promise<MemoryStorage[]> {
   const kills: MemoryStorage[] = [];
-  storage.afterWrite = () => kills.push(new MemoryStorage(storage.entries));
+  storage.afterWrite = (key) => key !== RESERVE_KEY && kills.push(new MemoryStorage(storage.entries));
   await work();
   storage.afterWrite = () => {};
   return kills;

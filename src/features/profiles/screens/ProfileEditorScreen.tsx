@@ -24,6 +24,7 @@ import {
 import { Field } from '../components/Field';
 import { useAskToDelete } from '../useAskToDelete';
 
+const FIELDS = ['name', 'elo', 'start'] as const;
 const PRESETS = Object.keys(ELO_PRESETS) as (keyof typeof ELO_PRESETS)[];
 
 export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileEditor'>): ReactNode {
@@ -40,7 +41,7 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
   const edited = findPlayer(players, profileId);
   const mode = profileId ? 'edit' : 'new';
 
-  usePreventRemove(!leavingFor && (form.name !== draft.name || form.elo !== draft.elo), () =>
+  usePreventRemove(!leavingFor && FIELDS.some((field) => form[field] !== draft[field]), () =>
     ask({
       title: t('unsaved.title'),
       message: t('unsaved.message'),
@@ -52,7 +53,7 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
     if (leavingFor === 'home') navigation.reset({ routes: [{ name: 'Home' }] });
   }, [leavingFor, navigation]);
 
-  const change = (field: 'name' | 'elo', text: string): void => {
+  const change = (field: (typeof FIELDS)[number], text: string): void => {
     setForm({ ...form, [field]: text });
     setErrors({ ...errors, [field]: undefined });
   };
@@ -114,6 +115,19 @@ export function ProfileEditorScreen({ navigation, route }: ScreenProps<'ProfileE
             )}
           </Segmented>
         </Section>
+        {form.start !== undefined && (
+          <Field
+            label={t('start.label')}
+            help={t('start.help')}
+            error={errors.start && t(`errors.${errors.start}`, ELO_RANGE)}
+            value={form.start}
+            onChangeText={(text) => change('start', text)}
+            onSubmitEditing={save}
+            inputMode="numeric"
+            selectTextOnFocus
+            testID="profile-start"
+          />
+        )}
         {edited && (
           <Button
             label={t('delete.action')}
