@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
 import { loadExercises } from '../../../src/catalogue/exercises';
+import { couldArise } from '../../../test/catalogue/couldArise';
 import { endsInMate } from '../../../test/catalogue/endsInMate';
 import { scratchFiles } from '../../../test/difficulty/scratchFiles';
 import { loadRater } from '../difficulty/rater';
@@ -37,6 +38,11 @@ describe('the exercises', () => {
 
   test('are replayed to mate by chess.js', () => {
     expect(exercises.filter((exercise) => !endsInMate(exercise))).toEqual([]);
+  });
+
+  test('could arise in a game, the composed and thinned ones too', () => {
+    expect(couldArise('7b/5Rpk/6N1/7P/8/2n5/8/7K b - - 0 31')).toBe(false);
+    expect(exercises.filter(({ fen }) => !couldArise(fen))).toEqual([]);
   });
 
   test('have the right shape, and share no position with a puzzle', () => {
