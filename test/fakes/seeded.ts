@@ -1,10 +1,4 @@
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
-
-export function seededRandom(seed: number): () => number {
-  const generator = mersenne(seed);
-  return () => uniformFloat64(generator);
-}
+export { seededRandom } from '../../tools/seededRandom';
 
 /** Shaped like a version 4 UUID, so that stored sizes are true to life. */
 export function randomId(random: () => number): string {

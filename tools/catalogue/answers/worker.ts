@@ -1,7 +1,6 @@
 import { formatUci } from '../../../src/chess/uci';
 import { Stockfish } from '../mining/stockfish';
 import type { PuzzleLine } from '../puzzleLine';
-import { serve } from '../workers';
 import { Defender } from './defender';
 import { slipsByTurn } from './slips';
 import type { Findings } from './workFile';
@@ -12,7 +11,7 @@ export interface AnswerOrder extends PuzzleLine {
 
 let defender: Defender | undefined;
 
-serve(async ({ stockfish, fen, moves }: AnswerOrder): Promise<Findings> => {
+export default async function answerPuzzle({ stockfish, fen, moves }: AnswerOrder): Promise<Findings> {
   defender ??= new Defender(new Stockfish(stockfish, { Hash: 2 }));
   const turns: Findings = [];
   for (const slips of slipsByTurn({ fen, moves })) {
@@ -24,4 +23,4 @@ serve(async ({ stockfish, fen, moves }: AnswerOrder): Promise<Findings> => {
     turns.push(turn);
   }
   return turns;
-});
+}

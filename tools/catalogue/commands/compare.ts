@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
+import { seededRandom } from '../../seededRandom';
 import { GROUPS } from '../groups';
-import { seededRandom } from '../mining/random';
 import { findStockfish, Stockfish } from '../mining/stockfish';
 import { type Opinion, secondOpinion } from '../proof/secondOpinion';
 import { stockfishOption } from './options';

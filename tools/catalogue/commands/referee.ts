@@ -6,9 +6,9 @@ import { findReply } from '../../../src/chess/coach/reply';
 import { capturedBy } from '../../../src/chess/rules';
 import { formatUci } from '../../../src/chess/uci';
 import { finish } from '../../../test/coach/deviations';
+import { seededRandom } from '../../seededRandom';
 import { rule } from '../answers/referee';
 import { slipsByTurn } from '../answers/slips';
-import { seededRandom } from '../mining/random';
 import { findStockfish, Stockfish } from '../mining/stockfish';
 import { parsePositive, stockfishOption } from './options';
 

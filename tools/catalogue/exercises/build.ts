@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { shuffle } from 'simple-statistics';
 import type { Problem } from '../../../src/catalogue/puzzle';
+import { seededRandom } from '../../seededRandom';
 import { type PuzzleRecord, readRecords, writeBundle } from '../bundle/file';
 import { appraise, type Candidate } from '../candidate';
 import { loadRater } from '../difficulty/rater';
 import { contentId, SeenPositions } from '../identity';
-import { seededRandom } from '../mining/random';
 import { readPool } from '../pool';
 import { flawOf } from '../proof/prove';
 import { meetQuotas } from './choose';

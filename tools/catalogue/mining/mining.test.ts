@@ -4,12 +4,12 @@ import { Color } from '../../../src/chess/piece';
 import { checkingMoves, isCheckmate, legalMoves } from '../../../src/chess/rules';
 import { formatUci, parseUci } from '../../../src/chess/uci';
 import { SHORT_GAME } from '../../../test/catalogue/shortGame';
+import { seededRandom } from '../../seededRandom';
 import { GROUPS } from '../groups';
 import { flawOf } from '../proof/prove';
 import { Demand } from './demand';
 import { explore } from './explore';
 import { progressTable } from './progress';
-import { seededRandom } from './random';
 import { sensibleMove } from './sensibleMoves';
 import { varied, walksOf } from './walk';
 

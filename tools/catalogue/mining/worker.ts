@@ -1,11 +1,10 @@
+import { seededRandom } from '../../seededRandom';
 import type { Candidate } from '../candidate';
 import type { Census } from '../census';
 import { loadRater } from '../difficulty/rater';
 import { flawOf } from '../proof/prove';
-import { serve } from '../workers';
 import { Demand } from './demand';
 import { explore } from './explore';
-import { seededRandom } from './random';
 import { playGame, startPlayer } from './selfPlay';
 import type { Stockfish } from './stockfish';
 
@@ -24,9 +23,14 @@ const rate = loadRater();
 let player: Stockfish | undefined;
 
 /** Plays one game and returns at most one puzzle from it: the worthiest that can be proved. */
-serve(async ({ stockfish, seed, census, goal }: GameOrder): Promise<Candidate | undefined> => {
+export default async function mineGame({
+  stockfish,
+  seed,
+  census,
+  goal,
+}: GameOrder): Promise<Candidate | undefined> {
   player ??= startPlayer(stockfish);
   const random = seededRandom(seed);
   const finds = explore(await playGame(player, random), new Demand(census, goal), rate, random);
   return finds.slice(0, PROOFS_PER_GAME).find((found) => flawOf(found, PROOF_BUDGET) === undefined);
-});
+}

@@ -1,4 +1,1 @@
-import { serve } from '../workers';
-import { flawOf } from './prove';
-
-serve(flawOf);
+export { flawOf as default } from './prove';
