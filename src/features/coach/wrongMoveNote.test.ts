@@ -29,13 +29,13 @@ test.each([
     'vuthixin',
     1,
     'Qxg1+',
-    'White answers Qxg1+ with Rxg1, and it is only a trade of queens. You would still be winning, but the mate in 3 is gone.',
+    'After Qxg1+ comes Rxg1, and it is only a trade of queens. You would still be winning, but the mate in 3 is gone.',
   ],
   [
     'y4qibqgj',
     1,
     'Qxf2+',
-    'White answers Qxf2+ with Qxf2, and it is only a trade of queens. You would still be winning, but the mate in 5 is gone.',
+    'After Qxf2+ comes Qxf2, and it is only a trade of queens. You would still be winning, but the mate in 5 is gone.',
   ],
   [
     'dwpb1are',

@@ -14,6 +14,8 @@ const WON_FROM = 200;
 const NOISE = 100;
 
 export interface Ruling {
+  /** Whatever it plays, the defender is lost or mated. */
+  readonly isHopeless: boolean;
   isTrue(verdict: Verdict): boolean;
   changesOutcome(reply: Move): Promise<boolean>;
 }
@@ -34,6 +36,7 @@ export async function rule(
   const [best] = await engine.analyse(fen, limit);
   const outcome = outcomeOf(scoreOf(best));
   return {
+    isHopeless: scoreOf(best) <= -WON_FROM,
     isTrue: (verdict) => OUTCOMES[outcome] === (verdict === 'mated' ? 'loses' : verdict),
     async changesOutcome(reply) {
       if (formatUci(reply) === best.move) return false;

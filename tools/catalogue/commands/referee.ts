@@ -29,7 +29,7 @@ function share(cases: readonly boolean[]): string {
 async function referee({ puzzles, nodes, stockfish }: RefereeOptions): Promise<void> {
   const engine = new Stockfish(findStockfish(stockfish), {});
   const random = seededRandom(SEED);
-  const [stored, searched, given, untrue]: boolean[][] = [[], [], [], []];
+  const [stored, searched, costly, given, untrue]: boolean[][] = [[], [], [], [], []];
   for (const puzzle of sample([...loadBundledCatalogue().puzzles], puzzles, random)) {
     const tempting = slipsByTurn(puzzle)
       .flat()
@@ -43,7 +43,9 @@ async function referee({ puzzles, nodes, stockfish }: RefereeOptions): Promise<v
       const { ply } = finish(findReply(played.after));
       const ruling = await rule(engine, played.after, nodes);
       note(stored, 'stored reply', !defence || (await ruling.changesOutcome(defence.move)));
-      note(searched, 'searched reply', await ruling.changesOutcome(ply.move));
+      const isWorse = await ruling.changesOutcome(ply.move);
+      note(searched, 'searched reply', isWorse);
+      costly.push(isWorse && !ruling.isHopeless);
       given.push(verdict !== undefined);
       if (verdict) note(untrue, `verdict "${verdict}"`, !ruling.isTrue(verdict));
     }
@@ -53,6 +55,7 @@ async function referee({ puzzles, nodes, stockfish }: RefereeOptions): Promise<v
   console.log(`Moves with a verdict: ${share(given)}`);
   console.log(`False verdicts: ${share(untrue)}`);
   console.log(`Replies of the app's own search that change the outcome: ${share(searched)}`);
+  console.log(`The same, leaving out lost games that become mates: ${share(costly)}`);
 }
 
 export const refereeCommand = new Command('referee')
