@@ -8,6 +8,7 @@ import { radius, space, withOpacity } from '../theme/tokens';
 import { useLargeText } from '../theme/useLargeText';
 import { AppText } from './AppText';
 import { TouchableCard } from './Card';
+import { useWideRoom } from './Columns';
 import { Glow } from './Glow';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
@@ -33,20 +34,22 @@ export function HomeCard(props: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useSheet();
   const accent = useSkin().cardAccent[name];
+  const { isSplit } = useWideRoom();
+  const isOneOfTwo = useLargeText() || isSplit;
+  const scale = isSplit ? 1.6 : 1;
   return (
-    <TouchableCard
-      testID={`home-${name}`}
-      onPress={onPress}
-      style={[styles.card, useLargeText() && styles.wide]}
-    >
-      <View style={[styles.picture, { backgroundColor: withOpacity(accent, 0.08) }]} aria-hidden>
+    <TouchableCard testID={`home-${name}`} onPress={onPress} style={[styles.card, isOneOfTwo && styles.wide]}>
+      <View
+        style={[styles.picture, { height: 54 * scale, backgroundColor: withOpacity(accent, 0.08) }]}
+        aria-hidden
+      >
         <Glow color={accent} />
-        {escort && <PieceIcon role={escort[0]} paint="white" size={28} />}
+        {escort && <PieceIcon role={escort[0]} paint="white" size={28 * scale} />}
         <View style={isToppled && styles.toppled}>
-          <PieceIcon role={piece} paint="white" size={42} />
+          <PieceIcon role={piece} paint="white" size={42 * scale} />
         </View>
-        {escort && <PieceIcon role={escort[1]} paint="white" size={28} />}
-        {icon && <Icon name={icon} size={28} color={accent} />}
+        {escort && <PieceIcon role={escort[1]} paint="white" size={28 * scale} />}
+        {icon && <Icon name={icon} size={28 * scale} color={accent} />}
         {badge > 0 && (
           <View style={[layout.centre, styles.badge, { backgroundColor: accent }]}>
             <AppText variant="figureSmall" tone="canvas" allowFontScaling={false}>
@@ -77,7 +80,7 @@ const useSheet = skinnedSheet((skin) => ({
     backgroundColor: skin.raised,
   },
   wide: { flexBasis: '40%' },
-  picture: { height: 58, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   toppled: { transform: [{ rotate: '-70deg' }] },
   badge: {
     position: 'absolute',

@@ -14,10 +14,12 @@ interface Props {
   readonly backdrop?: ReactNode;
   /** The content scrolls by itself, as a virtualised list does. */
   readonly selfScrolling?: boolean;
+  /** It uses a wide window, for `Columns` or a grid. */
+  readonly isWide?: boolean;
   readonly children: ReactNode;
 }
 
-export function Screen({ top, footer, backdrop, selfScrolling, children }: Props): ReactNode {
+export function Screen({ top, footer, backdrop, selfScrolling, isWide, children }: Props): ReactNode {
   const styles = useSheet();
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -26,10 +28,11 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const column = [layout.column, isWide && layout.wide];
   return (
     <View style={[styles.screen, safeArea]}>
       {backdrop}
-      {top && <View style={layout.column}>{top}</View>}
+      {top && <View style={column}>{top}</View>}
       {!top && !selfScrolling && (
         <View style={[layout.column, styles.noBar]}>
           <UnsavedSlot />
@@ -41,7 +44,7 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.column, styles.content]}
+          contentContainerStyle={[column, layout.sections, styles.content]}
         >
           {children}
         </ScrollView>
@@ -57,7 +60,7 @@ export function Screen({ top, footer, backdrop, selfScrolling, children }: Props
 
 const useSheet = skinnedSheet((skin) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: skin.canvas },
-  content: { flexGrow: 1, gap: 18, paddingTop: space.hair, paddingBottom: space.gutter },
+  content: { flexGrow: 1, paddingTop: space.hair, paddingBottom: space.gutter },
   noBar: { zIndex: 1, height: space.section, paddingTop: space.tight },
   footer: { paddingVertical: space.base, borderTopWidth: size.border, borderColor: skin.line },
 }));

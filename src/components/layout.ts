@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLUMN_WIDTH, space } from '../theme/tokens';
+import { COLUMN_WIDTH, space, WIDE_WIDTH } from '../theme/tokens';
 
 /** The few arrangements that every screen uses. */
 export const layout = StyleSheet.create({
@@ -19,6 +19,9 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: space.tight },
   equalRow: { flexDirection: 'row', gap: space.tight },
   stack: { gap: space.tight },
+  sections: { gap: 18 },
   listItem: { marginBottom: space.tight },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.gutter },
+  /** Widens `column`. */
+  wide: { maxWidth: WIDE_WIDTH },
 });

@@ -12,6 +12,8 @@ export const {
 
 /** Wider windows keep their content in a column of this width. */
 export const COLUMN_WIDTH = 560;
+/** The same for screens that have two columns or a grid. */
+export const WIDE_WIDTH = 1080;
 
 export const MOTION_MS = 180;
 

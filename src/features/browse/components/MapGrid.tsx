@@ -10,11 +10,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Puzzle } from '../../../catalogue/puzzle';
-import { useColumnWidth } from '../../../components/useColumnWidth';
+import { useWideRoom } from '../../../components/Columns';
 import { type Progress, statusOf } from '../../../training/progress';
 import { CELL, MapCell } from './MapCell';
 
-const COLUMNS = 5;
 /** The least that the bars above and below the grid take of the window. */
 const BARS_HEIGHT = 222;
 /** Drawn beyond each edge once the player scrolls. */
@@ -22,19 +21,27 @@ const SPARE_ROWS = 10;
 
 interface RowProps {
   readonly row: number;
+  readonly columns: number;
   readonly puzzles: readonly Puzzle[];
   readonly progress: Progress;
   readonly current: Puzzle | undefined;
   readonly onOpen: (number: number) => void;
 }
 
-const MapRow = memo(function MapRow({ row, puzzles, progress, current, onOpen }: RowProps): ReactNode {
+const MapRow = memo(function MapRow({
+  row,
+  columns,
+  puzzles,
+  progress,
+  current,
+  onOpen,
+}: RowProps): ReactNode {
   const { t } = useTranslation();
   const fontSize = 14 * Math.min(useWindowDimensions().fontScale, 1.5);
-  const width = (useColumnWidth() + 2 * CELL.margin) / COLUMNS;
+  const width = (useWideRoom().width + 2 * CELL.margin) / columns;
   return (
-    <View style={[styles.row, { top: row * CELL.height, width: width * COLUMNS }]}>
-      {puzzles.slice(row * COLUMNS, (row + 1) * COLUMNS).map((puzzle) => {
+    <View style={[styles.row, { top: row * CELL.height, width: width * columns }]}>
+      {puzzles.slice(row * columns, (row + 1) * columns).map((puzzle) => {
         const number = puzzle.indexInGroup;
         const status = statusOf(progress, puzzle);
         const label = `${t('puzzleNumber', { number })}, ${t(`status.${status}`)}`;
@@ -67,10 +74,10 @@ interface Props extends Omit<RowProps, 'row'> {
   readonly onScrolledTo: (number: number) => void;
 }
 
-const rowOf = (number: number): number => Math.floor((number - 1) / COLUMNS);
-
 /** Draws only the rows in view. Not a FlatList, which shows nothing for a while after each long jump. */
 export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
+  const { columns } = cells;
+  const rowOf = (number: number): number => Math.floor((number - 1) / columns);
   const rowCount = rowOf(cells.puzzles.length) + 1;
   const rowsInView = Math.ceil(Math.max(0, useWindowDimensions().height - BARS_HEIGHT) / CELL.height) + 1;
   const topRowFor = (number: number): number => Math.max(0, rowOf(number) - Math.floor(rowsInView / 3));
@@ -100,7 +107,7 @@ export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
     const bottom = top + layoutMeasurement.height / CELL.height;
     if (Math.floor(top) !== topRow) setSpareRows(SPARE_ROWS);
     setTopRow(Math.floor(top));
-    onScrolledTo(bottom > rowCount - 0.1 ? cells.puzzles.length : Math.ceil(((top + bottom) / 2) * COLUMNS));
+    onScrolledTo(bottom > rowCount - 0.1 ? cells.puzzles.length : Math.ceil(((top + bottom) / 2) * columns));
   };
 
   const firstDrawn = Math.max(0, Math.min(topRow, rowCount - rowsInView) - spareRows);

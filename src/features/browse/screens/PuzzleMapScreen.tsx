@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Puzzle } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Button, GlyphButton } from '../../../components/Button';
+import { useWideRoom } from '../../../components/Columns';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { TitleBar } from '../../../components/TitleBar';
@@ -30,6 +31,8 @@ export function PuzzleMapScreen({
   const [jumpedTo, setJumpedTo] = useState<Puzzle>();
   const current = jumpedTo ?? placeOnMap(player, group);
   const [range, setRange] = useState(rangeOf(current?.indexInGroup ?? 1));
+  // Fives and tens, so that a number is found by its last digit.
+  const columns = useWideRoom().isSplit ? 10 : 5;
   const grid = useRef<MapGridHandle>(null);
   useEffect(() => {
     if (current) grid.current?.reveal(current.indexInGroup);
@@ -52,6 +55,7 @@ export function PuzzleMapScreen({
   return (
     <Screen
       selfScrolling
+      isWide
       top={
         <TitleBar
           overline={`${t(`common:levels.${group.level}`)} · ${t('common:puzzles', { count: puzzles.length })}`}
@@ -81,7 +85,7 @@ export function PuzzleMapScreen({
         )
       }
     >
-      <View style={[layout.column, styles.guides]}>
+      <View style={[layout.column, layout.wide, styles.guides]}>
         <RangeChips
           total={puzzles.length}
           range={range}
@@ -90,7 +94,9 @@ export function PuzzleMapScreen({
         <MapLegend />
       </View>
       <MapGrid
+        key={columns}
         ref={grid}
+        columns={columns}
         puzzles={puzzles}
         progress={progress}
         current={current}

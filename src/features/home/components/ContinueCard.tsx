@@ -6,6 +6,7 @@ import { mateLength, solverOf } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { useWideRoom } from '../../../components/Columns';
 import { layout } from '../../../components/layout';
 import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
 import { skinnedSheet } from '../../../theme/skin';
@@ -13,16 +14,26 @@ import { radius, space, tinted } from '../../../theme/tokens';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Continuation } from '../../../training/continue';
 
+/** What the column needs beside a board that spans it, and what the card needs beside a smaller one. */
+const HEIGHT_OF_THE_REST = 560;
+const WIDTH_OF_THE_WORDS = 230;
+
 export function ContinueCard({ puzzle, source }: Continuation): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const styles = useSheet();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const sideBySide = !useLargeText();
+  const { isSplit, columnWidth } = useWideRoom();
+  const roomForBoard = Math.min(
+    columnWidth - 2 * space.base,
+    useWindowDimensions().height - HEIGHT_OF_THE_REST,
+  );
+  const hasLargeBoard = isSplit && roomForBoard > columnWidth * 0.8;
+  const sideBySide = !useLargeText() && !hasLargeBoard;
+  const boardSize = hasLargeBoard ? roomForBoard : Math.max(128, columnWidth - WIDTH_OF_THE_WORDS);
   return (
     <Card style={[styles.card, sideBySide && styles.across]}>
       <View style={layout.centre}>
-        <PuzzleThumbnail puzzle={puzzle} size={Math.min(160, Math.floor(width / 22) * 8)} />
+        <PuzzleThumbnail puzzle={puzzle} size={Math.floor(boardSize / 8) * 8} />
       </View>
       <View style={[styles.details, sideBySide && layout.fill]}>
         <View style={styles.words}>
@@ -48,6 +59,7 @@ export function ContinueCard({ puzzle, source }: Continuation): ReactNode {
 const useSheet = skinnedSheet((skin) => ({
   card: {
     gap: space.base,
+    padding: 12,
     borderRadius: radius.card,
     borderColor: tinted(skin.cardAccent.themes).borderColor,
     backgroundColor: skin.raised,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { GlyphButton } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
@@ -35,6 +36,7 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
     .flatMap((row, index) => (row.applies(onHome) ? [draw(row.Row, index)] : []));
   return (
     <Screen
+      isWide
       backdrop={<Glow color={skin.action} x={80} y={40} height={320} />}
       top={
         <TitleBar
@@ -57,16 +59,22 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
         </TitleBar>
       }
     >
-      <View style={layout.stack}>
-        <RatingSummary player={player} />
-        {next ? <ContinueCard {...next} /> : <LevelComplete progress={player.progress} />}
-        {features.map(({ homePanel }) => homePanel).map(draw)}
-        {firstRow}
-      </View>
-      <Section label={t('train')}>
-        <View style={styles.cards}>{features.map(({ homeCard }) => homeCard).map(draw)}</View>
-        {otherRows}
-      </Section>
+      <Columns
+        first={
+          <View style={layout.stack}>
+            <RatingSummary player={player} />
+            {next ? <ContinueCard {...next} /> : <LevelComplete progress={player.progress} />}
+            {features.map(({ homePanel }) => homePanel).map(draw)}
+            {firstRow}
+          </View>
+        }
+        second={
+          <Section label={t('train')}>
+            <View style={styles.cards}>{features.map(({ homeCard }) => homeCard).map(draw)}</View>
+            {otherRows}
+          </Section>
+        }
+      />
     </Screen>
   );
 }

@@ -53,8 +53,8 @@ export function Week({ activity, today, size }: Props): ReactNode {
   );
 }
 
-const useSheet = skinnedSheet(({ line, status: { failedThenSolved: amber } }) => ({
+const useSheet = skinnedSheet(({ line, star }) => ({
   day: { borderRadius: radius.pill, borderWidth: sizes.border, borderColor: line },
-  today: { borderColor: amber.ink },
-  counted: { borderColor: amber.ink, backgroundColor: amber.ink },
+  today: { borderColor: star },
+  counted: { borderColor: star, backgroundColor: star },
 }));
