@@ -72,7 +72,8 @@ export class Walk {
       this.oneOf(await app.get(testIds).and(app.page.locator(':not([aria-disabled=true])')).all())?.click();
     const playOn = async () => {
       const move = this.oneOf(game.moves({ verbose: true }));
-      if (!move) return;
+      // The list leaves out the set-up move, so it could not vouch for another.
+      if (!move || game.history().length === 0) return;
       await app.move(move.lan, this.oneOf(GESTURES));
       await expect(
         app
