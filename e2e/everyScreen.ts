@@ -1,5 +1,6 @@
 import { DEMO_PROFILES } from '../dev/demoProfiles';
 import type { Driver } from '../tools/browser/driver';
+import { mateByBestPlay } from './loneKing';
 
 /** Walks a lived-in profile with the longest name through every screen, stopping at each. */
 export async function visitEveryScreen(app: Driver, look: (screen: string) => Promise<void>) {
@@ -18,7 +19,11 @@ export async function visitEveryScreen(app: Driver, look: (screen: string) => Pr
   await visit('mistakes', 'back', 'home-mistakes');
   await visit('progress', 'back', 'home-progress');
   await visit('learn', 'back', 'home-learn');
-  await visit('first steps', 'learn-first-steps');
+  await visit('method', 'open-ending-twoRooks');
+  await visit('lone king', 'ending-play', 'ending-hint');
+  await mateByBestPlay(app);
+  await visit('lone king summary', 'ending-finish');
+  await visit('first steps', 'summary-done', 'learn-first-steps');
   await visit('tour', 'tour');
   await visit('lesson picture', 'back', 'open-stalemate');
   await visit('lesson question', 'lesson-next-0');

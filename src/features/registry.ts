@@ -1,5 +1,6 @@
 import { browse } from './browse/feature';
 import { coach } from './coach/feature';
+import { endings } from './endings/feature';
 import type { Feature } from './feature';
 import { homeFor } from './home/feature';
 import { learn } from './learn/feature';
@@ -21,6 +22,7 @@ export const FEATURES: readonly Feature[] = [
   homeFor(ON_HOME),
   ...ON_HOME,
   coach,
+  endings,
   practice,
   profiles,
   recovery,

@@ -47,13 +47,13 @@ export async function openPuzzle(options?: Parameters<typeof launchPhone>[0]) {
   return services;
 }
 
-export async function tapSquares(squares: string) {
+export async function tapSquares(squares: string, pauseMs?: number) {
   const event = {
     nativeEvent: { changedTouches: [{ identifier: 1, pageX: 0, pageY: 0, locationX: 9, locationY: 9 }] },
   };
   for (const square of squares.split(' ')) {
     fireEvent(screen.getByTestId(`square-${square}`), 'responderGrant', event);
     fireEvent(screen.getByTestId(`square-${square}`), 'responderRelease', event);
-    await wait();
+    await wait(pauseMs);
   }
 }

@@ -1,8 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Mark } from '../../../board/types';
 import { parseFen } from '../../../chess/fen';
 import { parseLine } from '../../../chess/line';
 import { Color } from '../../../chess/piece';
+import type { Position } from '../../../chess/position';
 import { usePlayer } from '../../../state/useApp';
 import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading } from '../../solve/way';
@@ -17,9 +19,11 @@ interface Props {
   readonly onward: Action;
   /** Leads to where the lesson was left. */
   readonly resume?: Action;
+  /** Marks that follow the line from position to position. */
+  readonly marksIn?: (position: Position) => Mark[];
 }
 
-export function PictureView({ step, heading, onward, resume }: Props): ReactNode {
+export function PictureView({ step, heading, onward, resume, marksIn }: Props): ReactNode {
   const { t } = useTranslation(['learn', 'solve']);
   const say = useWords();
   const autoFlip = usePlayer((player) => player.settings.autoFlip);
@@ -32,8 +36,13 @@ export function PictureView({ step, heading, onward, resume }: Props): ReactNode
     const side = shows === 'mateInOne' || shows === 'mateInTwo' ? start.turn : Color.White;
     const coming = line.slice(played, played + 1);
     const drawn = lastPly ? { arrows: coming } : { arrows: [...coming, ...arrows], squares };
-    return { position, lastPly, side, marks: marksOfPicture(position, drawn, side) };
-  }, [step, played]);
+    return {
+      position,
+      lastPly,
+      side,
+      marks: [...(marksIn?.(position) ?? []), ...marksOfPicture(position, drawn, side)],
+    };
+  }, [step, played, marksIn]);
 
   const stepOn: Action = {
     label: t('solve:moves.next'),

@@ -11,6 +11,7 @@ import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { useLargeText } from '../../../theme/useLargeText';
+import { EndingsSection } from '../../endings/components/EndingsSection';
 import { FirstStepsCard } from '../components/FirstStepsCard';
 import { NextLessonButton } from '../components/NextLessonButton';
 import { PatternCard } from '../components/PatternCard';
@@ -64,6 +65,7 @@ export function LearnScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.head}>
             <FirstStepsCard player={player} />
+            <EndingsSection player={player} />
           </View>
         }
         renderSectionHeader={({ section }) => (
