@@ -7,7 +7,7 @@ import { GlyphButton } from './Button';
 import { layout } from './layout';
 import { UnsavedSlot } from './UnsavedSlot';
 
-export const TITLE_BAR_HEIGHT = 64;
+const TITLE_BAR_HEIGHT = 64;
 
 /** Bars never scroll away, so their text grows less than the rest. */
 export const BAR_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 } as const;
