@@ -25,7 +25,7 @@ test("a pattern's lesson is unrated, and ends by offering its rated puzzles", as
       await ana.tap(
         ...exerciseOf(step.exercise)
           .moves.slice(1)
-          .map(() => 'solve-next'),
+          .map(() => 'example-step'),
         'lesson-next-1',
       );
     } else if (step.kind === 'exercise') {

@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWideRoom } from '../../../components/Columns';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { TitleBar } from '../../../components/TitleBar';
-import { useColumnWidth } from '../../../components/useColumnWidth';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
@@ -19,7 +19,7 @@ import { loadCourse } from '../course/course';
 import type { PatternLesson } from '../course/lesson';
 import { countDone, starsOn, suggestedLesson } from '../standing';
 
-const LEAST_CARD_WIDTH = { usual: 100, largeText: 140 };
+const LEAST_CARD_WIDTH = { usual: 100, roomy: 136 };
 /** About what the bars and the cards above the patterns take. */
 const HEIGHT_TAKEN = 380;
 
@@ -33,9 +33,10 @@ export function LearnScreen(): ReactNode {
   const { t } = useTranslation(['learn', 'common']);
   const skin = useSkin();
   const player = useShownPlayer();
-  const room = useColumnWidth() + space.tight;
+  const { width: whole, isSplit } = useWideRoom();
+  const room = whole + space.tight;
   const columns =
-    Math.floor(room / (LEAST_CARD_WIDTH[useLargeText() ? 'largeText' : 'usual'] + space.tight)) || 1;
+    Math.floor(room / (LEAST_CARD_WIDTH[useLargeText() || isSplit ? 'roomy' : 'usual'] + space.tight)) || 1;
   const width = room / columns - space.tight;
   const rowsInView = Math.max(1, Math.round((useWindowDimensions().height - HEIGHT_TAKEN) / (width * 1.25)));
   const sections = useMemo(() => {
@@ -49,6 +50,7 @@ export function LearnScreen(): ReactNode {
   return (
     <Screen
       selfScrolling
+      isWide
       backdrop={<Glow color={skin.cardAccent.learn} x={10} y={30} height={260} />}
       top={<TitleBar overline={t('overline', { name: player.profile.name })} title={t('title')} />}
       footer={next && <NextLessonButton id={next} />}
@@ -61,7 +63,7 @@ export function LearnScreen(): ReactNode {
         maxToRenderPerBatch={2}
         windowSize={3}
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={[layout.column, styles.content]}
+        contentContainerStyle={[layout.column, layout.wide, styles.content]}
         ListHeaderComponent={
           <View style={styles.head}>
             <FirstStepsCard player={player} />
