@@ -3,14 +3,15 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { BackButton, TitleBar } from '../../../components/TitleBar';
+import { space } from '../../../theme/tokens';
 import { HEADER_HEIGHT } from './arrangement';
 import { Caption } from './Caption';
 import { FittedLine } from './FittedLine';
+import { textWidth } from './textWidth';
 import { useArrangement } from './useArrangement';
 
 const STRIP_HEIGHT = 4;
-/** The mono face at the size of a figure. */
-const FIGURE_GLYPH_WIDTH = 8.5;
+const FIGURE_SIZE = 13;
 
 /** What stands at the end of the headline, such as "Mate in 2" or the change of rating. */
 export interface KeyFigure {
@@ -54,7 +55,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
   const strip = <View style={styles.strip}>{props.strip}</View>;
 
   if (hasOneHeaderRow) {
-    const figureWidth = figure ? (figure.text.length + 1) * FIGURE_GLYPH_WIDTH : 0;
+    const figureWidth = figure ? textWidth(figure.text, FIGURE_SIZE) + space.tight : 0;
     return (
       <View style={styles.oneRow}>
         <View style={[layout.row, layout.fill]}>
@@ -65,7 +66,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
               <FittedLine text={headline} room={room - figureWidth} variant="title" testID="solve-title" />
               {figure && (
                 <AppText
-                  variant="figure"
+                  variant="control"
                   color={figure.color}
                   testID={figure.testID}
                   allowFontScaling={false}

@@ -31,7 +31,7 @@ export function ButtonRow({ others = [], main }: Props): ReactNode {
     );
   let glyphs = 0;
   while (spareWith(glyphs) < 0 && others[glyphs]?.icon) glyphs++;
-  const firstWithIcon = actions.length - Math.floor(spareWith(glyphs) / ICON_WIDTH);
+  const firstWithIcon = actions.length - Math.min(main ? 2 : 3, Math.floor(spareWith(glyphs) / ICON_WIDTH));
 
   return (
     <View style={layout.equalRow}>

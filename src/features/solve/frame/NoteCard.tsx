@@ -49,11 +49,11 @@ export function NoteCard({ note, action, onPattern, testID = 'note' }: Props): R
 }
 
 const useSheet = skinnedSheet((skin) => ({
-  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  card: { flex: 1, maxHeight: 260, marginBottom: 'auto', padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, paddingLeft: 12, paddingRight: 8 },
   underHead: { marginTop: -3, paddingBottom: 6 },
-  alone: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
-  foot: { marginTop: -10 },
+  alone: { flexGrow: 1, justifyContent: 'center', paddingVertical: 5 },
+  foot: { marginTop: -12, marginBottom: -7 },
   more: {
     position: 'absolute',
     right: 4,

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { skinnedSheet } from '../../../theme/skin';
@@ -23,28 +23,49 @@ interface Props extends NoteHeadProps {
 }
 
 /** Beside a large board: every move of the line with its note, as in a book. */
-export function AnnotatedLine({ study, onStep, ...head }: Props): ReactNode {
+export function AnnotatedLine({ study, note, action, onStep, onPattern }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const styles = useSheet();
   const voices = useVoices();
   const { scroller, onViewLayout, onPlaced } = useKeptInView(study.shown - 1);
   const { problem, solution, knowsSolution, mistake, view, own, judgements } = study;
+  const { topic = 'note' } = note;
   // Stepping changes none of the notes.
-  const texts = useMemo(() => {
+  const notes = useMemo(() => {
     const lines = { problem, solution, knowsSolution, mistake, view, own, judgements, shown: 0 };
-    return lineOf(lines).map((_, index) => noteOnPly(voices, lines, index).text);
+    return lineOf(lines).map((_, index) => noteOnPly(voices, lines, index));
   }, [voices, problem, solution, knowsSolution, mistake, view, own, judgements]);
 
-  const { text: shownText, topic = 'note' } = head.note;
-  const words = (text: string): ReactNode =>
-    text === shownText ? <NoteText text={text} testID={topic} /> : <NoteText text={text} tone="inkSoft" />;
+  // A reply's note repeats that of the move which it answers.
+  const newsAt = (index: number): StudyNote => {
+    const said = notes[index - 1]?.text;
+    const { text } = notes[index];
+    return said && text.startsWith(said) ? { text: text.slice(said.length).trim() } : notes[index];
+  };
+  const entryAt = (index: number): ReactNode => {
+    const { text, pill, patterns = [] } = newsAt(index);
+    const isShown = notes[index].text === note.text;
+    return (
+      <>
+        {(pill || patterns.length > 0) && <NoteHead note={{ text, pill, patterns }} onPattern={onPattern} />}
+        {text !== '' && (
+          <Pressable accessible={false} tabIndex={-1} onPress={() => onStep(index + 1)}>
+            <NoteText text={text} tone={isShown ? 'ink' : 'inkQuiet'} testID={isShown ? topic : undefined} />
+          </Pressable>
+        )}
+      </>
+    );
+  };
   const moves = listedMoves(study);
-  const isListed = moves.some(({ index }) => texts[index] === shownText);
+  const isListed = notes.some(({ text }) => text === note.text);
   return (
     <Card style={styles.card} testID="note-card">
       <View style={styles.head}>
-        <NoteHead {...head} />
-        {(!isListed || moves[0].index > 0) && words(isListed ? texts[0] : shownText)}
+        <NoteHead
+          note={{ text: '', label: isListed ? t('study.label.position') : note.label }}
+          action={action}
+        />
+        {isListed ? moves[0].index > 0 && entryAt(0) : <NoteText text={note.text} testID={topic} />}
       </View>
       <ScrollView ref={scroller} tabIndex={0} onLayout={onViewLayout} persistentScrollbar>
         <View role="radiogroup" aria-label={t('moves.label')}>
@@ -57,14 +78,12 @@ export function AnnotatedLine({ study, onStep, ...head }: Props): ReactNode {
               <View style={styles.move}>
                 <MoveChip {...move} onStep={onStep} />
               </View>
-              <View style={[layout.fill, styles.note]}>
-                {texts[move.index] !== texts[move.index - 1] && words(texts[move.index])}
-              </View>
+              <View style={[layout.fill, styles.note]}>{entryAt(move.index)}</View>
             </View>
           ))}
         </View>
       </ScrollView>
-      <Narrator text={shownText} />
+      <Narrator text={note.text} />
     </Card>
   );
 }
@@ -79,7 +98,7 @@ const useSheet = skinnedSheet((skin) => ({
     borderBottomWidth: size.border,
     borderColor: skin.line,
   },
-  entry: { flexDirection: 'row', paddingHorizontal: space.tight, paddingTop: space.hair },
-  move: { minWidth: 104, alignItems: 'flex-start', paddingRight: space.hair },
-  note: { paddingTop: 11, paddingBottom: space.tight },
+  entry: { flexDirection: 'row', paddingHorizontal: space.tight, paddingVertical: 6 },
+  move: { minWidth: 96, alignItems: 'flex-start', paddingRight: space.hair },
+  note: { justifyContent: 'center' },
 }));

@@ -1,9 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutRectangle } from 'react-native';
-import type { Ply } from '../../../chess/line';
-import { Color } from '../../../chess/piece';
-import { formatSan } from '../../../chess/san';
 import { AppText } from '../../../components/AppText';
 import { MoveText } from '../../../components/MoveText';
 import { Touchable } from '../../../components/Touchable';
@@ -13,11 +10,9 @@ import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
 import type { ListedMove } from './listedMoves';
 
-/** The solver's first move is move 1, so Black's is "1…" and White's reply to it is "2.". */
-function numberOf({ before }: Ply, index: number): string {
-  if (index === 0) return '';
-  if (before.turn === Color.White) return `${Math.floor(index / 2) + 1}.`;
-  return index === 1 ? '1…' : '';
+/** The most that it takes in any notation: the mono face's glyphs, a figurine and the padding. */
+export function chipWidth({ number, san, isWrong }: ListedMove): number {
+  return Math.max(size.touch, 6.6 * number.length + 8.4 * (san.length + Number(isWrong)) + 23);
 }
 
 interface Props extends ListedMove {
@@ -26,7 +21,8 @@ interface Props extends ListedMove {
 }
 
 export const MoveChip = memo(function MoveChip({
-  ply,
+  number,
+  san,
   index,
   isShown,
   isWrong,
@@ -37,8 +33,6 @@ export const MoveChip = memo(function MoveChip({
   const skin = useSkin();
   const styles = useSheet();
   const notation = usePlayer((player) => player.settings.notation);
-  const san = formatSan(ply.before, ply.move);
-  const number = numberOf(ply, index);
   const soundInk = isShown ? skin.actionInk : skin.ink;
   const ink = isWrong ? skin.status.failed.ink : soundInk;
   return (

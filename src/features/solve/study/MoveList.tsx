@@ -4,15 +4,22 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { skinnedSheet } from '../../../theme/skin';
-import { size, withOpacity } from '../../../theme/tokens';
+import { size } from '../../../theme/tokens';
 import type { Study } from '../../../training/solving/study';
 import { useOverflow } from '../frame/useOverflow';
-import { listedMoves } from './listedMoves';
-import { MoveChip } from './MoveChip';
+import { type ListedMove, listedMoves } from './listedMoves';
+import { chipWidth, MoveChip } from './MoveChip';
 import { useKeptInView } from './useKeptInView';
 
-/** So many moves surely fit in a row, beside the way to another line. */
-const MOVES_IN_A_ROW = 2;
+function rowsFor(moves: readonly ListedMove[], width: number): number {
+  let rows = 1;
+  let taken = 0;
+  for (const chip of moves.map(chipWidth)) {
+    if (taken + chip > width) [rows, taken] = [rows + 1, 0];
+    taken += chip;
+  }
+  return rows;
+}
 
 interface Props {
   readonly study: Study;
@@ -26,9 +33,9 @@ export function MoveList({ study, rows, onStep }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const styles = useSheet();
   const { hasMoreBefore, hasMoreAfter, watchers } = useOverflow('width');
-  const { scroller, onViewLayout, onPlaced } = useKeptInView(study.shown - 1);
+  const { scroller, view, onViewLayout, onPlaced } = useKeptInView(study.shown - 1);
   const moves = listedMoves(study);
-  const wraps = rows > 1 && moves.length <= rows * MOVES_IN_A_ROW + 1;
+  const wraps = rows > 1 && rowsFor(moves, view.width) <= rows;
   const list = (
     <View role="radiogroup" aria-label={t('moves.label')} style={[styles.moves, wraps && styles.wrapped]}>
       {moves.map((move) => (
@@ -37,15 +44,21 @@ export function MoveList({ study, rows, onStep }: Props): ReactNode {
     </View>
   );
   const more = (end: 'start' | 'end'): ReactNode => (
-    <View style={[layout.centre, styles.more, styles[end]]} aria-hidden testID={`more-moves-at-${end}`}>
+    <View style={[layout.centre, styles.more, styles[end]]} aria-hidden>
       <AppText variant="control" tone="inkSoft" allowFontScaling={false}>
         …
       </AppText>
     </View>
   );
-  if (wraps) return list;
+  if (wraps) {
+    return (
+      <View style={layout.fill} onLayout={onViewLayout}>
+        {list}
+      </View>
+    );
+  }
   return (
-    <View style={layout.fill} onLayout={onViewLayout} testID="moves">
+    <View style={layout.fill} onLayout={onViewLayout}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} {...watchers}>
         {list}
       </ScrollView>
@@ -57,15 +70,15 @@ export function MoveList({ study, rows, onStep }: Props): ReactNode {
 
 const useSheet = skinnedSheet((skin) => ({
   moves: { flexDirection: 'row' },
-  wrapped: { flex: 1, flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap' },
   more: {
     position: 'absolute',
     top: size.border,
     bottom: size.border,
     width: 20,
-    backgroundColor: withOpacity(skin.panel, 0.96),
+    backgroundColor: skin.panel,
     pointerEvents: 'none',
   },
-  start: { left: size.border },
+  start: { left: 0 },
   end: { right: 0 },
 }));

@@ -6,7 +6,7 @@ import { GlyphButton } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 import { useKey } from '../../../device/input';
 import { skinnedSheet } from '../../../theme/skin';
-import { radius, size } from '../../../theme/tokens';
+import { radius, size, withOpacity } from '../../../theme/tokens';
 import { lineOf, type Study } from '../../../training/solving/study';
 import { InlineAction, type InlineActionProps } from '../frame/InlineAction';
 
@@ -39,10 +39,10 @@ export function StepRow({ study, onStep, turn, children }: Props): ReactNode {
       />
       {(children || turn) && (
         <View style={[styles.tray, children ? layout.fill : styles.bare]}>
-          <View style={[StyleSheet.absoluteFill, styles.edge]} />
           {children}
           {children && turn && <View style={styles.divider} />}
-          {turn && <InlineAction key={turn.testID} {...turn} />}
+          {turn && <InlineAction {...turn} />}
+          <View style={[StyleSheet.absoluteFill, styles.edge]} />
         </View>
       )}
       <GlyphButton
@@ -66,8 +66,13 @@ const useSheet = skinnedSheet((skin) => ({
     borderRadius: radius.control,
     backgroundColor: skin.panel,
   },
-  bare: { paddingHorizontal: 6 },
-  // Drawn under the moves, so that they have the row's whole height.
-  edge: { borderRadius: radius.control, borderWidth: size.border, borderColor: skin.line },
+  bare: { flex: 3, flexDirection: 'column', alignItems: 'stretch' },
+  // Drawn over the moves, so that they have the row's whole height.
+  edge: {
+    borderRadius: radius.control,
+    borderWidth: size.border,
+    borderColor: withOpacity(skin.lineStrong, 0.3),
+    pointerEvents: 'none',
+  },
   divider: { width: size.border, height: 24, marginBottom: 10, backgroundColor: skin.line },
 }));

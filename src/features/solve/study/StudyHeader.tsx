@@ -1,10 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasLegalMove } from '../../../chess/moveGeneration';
+import { COLOR_NAMES, opposite } from '../../../chess/piece';
 import { GlyphButton } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { STATUS_ICONS } from '../../../components/statusIcons';
 import { useSkin } from '../../../theme/skin';
-import { shownPly, type Study } from '../../../training/solving/study';
+import { awaitsAnswer, shownPly, shownPosition, type Study } from '../../../training/solving/study';
 import { taggedMove } from '../../coach/note';
 import { BoardHeader, type BoardHeaderProps } from '../frame/BoardHeader';
 import { IconEmblem } from '../frame/Emblem';
@@ -58,6 +60,9 @@ export const StudyHeader = memo(function StudyHeader({ heading, study, recap, on
   const status = statusShown(study, recap);
   const headline = subject === 'solved' || subject === 'solution' ? recap.headline : t(`result.${subject}`);
   const ply = shownPly(study);
+  const position = shownPosition(study);
+  const playsOn = study.own !== undefined && hasLegalMove(position);
+  const answerer = awaitsAnswer(study) ? position.turn : opposite(position.turn);
   return (
     <>
       <BoardHeader
@@ -69,8 +74,8 @@ export const StudyHeader = memo(function StudyHeader({ heading, study, recap, on
           <IconEmblem icon={ICONS[subject]} color={status ? skin.status[status].ink : skin.actionInk} />
         }
         headline={headline}
-        caption={study.own ? t('result.playOn') : recap.caption}
-        time={study.own ? undefined : recap.time}
+        caption={playsOn ? t('result.playOn', { side: t(`sides.${COLOR_NAMES[answerer]}`) }) : recap.caption}
+        time={playsOn ? undefined : recap.time}
         figure={recap.figure}
       />
       <Narrator text={status && recap.spoken ? `${headline}. ${recap.spoken}` : headline} />

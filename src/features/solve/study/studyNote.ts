@@ -101,8 +101,14 @@ export function noteOnPly(voices: Voices, study: Study, index: number): StudyNot
 /** Of the position on the board. */
 export function studyNote(voices: Voices, study: Study): StudyNote {
   const { t } = voices;
-  const position = shownPosition(study);
-  if (study.isInvited) return { text: t(`whatIf.invite.${COLOR_NAMES[position.turn]}`) };
-  if (study.shown === 0) return { text: t('study.beforeSetUp', { move: taggedMove(lineOf(study)[0]) }) };
-  return noteOnPly(voices, study, study.shown - 1);
+  const { shown, view, own } = study;
+  if (study.isInvited) {
+    const side = COLOR_NAMES[shownPosition(study).turn];
+    return { label: t('study.label.invited'), text: t(`whatIf.invite.${side}`) };
+  }
+  const solver = !own && view === 'mistake' ? 'yours' : 'solver';
+  const mover = shown % 2 === 0 ? solver : 'defender';
+  const label = t(`study.label.${shown < 2 ? 'position' : mover}`);
+  if (shown === 0) return { label, text: t('study.beforeSetUp', { move: taggedMove(lineOf(study)[0]) }) };
+  return { label, ...noteOnPly(voices, study, shown - 1) };
 }

@@ -3,6 +3,7 @@ import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-nativ
 
 interface KeptInView {
   readonly scroller: RefObject<ScrollView | null>;
+  readonly view: Pick<LayoutRectangle, 'width' | 'height'>;
   /** For a view that is as large as the scroll view. */
   onViewLayout(event: LayoutChangeEvent): void;
   onPlaced(index: number, place: LayoutRectangle): void;
@@ -23,6 +24,7 @@ export function useKeptInView(index: number): KeptInView {
   }, [places, index, view]);
   return {
     scroller,
+    view,
     onViewLayout: ({ nativeEvent }) => setView(nativeEvent.layout),
     onPlaced: useCallback((item, place) => setPlaces((known) => ({ ...known, [item]: place })), []),
   };
