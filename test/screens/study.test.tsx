@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StrictMode } from 'react';
 import { PITFALLS } from '../pitfallPuzzles';
-import { launchPhone, openPuzzle, press, tapSquares } from './phone';
+import { createProfile, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
 
@@ -52,4 +52,34 @@ test('failing a puzzle that has a best time says both that and Mistakes, and Bla
   await tapSquares('c3 c2');
   expect(get('solve-caption')).toHaveTextContent('In Mistakes · Best 0:00');
   expect(listedMoves()).toEqual(['1… Queen c2 check', '2. King takes c2']);
+});
+
+test('the star is kept, and nothing claims to be saved while writes fail', async () => {
+  const { storage } = await openPuzzle();
+  expect(screen.queryByTestId('solve-star')).toBeNull();
+  await tapSquares('e2 e7');
+  await press('solve-star');
+  screen.unmount();
+  await launchPhone({ storage });
+  await press('home-continue');
+  storage.writeFault = 'refused';
+  await tapSquares('e2 e7');
+  expect(get('solve-star')).toBeChecked();
+  expect(get('solve-caption')).toHaveTextContent('In Mistakes, not saved');
+});
+
+test('the clock and the points can be hidden, and a solve goes on by itself unless it is studied', async () => {
+  await launchPhone();
+  await createProfile();
+  await press('home-settings', 'setting-hideFigures', 'setting-autoNext', 'back', 'home-continue');
+  expect(screen.queryByTestId('timer')).toBeNull();
+  expect(screen.queryByText(/10\.0|1500/)).toBeNull();
+  await tapSquares('e2 e8 e1 e8');
+  await press('step-back');
+  await wait(5000);
+  expect(get('solve-change')).toHaveTextContent('+10.0');
+  await press('solve-retry');
+  await tapSquares('e2 e8 e1 e8');
+  await wait();
+  expect(get('summary-done')).toBeOnTheScreen();
 });

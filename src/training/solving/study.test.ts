@@ -1,3 +1,4 @@
+import { finish } from '../../../test/coach/deviations';
 import { PITFALLS } from '../../../test/pitfallPuzzles';
 import { formatUci, parseUci } from '../../chess/uci';
 import { judge } from './judgement';
@@ -18,13 +19,7 @@ const problem = PITFALLS.backRankInTwo;
 const uciOf = (study) => lineOf(study).map(({ move }) => formatUci(move));
 const tried = (study, uci) => tryMove(study, parseUci(shownPosition(study), uci));
 
-function judgementOf(study) {
-  const work = judge(study, lineToJudge(study));
-  let step = work.next();
-  while (!step.done) step = work.next();
-  return step.value;
-}
-
+const judgementOf = (study) => finish(judge(study, lineToJudge(study)));
 const answered = (study) => withJudgement(study, lineToJudge(study), judgementOf(study));
 const afterMistake = () => answered(beginStudy(problem, replay(problem, { step: 1, uci: 'e2d3' })));
 

@@ -20,7 +20,7 @@ interface Props {
   readonly others?: readonly Action[];
   readonly main?: Action;
   /** At the end of the title bar. */
-  readonly controls?: ReactNode;
+  readonly barEnd?: ReactNode;
 }
 
 /** A board with words under it, as pictures, questions and the tour show it. */
@@ -33,7 +33,7 @@ export function LessonFrame({
   note,
   others,
   main,
-  controls,
+  barEnd,
 }: Props): ReactNode {
   const { status, cardAccent } = useSkin();
   // A wrong answer costs nothing here, so it is amber and not red.
@@ -45,7 +45,7 @@ export function LessonFrame({
         <BoardHeader
           overline={heading.context}
           title={heading.title}
-          controls={controls}
+          barEnd={barEnd}
           strip={heading.strip}
           emblem={<IconEmblem icon={icon} color={light ?? cardAccent.learn} />}
           headline={headline}

@@ -45,7 +45,7 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
     const { isRight } = give(answer);
     onAnswer?.(isRight);
   };
-  const buttons = (): { others?: Action[]; main?: Action; controls?: ReactNode } => {
+  const buttons = (): { others?: Action[]; main?: Action; barEnd?: ReactNode } => {
     if (finding?.isRight) return { main: onward };
     const hint = {
       label: t('buttons.hint'),
@@ -67,7 +67,7 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
     return claims.length === 1
       ? { others: [hint], main: { ...claims[0], label: t('buttons.itIsMate') } }
       : // Beside three answers, the hint would look like a fourth.
-        { others: claims, controls: <GlyphButton {...hint} /> };
+        { others: claims, barEnd: <GlyphButton {...hint} /> };
   };
 
   const result = finding && (finding.isRight ? 'solved' : 'failed');

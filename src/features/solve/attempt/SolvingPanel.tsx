@@ -5,6 +5,7 @@ import { isPuzzle } from '../../../catalogue/puzzle';
 import { ask } from '../../../components/Dialog';
 import { layout } from '../../../components/layout';
 import { useFormats } from '../../../i18n/formats';
+import { usePlayer } from '../../../state/useApp';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Note } from '../../coach/note';
 import { ButtonRow } from '../frame/ButtonRow';
@@ -26,6 +27,7 @@ interface Props {
 export const SolvingPanel = memo(function SolvingPanel({ attempt, note, onFlip }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const formats = useFormats();
+  const isQuiet = usePlayer((player) => player.settings.hideFigures);
   const hasLargeText = useLargeText();
   const isRoomy = useArrangement().panelHeight >= ROOMY_PANEL && !hasLargeText;
   const { stake, hintsAllowed, problem } = attempt.open;
@@ -34,7 +36,9 @@ export const SolvingPanel = memo(function SolvingPanel({ attempt, note, onFlip }
   const askToGiveUp = (): void =>
     ask({
       title: t('giveUp.title'),
-      message: stake ? t('giveUp.rated', { loss: formats.rating(stake.loss) }) : t('giveUp.unrated'),
+      message: stake
+        ? t(isQuiet ? 'giveUp.quiet' : 'giveUp.rated', { loss: formats.rating(stake.loss) })
+        : t('giveUp.unrated'),
       answers: [{ ...giveUp, kind: 'danger', testID: 'give-up-confirm', onPress: attempt.giveUp }],
     });
   const actions: RoundActionProps[] = [

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
+import { usePlayer } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import type { Stake } from '../../../training/rating';
 import type { OpenAttempt } from '../../../training/scoring';
@@ -41,7 +42,7 @@ interface Props {
 export const StakeCard = memo(function StakeCard({ open, isBrief }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const formats = useFormats();
-  const isQuiet = false;
+  const isQuiet = usePlayer((player) => player.settings.hideFigures);
   const { stake, rating, bestMs, problem } = open;
   const rated = isQuiet ? 'quiet' : 'rated';
   const unrated = isPuzzle(problem) ? 'repeat' : 'exercise';
@@ -74,7 +75,7 @@ export const StakeCard = memo(function StakeCard({ open, isBrief }: Props): Reac
         <View style={layout.spread}>
           {label(t(`stake.${kind}.label`))}
           {stake && label(t('stake.first'))}
-          {bestMs !== undefined && label(t('bestTime', { time: stopwatchText(bestMs) }))}
+          {bestMs !== undefined && !isQuiet && label(t('bestTime', { time: stopwatchText(bestMs) }))}
         </View>
         {worth}
         <AppText variant="caption" tone="inkSoft">

@@ -11,7 +11,7 @@ import { useMateFigure } from '../frame/useMateFigure';
 import { useTitles } from '../useTitles';
 import type { Heading } from '../way';
 
-interface Props extends Pick<BoardHeaderProps, 'leading' | 'controls'> {
+interface Props extends Pick<BoardHeaderProps, 'leading' | 'barEnd'> {
   readonly heading: Heading;
   readonly play: Play;
   readonly promotingOn?: Square;

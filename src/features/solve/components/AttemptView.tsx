@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { NO_SQUARE } from '../../../chess/square';
+import { usePlayer } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { resultOf } from '../../../training/solving/play';
 import { beginStudy } from '../../../training/solving/study';
@@ -14,11 +15,13 @@ import { Timer } from '../attempt/Timer';
 import { BoardScreen } from '../frame/BoardScreen';
 import { PositionBoard } from '../frame/PositionBoard';
 import { boardOfStudy } from '../study/boardOfStudy';
-import { statusShown, StudyHeader } from '../study/StudyHeader';
+import { ResultHeader } from '../study/ResultHeader';
+import { statusShown } from '../study/StudyHeader';
 import { studyNote } from '../study/studyNote';
 import { StudyPanel } from '../study/StudyPanel';
-import { useRecap } from '../study/useRecap';
+import { useOpenLesson } from '../study/useOpenLesson';
 import { useStudy } from '../study/useStudy';
+import { useAutoNext } from '../useAutoNext';
 import { useFlip } from '../useFlip';
 import { useVoices } from '../voices';
 import type { Heading } from '../way';
@@ -34,9 +37,11 @@ interface Props {
 }
 
 /** An attempt and then its study, over one board that stays as it is. */
-export function AttemptView({ attempt, heading, briefing, isLesson, buttons }: Props): ReactNode {
+export function AttemptView({ attempt, heading, briefing, isLesson, buttons, onGoOn }: Props): ReactNode {
   const skin = useSkin();
   const voices = useVoices();
+  const openLesson = useOpenLesson();
+  const { autoNext, hideFigures } = usePlayer((player) => player.settings);
   const { problem } = attempt.open;
   const [isFlipped, flip] = useFlip(problem);
   const [promotingOn, setPromotingOn] = useState(NO_SQUARE);
@@ -48,6 +53,8 @@ export function AttemptView({ attempt, heading, briefing, isLesson, buttons }: P
     const board = liveStudy ? boardOfStudy(liveStudy, actions) : boardOfAttempt(attempt, live.play);
     return { ...live, attempt, study: liveStudy, board };
   }, [attempt, live, liveStudy, actions]);
+  // A player who starts to study the mate wants to stay.
+  useAutoNext(autoNext && !isLesson && live.play.stage === 'solved' && liveStudy === first, onGoOn);
 
   // The board paints a move first, and the words about it follow. They never lag into another attempt.
   const lagging = useDeferredValue(now);
@@ -56,23 +63,23 @@ export function AttemptView({ attempt, heading, briefing, isLesson, buttons }: P
     () => (study ? studyNote(voices, study) : solvingNote(voices, play, briefing)),
     [voices, study, play, briefing],
   );
-  const recap = useRecap(problem, outcome, !isLesson);
-  const status = study && recap && statusShown(study, recap);
+  const status = study && statusShown(study, play.stage === 'solved');
   const knowsSolution = study?.knowsSolution;
   const buttonRow = useMemo(
     () => knowsSolution !== undefined && buttons(knowsSolution),
     [buttons, knowsSolution],
   );
-  const timer = useMemo(() => !isLesson && <Timer readMs={attempt.activeMs} />, [isLesson, attempt]);
+  const hasClock = !isLesson && !hideFigures;
+  const timer = useMemo(() => hasClock && <Timer readMs={attempt.activeMs} />, [hasClock, attempt]);
 
   return (
     <BoardScreen
       light={status && skin.status[status].ink}
       header={
-        study && recap ? (
-          <StudyHeader heading={heading} study={study} recap={recap} onFlip={flip} />
+        study && outcome ? (
+          <ResultHeader heading={heading} study={study} outcome={outcome} isTimed={!isLesson} onFlip={flip} />
         ) : (
-          <TaskHeader heading={heading} play={play} promotingOn={promotingOn} controls={timer} />
+          <TaskHeader heading={heading} play={play} promotingOn={promotingOn} barEnd={timer} />
         )
       }
       board={
@@ -86,7 +93,12 @@ export function AttemptView({ attempt, heading, briefing, isLesson, buttons }: P
       }
     >
       {study && note ? (
-        <StudyPanel study={study} note={note} actions={actions} />
+        <StudyPanel
+          study={study}
+          note={note}
+          actions={actions}
+          onPattern={isLesson ? undefined : openLesson}
+        />
       ) : (
         <SolvingPanel attempt={attempt} note={note} onFlip={flip} />
       )}

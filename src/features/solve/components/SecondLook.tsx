@@ -9,6 +9,7 @@ import { beginStudy } from '../../../training/solving/study';
 import { type Action, ButtonRow } from '../frame/ButtonRow';
 import { StudyView } from '../study/StudyView';
 import { useChangeFigure } from '../study/useChangeFigure';
+import { useOpenLesson } from '../study/useOpenLesson';
 import { useStudy } from '../study/useStudy';
 
 interface Props {
@@ -26,6 +27,7 @@ export function SecondLook({ attempts, problemOf, index: firstIndex, context, ex
   const { t } = useTranslation(['solve', 'common']);
   const formats = useFormats();
   const clock = useApp((state) => state.clock);
+  const openLesson = useOpenLesson();
   const [index, setIndex] = useState(firstIndex);
   const attempt = attempts[index];
   const problem = problemOf(attempt);
@@ -51,7 +53,13 @@ export function SecondLook({ attempts, problemOf, index: firstIndex, context, ex
   };
   const title = t('placeInList', { number: index + 1, size: attempts.length });
   return (
-    <StudyView study={study} actions={actions} heading={{ context, title }} recap={recap}>
+    <StudyView
+      study={study}
+      actions={actions}
+      heading={{ context, title }}
+      recap={recap}
+      onPattern={openLesson}
+    >
       {index + 1 < attempts.length ? <ButtonRow others={[back]} main={next} /> : <ButtonRow main={back} />}
     </StudyView>
   );

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { BackButton, TitleBar } from '../../../components/TitleBar';
+import { UnsavedSlot } from '../../../components/UnsavedSlot';
 import { space } from '../../../theme/tokens';
 import { HEADER_HEIGHT } from './arrangement';
 import { Caption } from './Caption';
@@ -31,7 +32,7 @@ export interface BoardHeaderProps {
   /** Stands where the back button would. */
   readonly leading?: ReactNode;
   /** At the end of the title bar: a clock, or up to two square buttons. */
-  readonly controls?: ReactNode;
+  readonly barEnd?: ReactNode;
   /** A `StepStrip`. Its place is always kept. */
   readonly strip?: ReactNode;
   readonly emblem: ReactNode;
@@ -45,7 +46,7 @@ export interface BoardHeaderProps {
 
 /** The title bar and the headline, at a height that no content changes. */
 export function BoardHeader(props: BoardHeaderProps): ReactNode {
-  const { overline, title, briefTitle = title, leading, controls, emblem, headline, figure } = props;
+  const { overline, title, briefTitle = title, leading, barEnd, emblem, headline, figure } = props;
   const { hasOneHeaderRow, panelWidth } = useArrangement();
   const [room, setRoom] = useState(panelWidth);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -61,7 +62,9 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
         <View style={[layout.row, layout.fill]}>
           {leading ?? <BackButton />}
           <View style={layout.fill} onLayout={measure}>
-            <FittedLine text={briefTitle} room={room} variant="micro" tone="inkQuiet" role="heading" />
+            <UnsavedSlot>
+              <FittedLine text={briefTitle} room={room} variant="micro" tone="inkQuiet" role="heading" />
+            </UnsavedSlot>
             <View style={[layout.row, styles.closeSet]}>
               <FittedLine text={headline} room={room - figureWidth} variant="title" testID="solve-title" />
               {figure && (
@@ -77,7 +80,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
             </View>
             <Caption text={props.caption} time={props.time} room={room} variant="micro" />
           </View>
-          {controls && <View style={layout.tightRow}>{controls}</View>}
+          {barEnd && <View style={layout.tightRow}>{barEnd}</View>}
         </View>
         {strip}
       </View>
@@ -87,7 +90,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
     <View style={styles.twoRows}>
       <View style={styles.bar}>
         <TitleBar overline={overline} title={title} leading={leading}>
-          {controls}
+          {barEnd}
         </TitleBar>
       </View>
       {strip}

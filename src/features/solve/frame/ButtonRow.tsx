@@ -31,7 +31,10 @@ export function ButtonRow({ others = [], main }: Props): ReactNode {
     );
   let glyphs = 0;
   while (spareWith(glyphs) < 0 && others[glyphs]?.icon) glyphs++;
-  const firstWithIcon = actions.length - Math.min(main ? 2 : 3, Math.floor(spareWith(glyphs) / ICON_WIDTH));
+  const icons = Math.floor(spareWith(glyphs) / ICON_WIDTH);
+  // Buttons of one rank all have an icon or none has. Otherwise the last two have theirs, the main one first.
+  const hasIcon = (index: number): boolean =>
+    main ? actions.length - index <= Math.min(2, icons) : icons >= actions.length - glyphs;
 
   return (
     <View style={layout.equalRow}>
@@ -42,7 +45,7 @@ export function ButtonRow({ others = [], main }: Props): ReactNode {
           <Button
             key={action.testID ?? index}
             {...action}
-            icon={index < firstWithIcon ? undefined : icon}
+            icon={hasIcon(index) ? icon : undefined}
             kind={index < others.length ? 'secondary' : 'primary'}
             style={[
               styles.button,

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -10,6 +10,9 @@ import { NoteHead, type NoteHeadProps } from './NoteHead';
 import { useArrangement } from './useArrangement';
 import { useOverflow } from './useOverflow';
 
+/** A row of pills, less the margins of their touch targets. */
+const PILLS_HEIGHT = 25;
+
 interface Props extends NoteHeadProps {
   readonly testID?: string;
 }
@@ -19,20 +22,33 @@ export function NoteCard({ note, action, onPattern, testID = 'note' }: Props): R
   const styles = useSheet();
   const { isTight } = useArrangement();
   const { hasMoreAfter, watchers } = useOverflow('height');
+  const [cardHeight, setCardHeight] = useState(0);
+  const [textHeight, setTextHeight] = useState(0);
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [note.text]);
   const hasPatterns = Boolean(note.patterns?.length);
   const hasHead = !isTight && (hasPatterns || Boolean(note.pill ?? note.label ?? action));
+  // In a tight card the pills follow the text. If they do not fit, they wait wholly out of view.
+  const hasFoot = isTight && hasPatterns;
+  const isFootHidden = hasFoot && textHeight + PILLS_HEIGHT + 12 > cardHeight;
   return (
-    <Card style={styles.card} testID="note-card">
+    <Card
+      style={styles.card}
+      testID="note-card"
+      onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+    >
       <ScrollView ref={scroller} tabIndex={0} {...watchers} contentContainerStyle={styles.content}>
         {hasHead && <NoteHead note={note} action={action} onPattern={onPattern} />}
-        <View style={hasHead ? styles.underHead : styles.alone}>
-          <NoteText text={note.text} testID={testID} />
+        <View
+          style={[hasHead ? styles.underHead : styles.alone, isFootHidden && { minHeight: cardHeight + 2 }]}
+        >
+          <View onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)}>
+            <NoteText text={note.text} testID={testID} />
+          </View>
         </View>
-        {isTight && hasPatterns && (
+        {hasFoot && (
           <View style={styles.foot}>
             <NoteHead note={{ text: note.text, patterns: note.patterns }} onPattern={onPattern} />
           </View>

@@ -62,7 +62,7 @@ export function AnnotatedLine({ study, note, action, onStep, onPattern }: Props)
     <Card style={styles.card} testID="note-card">
       <View style={styles.head}>
         <NoteHead
-          note={{ text: '', label: isListed ? t('study.label.position') : note.label }}
+          note={{ text: '', label: isListed ? t('study.label.start') : note.label }}
           action={action}
         />
         {isListed ? moves[0].index > 0 && entryAt(0) : <NoteText text={note.text} testID={topic} />}

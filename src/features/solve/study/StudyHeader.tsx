@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPuzzle } from '../../../catalogue/puzzle';
 import { hasLegalMove } from '../../../chess/moveGeneration';
 import { COLOR_NAMES, opposite } from '../../../chess/piece';
 import { GlyphButton } from '../../../components/Button';
@@ -13,6 +14,7 @@ import { IconEmblem } from '../frame/Emblem';
 import { Narrator } from '../frame/Narrator';
 import { useTitles } from '../useTitles';
 import type { Heading } from '../way';
+import { SaveStar } from './SaveStar';
 
 /** What the header says of the attempt that is studied. */
 export interface Recap extends Pick<BoardHeaderProps, 'caption' | 'time' | 'figure'> {
@@ -33,31 +35,36 @@ const ICONS: Record<Subject, IconName> = {
   ownLine: 'git-branch-outline',
 };
 
-function subjectOf({ own, view, mistake, shown }: Study, { isSolved }: Recap): Subject {
+function subjectOf({ own, view, mistake, shown }: Study, isSolved: boolean): Subject {
   if (own) return 'ownLine';
   if (view === 'mistake' && mistake) return shown > mistake.at ? 'wrongMove' : 'beforeMistake';
   return isSolved ? 'solved' : 'solution';
 }
 
 /** Green or red only while the board shows what earned it. */
-export function statusShown(study: Study, recap: Recap): 'solved' | 'failed' | undefined {
-  const subject = subjectOf(study, recap);
+export function statusShown(study: Study, isSolved: boolean): 'solved' | 'failed' | undefined {
+  const subject = subjectOf(study, isSolved);
   if (subject === 'wrongMove') return 'failed';
   return subject === 'solved' ? subject : undefined;
 }
 
-interface Props {
+export interface StudyHeaderProps {
   readonly heading: Heading;
   readonly study: Study;
   readonly recap: Recap;
   readonly onFlip: () => void;
 }
 
-export const StudyHeader = memo(function StudyHeader({ heading, study, recap, onFlip }: Props): ReactNode {
+export const StudyHeader = memo(function StudyHeader({
+  heading,
+  study,
+  recap,
+  onFlip,
+}: StudyHeaderProps): ReactNode {
   const { t } = useTranslation('solve');
   const skin = useSkin();
-  const subject = subjectOf(study, recap);
-  const status = statusShown(study, recap);
+  const subject = subjectOf(study, recap.isSolved);
+  const status = statusShown(study, recap.isSolved);
   const headline = subject === 'solved' || subject === 'solution' ? recap.headline : t(`result.${subject}`);
   const ply = shownPly(study);
   const position = shownPosition(study);
@@ -67,8 +74,11 @@ export const StudyHeader = memo(function StudyHeader({ heading, study, recap, on
     <>
       <BoardHeader
         {...useTitles(heading)}
-        controls={
-          <GlyphButton icon="swap-vertical" label={t('flipBoard')} testID="solve-flip" onPress={onFlip} />
+        barEnd={
+          <>
+            {isPuzzle(study.problem) && <SaveStar puzzleId={study.problem.id} />}
+            <GlyphButton icon="swap-vertical" label={t('flipBoard')} testID="solve-flip" onPress={onFlip} />
+          </>
         }
         emblem={
           <IconEmblem icon={ICONS[subject]} color={status ? skin.status[status].ink : skin.actionInk} />

@@ -40,7 +40,7 @@ export function StudyView({
   const voices = useVoices();
   const [isFlipped, flip] = useFlip(study.problem);
   const note = useMemo(() => given ?? studyNote(voices, study), [given, voices, study]);
-  const status = statusShown(study, recap);
+  const status = statusShown(study, recap.isSolved);
   return (
     <BoardScreen
       light={status && skin.status[status].ink}

@@ -1,22 +1,24 @@
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isPuzzle, type Problem } from '../../../catalogue/puzzle';
+import { isPuzzle } from '../../../catalogue/puzzle';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useApp } from '../../../state/useApp';
 import type { Outcome } from '../../../training/scoring';
-import type { Recap } from './StudyHeader';
+import { type Recap, StudyHeader, type StudyHeaderProps } from './StudyHeader';
 import { useChangeFigure } from './useChangeFigure';
 
-/** What the header says of an attempt that has just ended. */
-export function useRecap(
-  problem: Problem,
-  outcome: Outcome | undefined,
-  isTimed: boolean,
-): Recap | undefined {
+interface Props extends Omit<StudyHeaderProps, 'recap'> {
+  readonly outcome: Outcome;
+  readonly isTimed: boolean;
+}
+
+/** Over the study of an attempt that has just ended. */
+export const ResultHeader = memo(function ResultHeader({ outcome, isTimed, ...header }: Props): ReactNode {
+  const { problem } = header.study;
   const { t } = useTranslation(['solve', 'common']);
   const formats = useFormats();
   const isUnsaved = useApp((state) => state.unsaved !== undefined);
-  const figure = useChangeFigure(problem, outcome?.attempt, outcome?.rating);
-  if (!outcome) return undefined;
+  const figure = useChangeFigure(problem, outcome.attempt, outcome.rating);
   const { attempt, bestMs, newBest, rating } = outcome;
   const isSolved = attempt.result === 'solved';
   const time = bestMs === undefined ? undefined : stopwatchText(bestMs);
@@ -30,7 +32,7 @@ export function useRecap(
     if (isUnsaved) return t('result.unsaved');
     return time ? t('result.inMistakesAndBest', { time }) : t('result.saved');
   };
-  return {
+  const recap: Recap = {
     isSolved,
     headline: t(isSolved ? 'result.solved' : 'result.solution'),
     caption: isSolved ? afterSolve() : afterFailure(),
@@ -38,4 +40,5 @@ export function useRecap(
     figure,
     spoken: attempt.rated ? t('result.rating', { rating: formats.rating(rating) }) : undefined,
   };
-}
+  return <StudyHeader {...header} recap={recap} />;
+});
