@@ -13,10 +13,10 @@ import { type Chase, shownFinish } from '../chase';
 interface Props {
   readonly id: EndingId;
   readonly chase: Chase;
-  readonly controls: ReactNode;
+  readonly barEnd: ReactNode;
 }
 
-export function ChaseHeader({ id, chase, controls }: Props): ReactNode {
+export function ChaseHeader({ id, chase, barEnd }: Props): ReactNode {
   const { t } = useTranslation(['endings', 'common']);
   const { status } = useSkin();
   const { start, rounds, isReplyHidden } = chase;
@@ -24,7 +24,7 @@ export function ChaseHeader({ id, chase, controls }: Props): ReactNode {
   const distance = movesToMate(loadEndingTable, defence?.after ?? start);
   const figure = useMateFigure(distance);
   const finish = shownFinish(chase);
-  const bar = { overline: t('title'), title: t(`names.${id}`), controls };
+  const bar = { overline: t('title'), title: t(`names.${id}`), barEnd };
 
   if (finish) {
     const isMate = finish === 'mate';

@@ -72,7 +72,7 @@ export function ChaseView({
       others: [back, { label: t('hint'), icon: 'bulb-outline', testID: 'ending-hint', onPress: askHint }],
     };
   };
-  const controls = (
+  const barEnd = (
     <>
       <GlyphButton icon="book-outline" label={t('method')} testID="ending-method" onPress={onMethod} />
       <GlyphButton
@@ -86,7 +86,7 @@ export function ChaseView({
   return (
     <BoardScreen
       light={result && status[result].ink}
-      header={<ChaseHeader id={id} chase={told} controls={controls} />}
+      header={<ChaseHeader id={id} chase={told} barEnd={barEnd} />}
       board={
         <PositionBoard
           position={position}
