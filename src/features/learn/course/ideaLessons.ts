@@ -6,6 +6,7 @@ export const IDEA_LESSONS: readonly PatternLesson[] = [
     tag: 'pin',
     picture: { fen: '6rk/6p1/7p/8/8/4Q3/1B6/6K1 w - -' },
     line: ['e3h6'],
+    card: '6rk/6p1/5B1Q/8/8/8/8/6K1 b - -',
     words: {
       en: 'The pawn on g7 seems to guard h6, but the bishop *pins* it to the king. Before you count a defender, ask whether it is free to move.',
       es: 'El peón de g7 parece defender h6, pero el alfil lo tiene *clavado*. Antes de contar con un defensor, mira si de verdad puede moverse.',
