@@ -28,10 +28,16 @@ export function Disc({
   );
 }
 
-export function Avatar({ avatar }: { readonly avatar: number }): ReactNode {
+export function Avatar({
+  avatar,
+  size = sizes.touch,
+}: {
+  readonly avatar: number;
+  readonly size?: number;
+}): ReactNode {
   return (
-    <Disc color={avatarColors[avatar]}>
-      <PieceIcon role={AVATAR_ROLES[avatar]} paint="white" size={32} />
+    <Disc color={avatarColors[avatar]} size={size}>
+      <PieceIcon role={AVATAR_ROLES[avatar]} paint="white" size={Math.round(size * 0.72)} />
     </Disc>
   );
 }

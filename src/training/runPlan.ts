@@ -4,6 +4,7 @@ import { Moment } from './moment';
 
 export const TEST_SOURCES = ['mistakes', 'new'] as const;
 export type TestSource = (typeof TEST_SOURCES)[number];
+export const SPRINT_PACES = ['timed', 'untimed'] as const;
 
 const EVERY_RUN = {
   id: v.string(),
@@ -32,6 +33,7 @@ const RunPlan = v.variant('kind', [
     /** Comes before a beginner's exercises. */
     lessonId: v.optional(v.string()),
   }),
+  v.object({ ...EVERY_RUN, kind: v.literal('sprint'), pace: v.picklist(SPRINT_PACES) }),
 ]);
 
 type AnyPlan = v.InferOutput<typeof RunPlan>;

@@ -1,12 +1,13 @@
 import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 import { writeDemoProfiles } from '../../dev/demoProfiles';
 import type { HistoryOptions } from '../../dev/demoHistory';
-import type { Puzzle } from '../../src/catalogue/puzzle';
+import { loadExercises } from '../../src/catalogue/exercises';
+import type { Problem, Puzzle } from '../../src/catalogue/puzzle';
 import { solverTurns } from '../../src/chess/line';
 import type { Position } from '../../src/chess/position';
 import { MemoryStorage } from '../../test/fakes/memoryStorage';
 import { piecesDrawnOn, piecesIn } from './drawnBoard';
-import { catalogue, puzzleWith, wrongMoveIn } from './puzzles';
+import { catalogue, problemWith, wrongMoveIn } from './puzzles';
 
 const TAP_MS = 80;
 
@@ -101,12 +102,11 @@ export class Driver {
 
   /** Tells the puzzle from the drawn board, before the first move. */
   async puzzleOnBoard(): Promise<Puzzle> {
-    await this.myTurn();
-    await this.page.waitForFunction(() => !document.querySelector('[data-testid=sliding-piece]'));
-    const pieces = await this.drawnBoard();
-    const puzzle = puzzleWith(pieces);
-    if (!puzzle) throw new Error(`No puzzle starts with ${pieces.join(', ')}`);
-    return puzzle;
+    return problemWith(await this.piecesToMove(), catalogue.puzzles);
+  }
+
+  async exerciseOnBoard(): Promise<Problem> {
+    return problemWith(await this.piecesToMove(), loadExercises().all);
   }
 
   async middleOf(testId: string): Promise<Point> {
@@ -177,6 +177,12 @@ export class Driver {
     await this.move(wrongMoveIn(puzzle));
     await expect(this.get('solve-solution')).toBeVisible();
     return puzzle;
+  }
+
+  private async piecesToMove(): Promise<string[]> {
+    await this.myTurn();
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid=sliding-piece]'));
+    return this.drawnBoard();
   }
 
   private devTools(): Promise<CDPSession> {

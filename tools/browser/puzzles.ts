@@ -1,5 +1,5 @@
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
-import type { Puzzle } from '../../src/catalogue/puzzle';
+import { menIn, type Problem, type Puzzle } from '../../src/catalogue/puzzle';
 import { parseLine } from '../../src/chess/line';
 import { MoveFlag } from '../../src/chess/move';
 import { checkingMoves, isCheckmate, legalMoves } from '../../src/chess/rules';
@@ -8,8 +8,6 @@ import { piecesIn } from './drawnBoard';
 
 export const catalogue = loadBundledCatalogue();
 
-let byPieces: Map<string, Puzzle> | undefined;
-
 export function findPuzzle(fits: (puzzle: Puzzle) => boolean): Puzzle {
   const puzzle = catalogue.puzzles.find(fits);
   if (!puzzle) throw new Error(`No bundled puzzle fits ${String(fits)}`);
@@ -17,20 +15,23 @@ export function findPuzzle(fits: (puzzle: Puzzle) => boolean): Puzzle {
 }
 
 /** A first move that fails, a check if there is one. */
-export function wrongMoveIn(puzzle: Puzzle): string {
-  const { before, move: right } = parseLine(puzzle.fen, puzzle.moves)[1];
+export function wrongMoveIn({ fen, moves }: Problem): string {
+  const { before, move: right } = parseLine(fen, moves)[1];
   const fails = (move: number): boolean =>
     move !== right && !(move & MoveFlag.Promotion) && !isCheckmate(before.after(move));
   return formatUci([...checkingMoves(before), ...legalMoves(before)].filter(fails)[0]);
 }
 
-/** Tells a puzzle from its pieces after the set-up move. */
-export function puzzleWith(pieces: readonly string[]): Puzzle | undefined {
-  byPieces ??= new Map(
-    catalogue.puzzles.map((puzzle) => [
-      piecesIn(parseLine(puzzle.fen, puzzle.moves.slice(0, 1))[0].after).join(),
-      puzzle,
-    ]),
+/** Tells a problem from its pieces after the set-up move, which takes one man at most. */
+export function problemWith<Found extends Problem>(
+  pieces: readonly string[],
+  among: readonly Found[],
+): Found {
+  const found = among.find(
+    ({ fen, moves }) =>
+      [0, 1].includes(menIn({ fen }) - pieces.length) &&
+      piecesIn(parseLine(fen, moves.slice(0, 1))[0].after).join() === pieces.join(),
   );
-  return byPieces.get(pieces.join());
+  if (!found) throw new Error(`None starts with ${pieces.join(', ')}`);
+  return found;
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Celebration } from '../../../components/Celebration';
 import { Glow } from '../../../components/Glow';
 import { Icon } from '../../../components/Icon';
@@ -18,12 +17,13 @@ import { activityOf, daysInARow, mostDaysInARow } from '../../../training/days';
 import { isReadyForPuzzles } from '../../learn/standing';
 import { ResultList } from '../../results/components/ResultList';
 import { ScoreTiles } from '../../results/components/ScoreTiles';
+import { SummaryButtons } from '../../results/components/SummaryButtons';
 import { useRun } from '../../results/useRun';
 import { Tomorrow } from '../components/Tomorrow';
 import { Week } from '../components/Week';
 
 export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySummary'>): ReactNode {
-  const { t } = useTranslation(['today', 'results', 'common']);
+  const { t } = useTranslation(['today', 'results']);
   const skin = useSkin();
   const formats = useFormats();
   const player = useShownPlayer();
@@ -48,22 +48,10 @@ export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySumm
         />
       }
       footer={
-        <View style={layout.equalRow}>
-          <Button
-            kind="secondary"
-            label={t('keepTraining')}
-            testID="today-more"
-            style={layout.fill}
-            onPress={keepTraining}
-          />
-          <Button
-            label={t('common:done')}
-            icon="checkmark"
-            testID="summary-done"
-            style={layout.fill}
-            onPress={() => navigation.popTo('Home')}
-          />
-        </View>
+        <SummaryButtons
+          more={{ label: t('keepTraining'), testID: 'today-more', onPress: keepTraining }}
+          onDone={() => navigation.popTo('Home')}
+        />
       }
     >
       <Celebration

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { layout } from '../../../components/layout';
+
+/** A way to train on, beside Done. */
+export function SummaryButtons({
+  more,
+  onDone,
+}: {
+  readonly more: ButtonProps;
+  readonly onDone: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.equalRow}>
+      <Button {...more} kind="secondary" style={layout.fill} />
+      <Button label={t('done')} icon="checkmark" testID="summary-done" style={layout.fill} onPress={onDone} />
+    </View>
+  );
+}

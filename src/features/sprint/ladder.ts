@@ -1,0 +1,28 @@
+import { type Problem, solverOf } from '../../catalogue/puzzle';
+import type { Attempt } from '../../training/attempt';
+import { deal } from '../../training/deal';
+
+/** More than a very strong player solves in three minutes. */
+const RUNGS = 50;
+const RESULTS_REMEMBERED = 3000;
+
+/**
+ * A run's exercises, all of one colour. Each rung is a slice of the set, from easy to hard, and gives the
+ * one longest unseen. Past the top come all the others, hardest first.
+ */
+export function ladderOf(
+  easiestFirst: readonly Problem[],
+  results: readonly Attempt[],
+  random: () => number,
+): Problem[] {
+  const side = random() < 0.5 ? 'white' : 'black';
+  const ofSide = easiestFirst.filter((exercise) => solverOf(exercise) === side);
+  const turns = new Map(results.slice(-RESULTS_REMEMBERED).map(({ puzzleId }, turn) => [puzzleId, turn]));
+  const lastSeen = ({ id }: Problem): number => turns.get(id) ?? -1;
+  const climb = Array.from({ length: RUNGS }).flatMap((_, rung) => {
+    const slice = ofSide.slice((rung * ofSide.length) / RUNGS, ((rung + 1) * ofSide.length) / RUNGS);
+    const longestAgo = Math.min(...slice.map(lastSeen));
+    return deal([slice.filter((exercise) => lastSeen(exercise) === longestAgo)], 1, random);
+  });
+  return Array.from(new Set([...climb, ...ofSide.reverse()]));
+}

@@ -1,0 +1,59 @@
+import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '../../../components/Button';
+import type { ScreenProps } from '../../../navigation/routes';
+import { usePlayer } from '../../../state/useApp';
+import { useSkin } from '../../../theme/skin';
+import { TaskHeader } from '../../solve/attempt/TaskHeader';
+import { Timer } from '../../solve/attempt/Timer';
+import { BoardScreen } from '../../solve/frame/BoardScreen';
+import { useOwnBack } from '../../solve/useOwnBack';
+import { ScorePanel } from '../components/ScorePanel';
+import { SprintBoard } from '../components/SprintBoard';
+import { bestBeside } from '../sprints';
+import { useSprint } from '../useSprint';
+
+export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Sprint'>): ReactNode {
+  const { t } = useTranslation('sprint');
+  const skin = useSkin();
+  const { runId, pace } = params;
+  const showSummary = (): void => navigation.replace('SprintSummary', params);
+  const { attempt, play, made, isInSight, msLeft } = useSprint(runId, pace, showSummary);
+  const best = usePlayer(({ runs }) => bestBeside(runs, pace, runId));
+  useOwnBack(made.length > 0 ? showSummary : undefined);
+
+  const wholeSecondsLeft = useCallback(() => Math.ceil(msLeft() / 1000) * 1000, [msLeft]);
+  const bar = useMemo(
+    () => ({
+      heading: { context: t(`${pace}.title`), title: t('title') },
+      leading: (
+        <GlyphButton icon="close" label={t('stop')} testID="back" onPress={() => navigation.goBack()} />
+      ),
+      barEnd: pace === 'timed' && <Timer readMs={wholeSecondsLeft} />,
+    }),
+    [t, pace, navigation, wholeSecondsLeft],
+  );
+  // The board paints first, and the words follow.
+  const toldPlay = useDeferredValue(play);
+  const toldMade = useDeferredValue(made);
+  return (
+    <BoardScreen
+      light={skin.cardAccent.sprint}
+      header={<TaskHeader {...bar} play={toldPlay} />}
+      board={
+        <SprintBoard
+          attempt={attempt}
+          play={play}
+          followsSolve={made.at(-1)?.result === 'solved'}
+          isHidden={!isInSight}
+        />
+      }
+    >
+      <ScorePanel
+        made={toldMade}
+        best={best}
+        missed={toldPlay.stage === 'wrongMove' ? toldPlay.solution[toldPlay.played.length - 1] : undefined}
+      />
+    </BoardScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+import { loadExercises } from '../../catalogue/exercises';
+import { useInSight } from '../../device/sight';
+import { useLiveState } from '../../state/useApp';
+import type { Attempt } from '../../training/attempt';
+import type { Play } from '../../training/solving/play';
+import type { LiveAttempt } from '../solve/attempt/liveAttempt';
+import { useAttempt } from '../solve/attempt/useAttempt';
+import { ladderOf } from './ladder';
+import { MISSES_TO_END, missesIn, SPRINT_MS, type SprintPace } from './sprints';
+import { useCountdown } from './useCountdown';
+
+const BRISK_PAUSES = { setup: 200, replying: 200 };
+const MISS_SHOWN_MS = 1400;
+
+interface SprintInHand {
+  readonly attempt: LiveAttempt;
+  readonly play: Play;
+  readonly made: readonly Attempt[];
+  readonly isInSight: boolean;
+  msLeft(): number;
+}
+
+/** Serves one exercise after another by itself, until the time or the misses are used up. */
+export function useSprint(runId: string, pace: SprintPace, onEnd: () => void): SprintInHand {
+  const liveState = useLiveState();
+  const [ladder] = useState(() => {
+    const { player, random } = liveState.getState();
+    return ladderOf(loadExercises().all, player?.results ?? [], random);
+  });
+  const { attempt, problem, made, begin } = useAttempt(
+    ladder[0],
+    { rated: false, hints: false, runId },
+    BRISK_PAUSES,
+  );
+  const { play } = useStore(attempt.state);
+  const isInSight = useInSight();
+  const msLeft = useCountdown(SPRINT_MS, pace === 'timed' && isInSight, onEnd);
+
+  const goOn = useEffectEvent(() => {
+    const next = ladder.at(ladder.indexOf(problem) + 1);
+    if (next && missesIn(made) < MISSES_TO_END) begin(next);
+    else onEnd();
+  });
+  // Straight from the attempt, so that the frame after the mating move already holds the next board.
+  useEffect(() => attempt.state.subscribe((state) => state.play.stage === 'solved' && goOn()), [attempt]);
+  const showsMiss = play.stage === 'wrongMove' && isInSight;
+  useEffect(() => {
+    const timer = showsMiss ? setTimeout(goOn, MISS_SHOWN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [showsMiss]);
+
+  return { attempt, play, made, isInSight, msLeft };
+}
