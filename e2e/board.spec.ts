@@ -15,11 +15,11 @@ for (const gesture of ['tap', 'mouse drag', 'touch drag'] as const) {
     );
     await app.openMap(solved[0]);
     for (const puzzle of solved) {
-      await app.tap(`cell-${puzzle.indexInGroup}`);
+      await app.tap('range-0', `cell-${puzzle.indexInGroup}`);
       expect(await app.solve(gesture)).toBe(puzzle);
       await app.tap('solve-back');
     }
-    await app.tap('cell-30');
+    await app.tap('range-0', 'cell-30');
     await app.fail();
     await app.tap('back', 'back', 'back');
     const rating = await app.get('home-rating').innerText();
