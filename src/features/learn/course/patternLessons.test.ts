@@ -11,8 +11,7 @@ import { Color } from '../../../chess/piece';
 import { isCheckmate } from '../../../chess/rules';
 import { fileOf, rankOf, SQUARES } from '../../../chess/square';
 import { cropOf } from '../crop';
-import { IDEA_LESSONS } from './ideaLessons';
-import { MATE_LESSONS } from './mateLessons';
+import { IDEA_LESSONS, MATE_LESSONS } from './contents';
 
 /** What the panel holds on a small phone. */
 const LONGEST_WORDS = 230;
