@@ -21,10 +21,8 @@ type Row = readonly [
 
 const RESULT_BY_CODE = ['failed', 'solved', 'abandoned', 'solved'] as const;
 const HINTED_SOLVE_CODE = 3;
-const WrongMove = v.tuple([
-  v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(99)),
-  v.pipe(v.string(), v.regex(/^([a-h][1-8]){2}[qrbn]?$/)),
-]);
+const UCI = /^[a-h][1-8][a-h][1-8][qrbn]?$/;
+const LAST_STEP = 99;
 
 // A launch reads tens of thousands of rows on an interpreter, where an import is a getter, destructuring
 // runs the iterator protocol, and `v.tuple` allocates for every field.
@@ -36,6 +34,11 @@ function isRatingDelta(delta: unknown, resultCode: number): boolean {
   if (typeof delta !== 'number' || delta % 1 !== 0 || resultCode === 2) return false;
   const stake = resultCode === 0 ? -delta : delta;
   return stake >= 0 && stake <= largestStake;
+}
+
+function isWrongMove(move: unknown): boolean {
+  if (!Array.isArray(move) || typeof move[1] !== 'string') return false;
+  return Number.isInteger(move[0]) && move[0] >= 0 && move[0] <= LAST_STEP && UCI.test(move[1]);
 }
 
 function isRow(row: unknown): boolean {
@@ -60,7 +63,7 @@ function isRow(row: unknown): boolean {
     (code === 1 || code === 0 || code === 2 || code === 3) &&
     (row[5] === null || isRatingDelta(row[5], code)) &&
     (length < 7 || row[6] === null || typeof row[6] === 'string') &&
-    (length < 9 || v.is(WrongMove, row[8]))
+    (length < 9 || isWrongMove(row[8]))
   );
 }
 

@@ -18,7 +18,7 @@ fc.configureGlobal({ endOnFailure: true });
 /** Small, so that random play meets the same puzzles again. */
 export const catalogue = fakeCatalogue(4);
 
-interface Step {
+export interface Step {
   readonly name: string;
   readonly input: unknown;
   run(app: LaunchedApp): void;
@@ -90,6 +90,9 @@ export const histories = fc.record({
   }),
   steps: fc.array(steps, { minLength: 20, maxLength: 50, size: 'max' }),
 });
+
+/** Has a key of every part, whatever the random histories draw. */
+export const TWO_PAGES = { earlierAttempts: [200], steps: [] };
 
 export async function launchAfter(
   earlierAttempts: readonly number[],

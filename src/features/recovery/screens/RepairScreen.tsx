@@ -26,7 +26,7 @@ function RepairButtons({ phase }: { readonly phase: Phase }): ReactNode {
     ask({
       title: t('goOn.title'),
       message: t('goOn.message'),
-      finalAnswer: { label: t('goOn.action'), testID: 'repair-go-on-confirm', onPress: goOnWithoutUnread },
+      finalAnswer: { label: t('goOn.confirm'), testID: 'repair-go-on-confirm', onPress: goOnWithoutUnread },
     });
   return (
     <>
