@@ -7,7 +7,6 @@ export const TODAY_SIZES = [5, 10, 20] as const;
 export const PACES = ['easier', 'even', 'harder'] as const;
 
 export type Notation = (typeof NOTATIONS)[number];
-export type InputMode = (typeof INPUT_MODES)[number];
 /** Belongs to the device, where `Settings` belong to a profile. */
 export type Appearance = (typeof APPEARANCES)[number];
 
