@@ -149,7 +149,7 @@ test('drills serve what they promise and never change the level', async ({ app }
   await app.tap('back', 'theme-M2', 'map-my-rating', 'map-continue');
   expect(Math.abs((await app.puzzleOnBoard()).difficulty - rating)).toBeLessThan(50);
 
-  await app.tap('back', 'back', 'back', 'home-progress', 'pattern-smotheredMate');
+  await app.tap('back', 'back', 'back', 'home-progress', 'patterns-all', 'drill-smotheredMate');
   await app.solve();
   await expect(app.get('why-mate')).toContainText('Smothered mate');
   await app.tap('solve-back', 'back');

@@ -8,8 +8,10 @@ import { mistakes } from './mistakes/feature';
 import { practice } from './practice/feature';
 import { profiles } from './profiles/feature';
 import { progress } from './progress/feature';
+import { recent } from './recent/feature';
 import { recovery } from './recovery/feature';
 import { results } from './results/feature';
+import { saved } from './saved/feature';
 import { settings } from './settings/feature';
 import { solve } from './solve/feature';
 import { tests } from './tests/feature';
@@ -25,8 +27,10 @@ export const FEATURES: readonly Feature[] = [
   endings,
   practice,
   profiles,
+  recent,
   recovery,
   results,
+  saved,
   settings,
   solve,
 ];

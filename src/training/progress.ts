@@ -34,6 +34,7 @@ interface GroupProgress {
 /** Immutable: every result gives a new object, and leaves the old one as it was. */
 export interface Progress {
   readonly catalogue: Catalogue;
+  readonly startRating: Tenths;
   readonly rating: Tenths;
   /** How many times any puzzle was solved or failed. */
   readonly results: number;
@@ -54,7 +55,16 @@ export function emptyProgress(catalogue: Catalogue, rating: Tenths): Progress {
       failed: 0,
     })),
   );
-  return { catalogue, rating, results: 0, groups, mistakes: [], inReview: [], rated: [] };
+  return {
+    catalogue,
+    startRating: rating,
+    rating,
+    results: 0,
+    groups,
+    mistakes: [],
+    inReview: [],
+    rated: [],
+  };
 }
 
 function enter(group: GroupProgress, entry: PuzzleProgress, before: PuzzleProgress | undefined): void {
@@ -67,7 +77,7 @@ function enter(group: GroupProgress, entry: PuzzleProgress, before: PuzzleProgre
 
 /** Serves one new result and a whole history alike: it copies each group that it touches, once. */
 export function foldResults(progress: Progress, decided: readonly Attempt[]): Progress {
-  const { catalogue } = progress;
+  const { catalogue, startRating } = progress;
   let { rating, results } = progress;
   const groups = recordOf(LEVELS, (level) => ({ ...progress.groups[level] }));
   const failures: PuzzleProgress[] = [];
@@ -106,6 +116,7 @@ export function foldResults(progress: Progress, decided: readonly Attempt[]): Pr
     outdated.size === 0 ? entries : entries.filter((entry) => !outdated.has(entry));
   return {
     catalogue,
+    startRating,
     rating,
     results,
     groups,

@@ -1,12 +1,12 @@
 import { type Theme, THEMES } from '../catalogue/puzzle';
-import { type Tag, TAGS } from '../chess/patterns/tags';
+import type { Tag } from '../chess/patterns/tags';
+import type { Attempt } from './attempt';
+import { type Day, dayOf, weekOf } from './days';
+import { diagnose, type PatternDiagnosis } from './diagnosis';
 import type { Player } from './player';
 import type { Progress } from './progress';
 import type { Tenths } from './rating';
 import { recordOf } from './recordOf';
-
-/** Fewer first tries than this say too little to call a pattern weak. */
-const TRIES_FOR_EVIDENCE = 5;
 
 export interface RatingPoint {
   readonly at: number;
@@ -27,15 +27,11 @@ export interface ThemeStatistics extends Accuracy {
   readonly medianMs: number | undefined;
 }
 
-export interface PatternStatistics extends Accuracy {
-  readonly tag: Tag;
-}
-
 export interface Statistics {
   /** All five, in order. */
   readonly themes: readonly ThemeStatistics[];
-  /** Those that were tried, most accurate first. */
-  readonly patterns: readonly PatternStatistics[];
+  readonly patterns: readonly PatternDiagnosis[];
+  /** Undefined unless the results show a weakness. */
   readonly weakestPattern: Tag | undefined;
 }
 
@@ -73,23 +69,22 @@ function accuracyOf({ tried, solved }: Omit<Accuracy, 'accuracy'>): Accuracy {
 
 export function statisticsOf(progress: Progress): Statistics {
   const byTheme = recordOf(THEMES, () => ({ tried: 0, times: new Array<number>() }));
-  const byTag = recordOf(TAGS, () => ({ tried: 0, solved: 0 }));
   for (const { puzzle, solved, activeMs } of progress.rated) {
     if (!puzzle) continue;
     byTheme[puzzle.theme].tried++;
     if (solved) byTheme[puzzle.theme].times.push(activeMs);
-    for (const tag of puzzle.tags ?? []) {
-      byTag[tag].tried++;
-      if (solved) byTag[tag].solved++;
-    }
   }
   const themes = THEMES.map((theme) => {
     const { tried, times } = byTheme[theme];
     return { theme, ...accuracyOf({ tried, solved: times.length }), medianMs: median(times) };
   });
-  const patterns = TAGS.map((tag) => ({ tag, ...accuracyOf(byTag[tag]) }))
-    .filter((pattern) => pattern.tried > 0)
-    .sort((first, second) => second.accuracy - first.accuracy);
-  const weak = patterns.filter((pattern) => pattern.tried >= TRIES_FOR_EVIDENCE && pattern.accuracy < 1);
-  return { themes, patterns, weakestPattern: weak.pop()?.tag };
+  const patterns = diagnose(progress);
+  return { themes, patterns, weakestPattern: patterns.find(({ grade }) => grade === 'weak')?.tag };
+}
+
+/** From Monday to Sunday. */
+export function resultsOfWeek(results: readonly Attempt[], day: Day): Attempt[] {
+  const [monday] = weekOf(day);
+  const nextMonday = dayOf(monday, 7);
+  return results.filter(({ endedAt }) => endedAt >= monday && endedAt < nextMonday);
 }

@@ -1,4 +1,5 @@
 import type { Group } from '../../training/nearest';
+import { levelOffer } from './components/LevelOffer';
 import { ThemesCard } from './components/ThemesCard';
 import type { Feature } from '../feature';
 import { browseLocales } from './locales';
@@ -17,5 +18,6 @@ declare module '../../navigation/routes' {
 export const browse: Feature = {
   locales: browseLocales,
   screens: { Level: LevelScreen, Themes: ThemesScreen, PuzzleMap: PuzzleMapScreen },
+  homeRows: [levelOffer],
   homeCard: ThemesCard,
 };

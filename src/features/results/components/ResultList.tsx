@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
 import { Section } from '../../../components/Section';
 import type { Attempt } from '../../../training/attempt';
 import { ResultRow } from './ResultRow';
+
+/** Each row draws a board, so a long list comes a page at a time. */
+const PAGE = 20;
 
 interface Props {
   readonly label: string;
@@ -17,10 +21,11 @@ interface Props {
 export function ResultList({ label, attempts, context, testID }: Props): ReactNode {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
+  const [shown, setShown] = useState(PAGE);
   if (attempts.length === 0) return null;
   return (
     <Section label={label} note={t('tapToLook')}>
-      {attempts.map((attempt, index) => (
+      {attempts.slice(0, shown).map((attempt, index) => (
         <ResultRow
           key={attempt.id}
           attempt={attempt}
@@ -28,6 +33,14 @@ export function ResultList({ label, attempts, context, testID }: Props): ReactNo
           onPress={() => navigation.navigate('SecondLook', { attempts, index, context })}
         />
       ))}
+      {shown < attempts.length && (
+        <Button
+          kind="secondary"
+          label={t('showMore')}
+          testID="results-more"
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
     </Section>
   );
 }

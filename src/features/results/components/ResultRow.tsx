@@ -1,20 +1,19 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { overlookedBy } from '../../../catalogue/answers';
 import { findProblem } from '../../../catalogue/findProblem';
 import { isPuzzle, mateLength } from '../../../catalogue/puzzle';
 import { Icon } from '../../../components/Icon';
-import { PuzzleThumbnail } from '../../../components/PuzzleThumbnail';
 import { Row } from '../../../components/Row';
 import { STATUS_ICONS } from '../../../components/statusIcons';
+import { useIsPainted } from '../../../components/useIsPainted';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useApp } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import type { Attempt } from '../../../training/attempt';
-
-const BOARD_SIZE = 64;
+import { RowBoard } from './RowBoard';
 
 interface Props {
   readonly attempt: Attempt;
@@ -22,22 +21,26 @@ interface Props {
   readonly onPress: () => void;
 }
 
-/** One result in a list. A failure says what the move overlooked. */
+/** One result in a list. Its board, and what a wrong move overlooked, follow the first frame. */
 export function ResultRow({ attempt, testID = 'result', onPress }: Props): ReactNode {
   const { t } = useTranslation(['results', 'common']);
   const skin = useSkin();
   const formats = useFormats();
   const problem = useApp((state) => findProblem(state.catalogue, attempt.puzzleId));
-  if (!problem) return null;
   const { wrongMove } = attempt;
+  const isPainted = useIsPainted();
+  const oversight = useMemo(
+    () => isPainted && problem && wrongMove && overlookedBy(problem, wrongMove.step, wrongMove.uci),
+    [isPainted, problem, wrongMove],
+  );
+  if (!problem) return null;
   const status = attempt.result === 'solved' ? 'solved' : 'failed';
-  const oversight = wrongMove && overlookedBy(problem, wrongMove.step, wrongMove.uci);
   const name = isPuzzle(problem) ? t('common:puzzleNumber', { number: problem.indexInGroup }) : t('exercise');
   const facts = [t(`common:status.${status}`), stopwatchText(attempt.activeMs)];
   if (attempt.rated) facts.push(formats.ratingChange(attempt.ratingDelta, status === 'failed'));
   return (
     <Row
-      leading={<PuzzleThumbnail puzzle={problem} size={BOARD_SIZE} />}
+      leading={<RowBoard problem={problem} isDrawn={isPainted} />}
       title={`${t('common:mateIn', { length: mateLength(problem) })} · ${name}`}
       caption={`${oversight ? `${t(`overlooked.${oversight}`)}\n` : ''}${facts.join(' · ')}`}
       testID={testID}

@@ -4,6 +4,9 @@ import { scoreOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { StepStrip } from '../../solve/frame/StepStrip';
 
+/** A longer run shows the stretch around the puzzle in hand. */
+const MOST_STEPS = 30;
+
 export function RunStrip({ run: { plan, answers } }: { readonly run: Run }): ReactNode {
   const { t } = useTranslation('results');
   const steps = plan.puzzleIds.map((_, index) => {
@@ -15,5 +18,6 @@ export function RunStrip({ run: { plan, answers } }: { readonly run: Run }): Rea
     size: steps.length,
     correct: scoreOf(answers).solved,
   });
-  return <StepStrip steps={steps} label={label} />;
+  const first = Math.max(0, Math.min(answers.length - MOST_STEPS / 2, steps.length - MOST_STEPS));
+  return <StepStrip steps={steps.slice(first, first + MOST_STEPS)} label={label} />;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findProblem } from '../../../catalogue/findProblem';
 import type { Problem } from '../../../catalogue/puzzle';
+import type { Routes } from '../../../navigation/routes';
 import { useApp } from '../../../state/useApp';
 import { awaitedIn, type Run } from '../../../training/runs';
 import { Trainer } from '../../solve/components/Trainer';
@@ -14,12 +15,20 @@ interface Props {
   /** Without help there is neither Retry nor Hint. */
   readonly allowsHelp: boolean;
   readonly contextOf: (problem: Problem) => string;
+  /** The screen that offers to resume it, where "Finish later" leads. */
+  readonly resumedFrom?: keyof Routes;
   /** It must leave the screen. */
   readonly showSummary: () => void;
 }
 
 /** The way through any planned run: in order, resumable, and ending on its summary however it is left. */
-export function RunTrainer({ run, allowsHelp, contextOf, showSummary }: Props): ReactNode {
+export function RunTrainer({
+  run,
+  allowsHelp,
+  contextOf,
+  resumedFrom = 'Home',
+  showSummary,
+}: Props): ReactNode {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const { id: runId, puzzleIds } = run.plan;
@@ -42,7 +51,7 @@ export function RunTrainer({ run, allowsHelp, contextOf, showSummary }: Props): 
     exit: awaited && {
       label: t('pause'),
       icon: 'pause',
-      onPress: () => navigation.dispatch(StackActions.popTo('Home')),
+      onPress: () => navigation.dispatch(StackActions.popTo(resumedFrom)),
     },
     ending: { label: t('seeResults'), onPress: showSummary },
     onBack: awaited ? undefined : showSummary,

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { themesAt } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ask } from '../../../components/Dialog';
 import { Screen } from '../../../components/Screen';
 import { SizeChoice } from '../../../components/SizeChoice';
 import { TitleBar } from '../../../components/TitleBar';
@@ -13,41 +12,22 @@ import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useActions } from '../../../state/useApp';
 import { size } from '../../../theme/tokens';
 import { mistakesNeeded, previewTest, TEST_SIZES, type TestRequest } from '../../../training/testBuilder';
-import type { Run } from '../../../training/runs';
-import { openTest } from '../../../training/tests';
 import { ResumeTestRow } from '../components/ResumeTestRow';
 import { SourceChoice } from '../components/SourceChoice';
 import { ThemeChoice } from '../components/ThemeChoice';
+import { useBeginTest } from '../useBeginTest';
 
 export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilder'>): ReactNode {
   const { t } = useTranslation(['tests', 'mistakes']);
-  const { startTest, closeRun } = useActions();
+  const { startTest } = useActions();
   const player = useShownPlayer();
+  const beginTest = useBeginTest(player, (runId) => navigation.navigate('TestRunner', { runId }));
   const [request, setRequest] = useState<TestRequest>({
     source: route.params.source,
     themes: themesAt(player.profile.level),
     size: 10,
   });
   const preview = previewTest(player, request);
-  const open = openTest(player.runs);
-
-  const run = (test: Run | undefined): void =>
-    test && navigation.navigate('TestRunner', { runId: test.plan.id });
-  const start = (): void => {
-    if (!open) return run(startTest(request));
-    const replaceOpenTest = (): void => {
-      closeRun(open.plan.id);
-      run(startTest(request));
-    };
-    ask({
-      title: t('open.title'),
-      message: t('open.message'),
-      answers: [
-        { label: t('resume'), icon: 'play', onPress: () => run(open) },
-        { label: t('open.discard'), kind: 'danger', testID: 'test-discard', onPress: replaceOpenTest },
-      ],
-    });
-  };
   const outlook = (): string => {
     if (preview.problem === 'tooFewMistakes')
       return t('mistakes:needed', { count: mistakesNeeded(player.progress) });
@@ -80,7 +60,7 @@ export function TestBuilderScreen({ navigation, route }: ScreenProps<'TestBuilde
             icon="play"
             testID="test-start"
             disabled={preview.problem !== undefined}
-            onPress={start}
+            onPress={() => beginTest(() => startTest(request))}
           />
         </>
       }

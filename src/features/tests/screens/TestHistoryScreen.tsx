@@ -13,13 +13,19 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
 import { scoreOf } from '../../../training/attempt';
-import { finishedTests } from '../../../training/tests';
+import { roundsOfTest } from '../../../training/rounds';
+import { finishedTests, type Test } from '../../../training/tests';
 
 export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): ReactNode {
-  const { t } = useTranslation(['tests', 'common']);
+  const { t } = useTranslation(['tests', 'results', 'common']);
   const accent = useSkin().cardAccent.tests;
   const formats = useFormats();
-  const history = finishedTests(useShownPlayer().runs);
+  const { runs } = useShownPlayer();
+  const history = finishedTests(runs);
+  const nameOf = (test: Test): string =>
+    test.plan.repeats === undefined
+      ? t(`source.${test.plan.source}`)
+      : `${t('takenAgain')} · ${t('results:round', { number: roundsOfTest(runs, test).indexOf(test) + 1 })}`;
   return (
     <Screen
       selfScrolling={history.length > 0}
@@ -37,17 +43,17 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
           data={history}
           keyExtractor={({ plan }) => plan.id}
           contentContainerStyle={layout.column}
-          renderItem={({ item: { plan, answers } }) => (
+          renderItem={({ item: test }) => (
             <Row
               leading={<IconTile icon="clipboard-outline" accent={accent} />}
-              title={t(`source.${plan.source}`)}
-              caption={formats.dateAndTime(plan.createdAt)}
+              title={nameOf(test)}
+              caption={formats.dateAndTime(test.plan.createdAt)}
               testID="past-test"
               style={layout.listItem}
-              onPress={() => navigation.navigate('TestSummary', { runId: plan.id })}
+              onPress={() => navigation.navigate('TestSummary', { runId: test.plan.id })}
             >
               <AppText variant="title" maxFontSizeMultiplier={1.3}>
-                {t('common:outOf', { part: scoreOf(answers).solved, whole: answers.length })}
+                {t('common:outOf', { part: scoreOf(test.answers).solved, whole: test.answers.length })}
               </AppText>
             </Row>
           )}

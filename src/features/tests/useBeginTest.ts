@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { ask } from '../../components/Dialog';
+import { useActions } from '../../state/useApp';
+import type { Player } from '../../training/player';
+import type { Run } from '../../training/runs';
+import { openTest } from '../../training/tests';
+
+type Start = () => Run | undefined;
+
+/** A profile has one open test at most, so starting another asks whether to resume or discard it. */
+export function useBeginTest(player: Player, show: (runId: string) => void): (start: Start) => void {
+  const { t } = useTranslation('tests');
+  const { closeRun } = useActions();
+  const run = (test: Run | undefined): void => test && show(test.plan.id);
+  return (start) => {
+    const open = openTest(player.runs);
+    if (!open) return run(start());
+    const replaceOpenTest = (): void => {
+      closeRun(open.plan.id);
+      run(start());
+    };
+    ask({
+      title: t('open.title'),
+      message: t('open.message'),
+      answers: [
+        { label: t('resume'), icon: 'play', onPress: () => run(open) },
+        { label: t('open.discard'), kind: 'danger', testID: 'test-discard', onPress: replaceOpenTest },
+      ],
+    });
+  };
+}
