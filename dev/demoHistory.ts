@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { shuffle } from 'simple-statistics';
 
 import type { Catalogue } from '../src/catalogue/catalogue';
-import { type Level, LEVELS, type Puzzle, type Theme } from '../src/catalogue/puzzle';
+import { type Level, LEVELS, type Puzzle, type Theme, themesAt } from '../src/catalogue/puzzle';
+import type { Tag } from '../src/chess/patterns/tags';
 import type { Attempt, AttemptResult } from '../src/training/attempt';
 import { type SavedPlayer, withoutHistory } from '../src/training/player';
 import { newProfile, type Profile } from '../src/training/profile';
@@ -12,13 +12,22 @@ import { testOf } from '../src/training/testBuilder';
 import { mapOf } from '../src/training/practiceSource';
 import type { RunPlan } from '../src/training/runPlan';
 import { randomId, seededRandom } from '../test/fakes/seeded';
+import { demoAttempt } from './demoAttempt';
+import { eveningMoments, playingDays } from './demoCalendar';
+import { type Habits, withHabits } from './demoHabits';
 
-export interface HistoryOptions {
+export interface HistoryOptions extends Habits {
   readonly name: string;
-  /** Exactly this many are stored, repeats and abandoned ones included. */
+  /** Exactly this many are stored, repeats and abandoned ones included. Habits add their own. */
   readonly attempts: number;
   /** How many are listed in Mistakes at the end: at most `attempts`, and a quarter of the catalogue. */
   readonly mistakes?: number;
+  /** The share of first tries that failed and were solved later, as far as the repeats reach. */
+  readonly solvedLater?: number;
+  /** Failures gather on puzzles with this pattern. */
+  readonly weakAt?: Tag;
+  /** Easier puzzles are passed over. */
+  readonly easiest?: number;
   /** Tests of ten new puzzles, as many of them as the first tries can fill. */
   readonly finishedTests?: number;
   readonly openTest?: boolean;
@@ -27,6 +36,8 @@ export interface HistoryOptions {
   readonly slot?: number;
   /** The history spans this many days up to `now`. */
   readonly days?: number;
+  /** Puts it in sittings on scattered days, with this many in a row up to yesterday. Otherwise it is evenly spread. */
+  readonly streak?: number;
   readonly now?: number;
 }
 
@@ -41,46 +52,69 @@ const TEST_SIZE = 10;
 const ANSWERS_IN_OPEN_TEST = 3;
 const SHARE_OF_FIRST_TRIES = 0.85;
 const SHARE_SOLVED_LATER = 0.06;
+const PUZZLES_BEFORE_A_CORRECTION = 12;
 const SHARE_OF_REPEATS_ABANDONED = 0.15;
+/** For each failure on other puzzles. */
+const FAILURES_WHEN_WEAK = 4;
 /** For each puzzle of a theme, the player does this many mates in 1. */
 const RARITY: Record<Theme, number> = { M1: 1, M2: 1.8, M3: 3.2, M4: 9, M5P: 30 };
 
-/** Up each map from puzzle 1, one level after another. */
-function playingOrder(catalogue: Catalogue, firstLevel: Level): Puzzle[] {
-  const rank = ({ level }: Puzzle): number => (level === firstLevel ? -1 : LEVELS.indexOf(level));
-  const pace = (puzzle: Puzzle): number => puzzle.indexInGroup * RARITY[puzzle.theme];
-  return [...catalogue.puzzles].sort(
-    (first, second) => rank(first) - rank(second) || pace(first) - pace(second),
+/** Up each map, one level after another. */
+function playingOrder(catalogue: Catalogue, firstLevel: Level, easiest: number): Puzzle[] {
+  return [...new Set([firstLevel, ...LEVELS])].flatMap((level) =>
+    themesAt(level)
+      .flatMap((theme) =>
+        catalogue
+          .group(level, theme)
+          .filter(({ difficulty }) => difficulty >= easiest)
+          .map((puzzle, index) => ({ puzzle, turn: (index + 1) * RARITY[theme] })),
+      )
+      .sort((first, second) => first.turn - second.turn)
+      .map(({ puzzle }) => puzzle),
   );
 }
 
 function planPlays(
   puzzles: readonly Puzzle[],
-  total: number,
   mistakes: number,
+  { attempts, weakAt, solvedLater: share = SHARE_SOLVED_LATER }: HistoryOptions,
   random: () => number,
 ): Play[] {
-  const repeats = total - puzzles.length;
-  const solvedLater = Math.min(repeats, Math.round(puzzles.length * SHARE_SOLVED_LATER));
-  const firstTries = shuffle(Array.from(puzzles.keys()), random).map((position, drawn): Play => ({
-    puzzle: puzzles[position],
-    result: drawn < mistakes + solvedLater ? 'failed' : 'solved',
-    position,
-  }));
+  const repeats = attempts - puzzles.length;
+  const solvedLater = Math.min(repeats, Math.round(puzzles.length * share));
+  const firstTries = puzzles
+    .map((puzzle, position) => ({
+      position,
+      luck: random() / (weakAt && puzzle.tags?.includes(weakAt) ? FAILURES_WHEN_WEAK : 1),
+    }))
+    .sort((first, second) => first.luck - second.luck)
+    .map(({ position }, drawn): Play => ({
+      puzzle: puzzles[position],
+      result: drawn < mistakes + solvedLater ? 'failed' : 'solved',
+      position,
+    }));
   const endingSolved = firstTries.slice(mistakes);
   const laterTries = Array.from({ length: repeats }, (_, index): Play => {
     const abandoned =
       endingSolved.length === 0 || (index >= solvedLater && random() < SHARE_OF_REPEATS_ABANDONED);
     const pool = abandoned ? firstTries : endingSolved;
     const { puzzle, position } = pool[index % pool.length];
-    const delay = Math.floor(random() * (puzzles.length - position)) + 0.5;
+    const reach = Math.min(
+      puzzles.length - position,
+      index < solvedLater ? PUZZLES_BEFORE_A_CORRECTION : Infinity,
+    );
+    const delay = Math.floor(random() * reach) + 0.5;
     return { puzzle, result: abandoned ? 'abandoned' : 'solved', position: position + delay };
   });
   return [...firstTries, ...laterTries].sort((first, second) => first.position - second.position);
 }
 
-function playOut(plays: readonly Play[], profile: Profile, now: number, random: () => number): Attempt[] {
-  const interval = (now - profile.createdAt) / (plays.length + 1);
+function playOut(
+  plays: readonly Play[],
+  moments: readonly number[],
+  profile: Profile,
+  random: () => number,
+): Attempt[] {
   let rating = profile.startRating;
   return plays.map(({ puzzle, result, position }, index) => {
     const change = ratingChange(
@@ -88,20 +122,7 @@ function playOut(plays: readonly Play[], profile: Profile, now: number, random: 
       result,
     );
     rating += change.ratingDelta;
-    const startedAt = Math.round(profile.createdAt + (index + 1) * interval);
-    const activeMs = Math.round(puzzle.mateIn * (4_000 + 30_000 * random() ** 2));
-    return {
-      id: randomId(random),
-      puzzleId: puzzle.id,
-      startedAt,
-      endedAt: startedAt + activeMs,
-      activeMs,
-      result,
-      hinted: false,
-      ...change,
-      runId: undefined,
-      wrongMove: undefined,
-    };
+    return { ...demoAttempt({ problem: puzzle, result, startedAt: moments[index] }, random), ...change };
   });
 }
 
@@ -118,7 +139,7 @@ function testStarts(firstTries: number, { finishedTests = 0, openTest = false }:
 
 /** A profile whose history obeys the rules. The same options and catalogue always give the same one. */
 export function generateHistory(catalogue: Catalogue, options: HistoryOptions): SavedPlayer {
-  const { name, referenceElo = 1400, slot = 0, days = 30, now = Date.now() } = options;
+  const { name, referenceElo = 1400, slot = 0, days = 30, easiest = 0, streak, now = Date.now() } = options;
   // Negative, to stay clear of the ids that the fake services hand out.
   const random = seededRandom(-1 - slot);
   const profile = newProfile(
@@ -126,14 +147,20 @@ export function generateHistory(catalogue: Catalogue, options: HistoryOptions): 
     [],
     now - days * millisecondsInDay,
   );
-  const order = playingOrder(catalogue, profile.level);
+  const order = playingOrder(catalogue, profile.level, easiest);
   const mistakes = Math.min(options.mistakes ?? 0, options.attempts, Math.floor(order.length / 4));
   const firstTries = Math.max(
     mistakes,
     Math.ceil(Math.min(options.attempts, order.length) * SHARE_OF_FIRST_TRIES),
   );
-  const plays = planPlays(order.slice(0, firstTries), options.attempts, mistakes, random);
-  const attempts = playOut(plays, profile, now, random);
+  const plays = planPlays(order.slice(0, firstTries), mistakes, options, random);
+  const calendar = playingDays(days, streak ?? days, now, random);
+  const interval = (now - profile.createdAt) / (plays.length + 1);
+  const moments =
+    streak === undefined
+      ? plays.map((_, index) => Math.round(profile.createdAt + (index + 1) * interval))
+      : eveningMoments(plays.length, calendar, streak, random);
+  const attempts = playOut(plays, moments, profile, random);
 
   const rated = attempts.filter((attempt) => attempt.rated);
   const plans = testStarts(firstTries, options).map((start): RunPlan => ({
@@ -143,7 +170,7 @@ export function generateHistory(catalogue: Catalogue, options: HistoryOptions): 
   }));
   const testIds = new Map(plans.flatMap((plan) => plan.puzzleIds.map((id) => [id, plan.id] as const)));
   const upcoming = order[firstTries + (options.openTest ? TEST_SIZE : 0)];
-  return {
+  const player = {
     ...withoutHistory({ ...profile, avatar: slot, level: upcoming?.level ?? profile.level }),
     bookmarks:
       upcoming && firstTries > 0
@@ -154,4 +181,5 @@ export function generateHistory(catalogue: Catalogue, options: HistoryOptions): 
     ),
     runEvents: plans,
   };
+  return withHabits(player, options, { catalogue, days: calendar, now, random });
 }

@@ -1,11 +1,38 @@
 import type { Catalogue } from '../src/catalogue/catalogue';
+import { NAMED_MATES } from '../src/chess/patterns/tags';
+import { FIRST_STEPS } from '../src/features/learn/firstSteps';
 import type { KeyValueStorage } from '../src/storage/keyValueStorage';
 import { writeProfileKeys } from '../src/storage/lifecycle';
 import { generateHistory, type HistoryOptions } from './demoHistory';
 
 export const DEMO_PROFILES = {
-  livedIn: { name: 'Lucía', referenceElo: 1400, attempts: 150, mistakes: 7, finishedTests: 4, days: 24 },
-  nearlyNew: { name: 'Tom', referenceElo: 1000, attempts: 3, mistakes: 1, days: 1 },
+  livedIn: {
+    name: 'Lucía',
+    referenceElo: 1400,
+    attempts: 380,
+    mistakes: 7,
+    solvedLater: 0.17,
+    weakAt: 'sacrifice',
+    finishedTests: 4,
+    days: 110,
+    streak: 11,
+    saved: 12,
+    repeatsTest: true,
+    lessons: NAMED_MATES.slice(0, 9),
+    reviewsUntil: 1,
+  },
+  beginner: { name: 'Tom', referenceElo: 800, attempts: 0, days: 4, lessons: FIRST_STEPS.slice(0, 8) },
+  /** Her rating has settled in the next level's band. */
+  climber: {
+    name: 'Inés',
+    referenceElo: 1720,
+    attempts: 110,
+    mistakes: 12,
+    solvedLater: 0.1,
+    easiest: 1700,
+    days: 30,
+    streak: 2,
+  },
   veteran: {
     name: 'Maximiliano Wolfgang',
     referenceElo: 1600,
@@ -14,6 +41,9 @@ export const DEMO_PROFILES = {
     finishedTests: 120,
     openTest: true,
     days: 1_100,
+    streak: 140,
+    weakAt: 'quietMove',
+    saved: 40,
   },
 } as const satisfies Record<string, HistoryOptions>;
 
