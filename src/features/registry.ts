@@ -14,11 +14,12 @@ import { results } from './results/feature';
 import { saved } from './saved/feature';
 import { settings } from './settings/feature';
 import { solve } from './solve/feature';
+import { sprint } from './sprint/feature';
 import { tests } from './tests/feature';
 import { today } from './today/feature';
 
 /** In the order of their cards and rows on Home. */
-const ON_HOME: readonly Feature[] = [browse, mistakes, tests, today, learn, progress];
+const ON_HOME: readonly Feature[] = [browse, mistakes, tests, today, learn, sprint, progress];
 
 export const FEATURES: readonly Feature[] = [
   homeFor(ON_HOME),
