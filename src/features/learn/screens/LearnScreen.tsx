@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useWideRoom } from '../../../components/Columns';
+import { Columns, useWideRoom } from '../../../components/Columns';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
@@ -65,10 +65,7 @@ export function LearnScreen(): ReactNode {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[layout.column, layout.wide, styles.content]}
         ListHeaderComponent={
-          <View style={styles.head}>
-            <FirstStepsCard player={player} />
-            <EndingsSection player={player} />
-          </View>
+          <Columns first={<FirstStepsCard player={player} />} second={<EndingsSection player={player} />} />
         }
         renderSectionHeader={({ section }) => (
           <View style={styles.label}>
@@ -103,6 +100,5 @@ export function LearnScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.base },
-  head: { gap: 18 },
   label: { paddingTop: 18, paddingBottom: space.tight },
 });
