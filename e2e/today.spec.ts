@@ -42,7 +42,7 @@ test('Today survives a kill, ends on its summary, and starts anew at midnight', 
 test('Home keeps its cards in view, and the whole Review within a tap', async ({ app }) => {
   await app.emulateSafeAreas('iPhone');
   await app.launchWith({ ...DEMO_PROFILES.livedIn, openTest: true });
-  for (const card of ['continue', 'today', 'themes', 'mistakes', 'tests', 'learn', 'progress'])
+  for (const card of ['continue', 'today', 'themes', 'mistakes', 'tests', 'learn', 'sprint', 'progress'])
     await expect(app.get(`home-${card}`)).toBeInViewport({ ratio: 1 });
   const due = parseInt((await app.get('home-review').innerText()).replace(/\D+/, ''));
   await app.tap('home-review');

@@ -80,7 +80,7 @@ const useSheet = skinnedSheet((skin) => ({
     backgroundColor: skin.raised,
   },
   wide: { flexBasis: '40%' },
-  picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  picture: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   toppled: { transform: [{ rotate: '-70deg' }] },
   badge: {
     position: 'absolute',

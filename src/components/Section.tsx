@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { AppText } from './AppText';
 import { layout } from './layout';
 
-interface Props {
+interface Props extends Pick<ViewProps, 'style'> {
   readonly label: string;
   readonly note?: string;
   readonly noteColor?: string;
@@ -11,9 +11,9 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-export function Section({ label, note, noteColor, noteIcon, children }: Props): ReactNode {
+export function Section({ label, note, noteColor, noteIcon, style, children }: Props): ReactNode {
   return (
-    <View style={layout.stack}>
+    <View style={[layout.stack, style]}>
       <View style={layout.spread}>
         <AppText variant="label" tone="inkQuiet" role="heading" aria-level={2}>
           {label}

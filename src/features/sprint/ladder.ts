@@ -1,9 +1,11 @@
-import { type Problem, solverOf } from '../../catalogue/puzzle';
+import { mateLength, type Problem, solverOf } from '../../catalogue/puzzle';
 import type { Attempt } from '../../training/attempt';
 import { deal } from '../../training/deal';
 
 /** More than a very strong player solves in three minutes. */
 const RUNGS = 50;
+/** So many rungs hold only mates in 1. */
+const WARM_UP = 3;
 const RESULTS_REMEMBERED = 3000;
 
 /**
@@ -20,7 +22,9 @@ export function ladderOf(
   const turns = new Map(results.slice(-RESULTS_REMEMBERED).map(({ puzzleId }, turn) => [puzzleId, turn]));
   const lastSeen = ({ id }: Problem): number => turns.get(id) ?? -1;
   const climb = Array.from({ length: RUNGS }).flatMap((_, rung) => {
-    const slice = ofSide.slice((rung * ofSide.length) / RUNGS, ((rung + 1) * ofSide.length) / RUNGS);
+    const slice = ofSide
+      .slice((rung * ofSide.length) / RUNGS, ((rung + 1) * ofSide.length) / RUNGS)
+      .filter((exercise) => rung >= WARM_UP || mateLength(exercise) === 1);
     const longestAgo = Math.min(...slice.map(lastSeen));
     return deal([slice.filter((exercise) => lastSeen(exercise) === longestAgo)], 1, random);
   });

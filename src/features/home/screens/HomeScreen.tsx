@@ -69,7 +69,7 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
           </View>
         }
         second={
-          <Section label={t('train')}>
+          <Section label={t('train')} style={styles.train}>
             <View style={styles.cards}>{features.map(({ homeCard }) => homeCard).map(draw)}</View>
             {otherRows}
           </Section>
@@ -80,5 +80,7 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
+  // Beside the other column, the cards grow to its height.
+  train: { flexGrow: 1 },
+  cards: { flexGrow: 1, alignContent: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
 });

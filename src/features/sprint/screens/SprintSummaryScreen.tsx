@@ -37,7 +37,7 @@ export function SprintSummaryScreen({ navigation, route }: ScreenProps<'SprintSu
       footer={
         <SummaryButtons
           more={{ label: t('again'), icon: 'flash', testID: 'sprint-again', onPress: again }}
-          onDone={() => navigation.popTo('SprintStart')}
+          onDone={() => navigation.popTo('Home')}
         />
       }
     >
