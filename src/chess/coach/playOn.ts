@@ -50,7 +50,9 @@ function canBeTakenBack({ before, move, after }: Ply): boolean {
   return capturedBy(before, move) !== 0 && afterRecaptures(after, toOf(move)) !== after;
 }
 
+/** The same path, or the same piece arriving on the same square. */
 function isSameMove(first: Ply, second: Ply): boolean {
+  if (first.move === second.move) return true;
   const square = toOf(first.move);
   return square === toOf(second.move) && first.after.board[square] === second.after.board[square];
 }

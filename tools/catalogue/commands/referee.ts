@@ -12,7 +12,6 @@ import { slipsByTurn } from '../answers/slips';
 import { findStockfish, Stockfish } from '../mining/stockfish';
 import { parsePositive, stockfishOption } from './options';
 
-/** The bands of the verdicts were set on the puzzles of seed 1. */
 const SEED = 2;
 
 interface RefereeOptions {
