@@ -43,6 +43,11 @@ test('after a wrong move the words follow the board, and the player can find the
   await press('move-3');
   expect(get('why-mate')).toHaveAccessibleName(/^The rook.*checks/);
   expect([...storage.entries]).toEqual(stored);
+
+  await press('pill-backRankMate');
+  expect(screen.queryByTestId('why-mate')).toBeNull();
+  await press('back');
+  expect(get('move-3')).toBeChecked();
 });
 
 test('failing a puzzle that has a best time says both that and Mistakes, and Black starts with "1…"', async () => {
@@ -82,4 +87,15 @@ test('the clock and the points can be hidden, and a solve goes on by itself unle
   await tapSquares('e2 e8 e1 e8');
   await wait();
   expect(get('summary-done')).toBeOnTheScreen();
+});
+
+test('Back from a finished test shows its score, and a second look shows the move that was played', async () => {
+  await launchPhone();
+  await createProfile();
+  await press('home-tests', 'test-start');
+  await tapSquares('e2 e8 e1 e7');
+  await press('back', 'test-answer');
+  expect(get('solve-title')).toHaveTextContent('Wrong move');
+  expect(get('move-3')).toBeChecked();
+  expect(get('refutation')).toHaveAccessibleName(/Rook e7/);
 });

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
-import { size, space } from '../../../theme/tokens';
+import { radius, size, space } from '../../../theme/tokens';
 import type { Action } from './ButtonRow';
 
 export interface InlineActionProps extends Action {
@@ -32,5 +32,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     justifyContent: 'center',
     paddingHorizontal: space.tight,
+    borderRadius: radius.control,
+    outlineOffset: -3,
   },
 });

@@ -66,6 +66,8 @@ const useSheet = skinnedSheet((skin) => ({
     borderRadius: radius.control,
     borderWidth: size.border,
     borderColor: 'transparent',
+    // The row would clip a focus ring outside the chip.
+    outlineOffset: -3,
   },
   shown: { backgroundColor: skin.actionWash, borderColor: skin.action },
   wrong: { backgroundColor: skin.status.failed.wash, borderColor: skin.status.failed.edge },
