@@ -1,9 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Catalogue } from '../src/catalogue/catalogue';
+import { loadExercises } from '../src/catalogue/exercises';
 import type { Problem } from '../src/catalogue/puzzle';
 import { exerciseOf, type LessonId, stepsOf } from '../src/features/learn/course/course';
 import { starsFor } from '../src/features/learn/standing';
+import { ladderOf } from '../src/features/sprint/ladder';
+import { MISSES_TO_END, planSprint } from '../src/features/sprint/sprints';
 import { type Attempt, hasResult } from '../src/training/attempt';
 import { type Day, dayOf } from '../src/training/days';
 import { restorePlayer, type SavedPlayer } from '../src/training/player';
@@ -20,8 +23,10 @@ export interface Habits {
   readonly saved?: number;
   /** The first test has been taken twice more. */
   readonly repeatsTest?: boolean;
-  /** Finished over the last days. */
+  /** Finished in this order. */
   readonly lessons?: readonly LessonId[];
+  /** The scores of timed sprints, one on each of the last days played. */
+  readonly sprints?: readonly number[];
   /** Reviews were done when due, until this many days ago. */
   readonly reviewsUntil?: number;
 }
@@ -40,8 +45,7 @@ const ROUNDS = [
   { daysAgo: 6, slips: 1, slowness: 0.8 },
   { daysAgo: 4, slips: 0, slowness: 0.45 },
 ];
-const HOURS = { reviews: 8, lessons: 12, saved: 15, test: 16 };
-const LESSONS_A_DAY = 3;
+const HOURS = { reviews: 8, lessons: 12, saved: 15, test: 16, sprint: 17 };
 const SHARE_OF_TASKS_MISSED = 0.15;
 
 function sitting(
@@ -114,19 +118,34 @@ function withTestRepeated(player: SavedPlayer, setting: Setting): SavedPlayer {
   return first ? withRounds(player, nextRoundOf(first, setting.random), ROUNDS.slice(1), setting) : player;
 }
 
-function withLessons(player: SavedPlayer, ids: readonly LessonId[], { now, random }: Setting): SavedPlayer {
+function withLessons(player: SavedPlayer, ids: readonly LessonId[], { days, random }: Setting): SavedPlayer {
   const sittings = ids.map((id, index) => {
     const tasks = stepsOf(id).flatMap((step, at): Problem[] => {
       if (step.kind === 'question') return [{ id: `${id}-${at}`, fen: step.fen, moves: [], difficulty: 0 }];
       return step.kind === 'exercise' ? [exerciseOf(step.exercise)] : [];
     });
-    const day = dayOf(now, Math.floor(index / LESSONS_A_DAY) - Math.ceil(ids.length / LESSONS_A_DAY));
-    const from = day + (HOURS.lessons + (index % LESSONS_A_DAY) / 4) * millisecondsInHour;
+    const day = days[Math.floor((index * days.length) / ids.length)];
+    const from = day + (HOURS.lessons + index / ids.length) * millisecondsInHour;
     return sitting(tasks, { from, slowness: 0.6, fails: () => random() < SHARE_OF_TASKS_MISSED }, random);
   });
   const stars = sittings.map((tasks) => starsFor(tasks.filter(({ result }) => result === 'failed').length));
   const lessons = Object.fromEntries(ids.map((id, index) => [id, stars[index]]));
   return withAttempts({ ...player, lessons }, sittings.flat());
+}
+
+function withSprints(start: SavedPlayer, scores: readonly number[], { days, random }: Setting): SavedPlayer {
+  return days.slice(-scores.length).reduce((player, day, turn) => {
+    const length = scores[turn] + MISSES_TO_END;
+    const ladder = ladderOf(loadExercises().all, player.attempts, random).slice(0, length);
+    const misses = [Math.floor(length / 2), length - 2, length - 1];
+    const from = day + HOURS.sprint * millisecondsInHour;
+    const answers = sitting(
+      ladder,
+      { from, slowness: 0.25, fails: (index) => misses.includes(index) },
+      random,
+    );
+    return withRun(player, planSprint('timed'), answers, randomId(random));
+  }, start);
 }
 
 function withReviews(player: SavedPlayer, until: Day, { catalogue, days, random }: Setting): SavedPlayer {
@@ -148,11 +167,12 @@ function withReviews(player: SavedPlayer, until: Day, { catalogue, days, random 
 }
 
 export function withHabits(start: SavedPlayer, habits: Habits, setting: Setting): SavedPlayer {
-  const { saved, repeatsTest, lessons, reviewsUntil } = habits;
+  const { saved, repeatsTest, lessons, sprints, reviewsUntil } = habits;
   let player = start;
   if (saved) player = withSaved(player, saved, setting);
   if (repeatsTest) player = withTestRepeated(player, setting);
   if (lessons) player = withLessons(player, lessons, setting);
+  if (sprints) player = withSprints(player, sprints, setting);
   if (reviewsUntil) player = withReviews(player, dayOf(setting.now, -reviewsUntil), setting);
   return player;
 }

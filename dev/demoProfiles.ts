@@ -19,9 +19,17 @@ export const DEMO_PROFILES = {
     saved: 12,
     repeatsTest: true,
     lessons: NAMED_MATES.slice(0, 9),
+    sprints: [9, 12, 11, 15, 14, 13, 17, 16, 19, 18, 23, 20],
     reviewsUntil: 1,
   },
-  beginner: { name: 'Tom', referenceElo: 800, attempts: 0, days: 4, lessons: FIRST_STEPS.slice(0, 8) },
+  beginner: {
+    name: 'Tom',
+    referenceElo: 800,
+    attempts: 0,
+    days: 4,
+    lessons: FIRST_STEPS.slice(0, 8),
+    sprints: [5, 8],
+  },
   /** Her rating has settled in the next level's band. */
   climber: {
     name: 'Inés',
@@ -32,6 +40,7 @@ export const DEMO_PROFILES = {
     easiest: 1700,
     days: 30,
     streak: 2,
+    sprints: [21, 26, 24],
   },
   veteran: {
     name: 'Maximiliano Wolfgang',

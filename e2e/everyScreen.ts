@@ -17,8 +17,11 @@ export async function visitEveryScreen(app: Driver, look: (screen: string) => Pr
   await visit('picker', 'home-profiles');
   await visit('level', 'back', 'home-level');
   await visit('mistakes', 'back', 'home-mistakes');
-  await visit('progress', 'back', 'home-progress');
-  await visit('learn', 'back', 'home-learn');
+  await visit('progress', 'back', 'home-progress', 'patterns-all');
+  await visit('overlooked', 'overlooked-escape');
+  await visit('recent', 'back', 'progress-recent');
+  await visit('saved', 'back', 'progress-saved');
+  await visit('learn', 'back', 'back', 'home-learn');
   await visit('method', 'open-ending-twoRooks');
   await visit('lone king', 'ending-play', 'ending-hint');
   await mateByBestPlay(app);

@@ -2,6 +2,7 @@ import { finishedTests, openTest } from '../../src/training/tests';
 import { generateHistory } from '../../dev/demoHistory';
 import { DEMO_PROFILES, writeDemoProfiles } from '../../dev/demoProfiles';
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
+import { bestOf, sprintsAt } from '../../src/features/sprint/sprints';
 import { ownerOf, RESERVE_KEY } from '../../src/storage/keys';
 import { scoreOf } from '../../src/training/attempt';
 import { activityOf, dayOf, daysInARow } from '../../src/training/days';
@@ -34,6 +35,9 @@ test('the demo profiles open as they are described', async () => {
   expect(daysInARow(activityOf(livedIn.results), dayOf(Date.now()))).toBe(11);
   expect(dueReviews(livedIn.progress, Date.now()).length).toBeGreaterThan(0);
   expect([livedIn, climber].map(settledLevel)).toEqual([undefined, 'ADV']);
+  expect([livedIn, climber, beginner].map(({ runs }) => bestOf(sprintsAt(runs, 'timed')))).toEqual([
+    23, 26, 8,
+  ]);
   expect(Object.keys(beginner.lessons)).toHaveLength(8);
   expect(veteran.profile.name).toHaveLength(20);
   expect(veteran.progress.mistakes).toHaveLength(Math.min(2_000, Math.floor(catalogue.puzzles.length / 4)));

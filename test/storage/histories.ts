@@ -1,13 +1,17 @@
 import * as fc from 'fast-check';
 
 import { writeDemoProfiles } from '../../dev/demoProfiles';
-import { LEVELS, THEMES } from '../../src/catalogue/puzzle';
+import { LEVELS, type Problem, THEMES } from '../../src/catalogue/puzzle';
 import { ownerOf, RESERVE_KEY } from '../../src/storage/keys';
 import { APPEARANCES } from '../../src/training/settings';
 import { mapOf } from '../../src/training/practiceSource';
+import { nextRoundOf, nextSavedRound } from '../../src/training/rounds';
 import { TEST_SOURCES } from '../../src/training/runPlan';
-import { openTest } from '../../src/training/tests';
+import { awaitedIn } from '../../src/training/runs';
+import type { Ending } from '../../src/training/scoring';
+import { finishedTests, openTest } from '../../src/training/tests';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
+import { PRACTICE } from '../fakes/fakePlayer';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { launch, type LaunchedApp } from './launch';
 import { changesTo, PLAIN_PARTS, runRequests } from './valuesOf';
@@ -43,6 +47,11 @@ function step<Input>(
 
 const puzzles = fc.constantFrom(...catalogue.puzzles.slice(0, 8), ...catalogue.puzzles.slice(-8));
 const results = fc.constantFrom('solved' as const, 'failed' as const, 'abandoned' as const);
+const endings = results.map((result): Ending => ({
+  result,
+  activeMs: 2_500,
+  wrongMove: result === 'failed' ? { step: 1, uci: 'e7e8n' } : undefined,
+}));
 const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 8 });
 const elos = fc.integer({ min: 400, max: 2800 }).map(String);
 const requests = fc.record({
@@ -57,6 +66,29 @@ const profileIdAt = ({ state }: LaunchedApp, index: number) =>
   state().players[index % state().players.length]?.profile.id;
 const openTestOf = ({ state }: LaunchedApp) => openTest(state().player?.runs ?? []);
 
+const exerciseId = ({ id }: Problem) => `x${id}`;
+
+/** Of every kind, over problems that can be answered. A sprint chooses as it goes. */
+const answerableRuns = fc
+  .tuple(runRequests, fc.uniqueArray(puzzles, { minLength: 1, maxLength: 3 }))
+  .map(([request, drawn]) => ({
+    ...request,
+    puzzleIds: request.kind === 'sprint' ? [] : drawn.map(request.ofExercises ? exerciseId : ({ id }) => id),
+  }));
+
+function answerNewestRun({ state, actions }: LaunchedApp, [chosen, ending]: [Problem, Ending]) {
+  const run = state().player?.runs[0];
+  if (!run) return;
+  const id = awaitedIn(run) ?? exerciseId(chosen);
+  const problem = catalogue.find(id) ?? { id, fen: '', moves: [], difficulty: 0 };
+  actions.recordAttempt(actions.beginAttempt(problem, { ...PRACTICE, runId: run.plan.id }), ending);
+}
+
+function repeatLastTest(app: LaunchedApp) {
+  const [last] = finishedTests(app.state().player?.runs ?? []);
+  if (last && !openTestOf(app)) app.actions.startRun((_, random) => nextRoundOf(last, random));
+}
+
 const steps = fc.oneof(
   step('create', 3, fc.tuple(names, elos), (app, [name, elo]) => app.addProfile(name, elo)),
   step('edit', 1, fc.tuple(fc.nat(4), names, elos), (app, [index, name, elo]) =>
@@ -69,7 +101,11 @@ const steps = fc.oneof(
   step('choose', 2, fc.nat(4), (app, index) => app.actions.chooseProfile(profileIdAt(app, index))),
   step('level', 1, fc.constantFrom(...LEVELS), (app, level) => app.actions.setLevel(level)),
   step('part', 5, partChanges, (app, [name, change]) => app.actions.savePart(name, () => change)),
-  step('run', 1, runRequests, (app, request) => app.actions.startRun(() => request)),
+  step('run', 4, answerableRuns, (app, request) => app.actions.startRun(() => request)),
+  step('star', 2, puzzles, (app, { id }) => app.actions.savePart('saved', (saved) => [id, ...saved])),
+  step('saved round', 1, fc.constant(null), (app) => app.actions.startRun(nextSavedRound)),
+  step('test again', 1, fc.constant(null), repeatLastTest),
+  step('answer run', 8, fc.tuple(puzzles, endings), answerNewestRun),
   step('appearance', 1, fc.constantFrom(...APPEARANCES), (app, look) => app.actions.setAppearance(look)),
   step('open', 2, puzzles, (app, puzzle) => app.actions.rememberPuzzle(puzzle, mapOf(puzzle))),
   step(

@@ -22,6 +22,14 @@ const EVERY_CASE = {
   ],
 };
 
+const withBookmarksOf = (source: any, picture: any) => ({
+  ...picture,
+  players: picture.players.map((player: any, index: number) => ({
+    ...player,
+    bookmarks: source.players[index].bookmarks,
+  })),
+});
+
 beforeAll(() => jest.useFakeTimers());
 
 test('a kill after any write leaves each action whole or undone, and one write commits a result', async () => {
@@ -38,12 +46,14 @@ test('a kill after any write leaves each action whole or undone, and one write c
         if (kills.length === 0) expect(after).toEqual(before);
 
         const committedByLastWrite = ['create', 'edit', 'level'].includes(name);
+        // A change of level first forgets an unfinished detour, which costs no progress.
+        const undone = name === 'level' ? withBookmarksOf(after, before) : before;
         for (const killed of kills) {
           const reopened = await launch(catalogue, killed);
           expect(reopened.state().phase).toBe('ready');
           deepStrictEqual(
             reopened.picture(),
-            committedByLastWrite && killed !== kills.at(-1) ? before : after,
+            committedByLastWrite && killed !== kills.at(-1) ? undone : after,
           );
           await expectConsistent(reopened);
         }

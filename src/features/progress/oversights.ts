@@ -30,11 +30,12 @@ export function* sortWrongMoves(results: readonly Attempt[], catalogue: Catalogu
   for (let index = results.length - 1, counted = 0; index >= 0 && counted < WRONG_MOVES_COUNTED; index--) {
     const { puzzleId, wrongMove } = results[index];
     const problem = wrongMove && findProblem(catalogue, puzzleId);
-    const oversight = problem && overlookedBy(problem, wrongMove.step, wrongMove.uci);
+    if (!problem) continue;
+    yield;
+    const oversight = overlookedBy(problem, wrongMove.step, wrongMove.uci);
     if (!oversight) continue;
     byKind.set(oversight, [...(byKind.get(oversight) ?? []), results[index]]);
     counted++;
-    yield;
   }
   return Array.from(byKind, ([oversight, attempts]) => ({ oversight, attempts })).sort(
     (one, other) => other.attempts.length - one.attempts.length,

@@ -15,19 +15,19 @@ const LATEST_SHOWN = 3;
 interface Props {
   /** Oldest first. */
   readonly rounds: readonly Run[];
-  readonly marked: Run;
+  readonly accented: Run;
   readonly accent: string;
 }
 
 /** Each round's score and time. A bar is the time per puzzle, since a set of saved puzzles grows. */
-export function RoundList({ rounds, marked, accent }: Props): ReactNode {
+export function RoundList({ rounds, accented, accent }: Props): ReactNode {
   const { t } = useTranslation('results');
   const skin = useSkin();
   const formats = useFormats();
   const today = useToday();
   const [showsAll, setShowsAll] = useState(false);
   const lines = rounds.flatMap((round, index) =>
-    showsAll || index === 0 || round === marked || index >= rounds.length - LATEST_SHOWN
+    showsAll || index === 0 || round === accented || index >= rounds.length - LATEST_SHOWN
       ? [{ round, number: index + 1, size: round.answers.length, ...scoreOf(round.answers) }]
       : [],
   );
@@ -43,7 +43,7 @@ export function RoundList({ rounds, marked, accent }: Props): ReactNode {
             note={formats.day(round.answers[size - 1].endedAt, today)}
             figure={`${solved}/${size} · ${stopwatchText(activeMs)}`}
             share={activeMs / size / slowest}
-            color={round === marked ? accent : skin.lineStrong}
+            color={round === accented ? accent : skin.lineStrong}
           />
         ))}
       </MeterLines>

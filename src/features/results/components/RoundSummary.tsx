@@ -83,7 +83,7 @@ export function RoundSummary({ run, rounds, title, context, accent, onAgain, onL
           {score.ratingDelta !== undefined && <TrendPill change={score.ratingDelta} />}
         </View>
       </Card>
-      {rounds.length > 1 && <RoundList rounds={rounds} marked={run} accent={accent} />}
+      {rounds.length > 1 && <RoundList rounds={rounds} accented={run} accent={accent} />}
       <ResultList
         label={t('common:puzzles', { count: answers.length })}
         attempts={answers}

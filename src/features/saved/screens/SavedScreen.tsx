@@ -9,7 +9,6 @@ import { Section } from '../../../components/Section';
 import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
-import { useActions } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { mapOf } from '../../../training/practiceSource';
@@ -24,16 +23,14 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
   const { t } = useTranslation(['saved', 'results', 'common']);
   const skin = useSkin();
   const { height } = useWindowDimensions();
-  const { savePart } = useActions();
   const player = useShownPlayer();
+  const starred = savedPuzzles(player);
   // A puzzle that loses its star keeps its row until the screen is left, so that a second tap undoes it.
-  const [listed] = useState(() => savedPuzzles(player));
-  const starred = new Set(savedPuzzles(player));
+  const [atOpening] = useState(() => new Set(starred));
+  const listed = [...starred.filter((puzzle) => !atOpening.has(puzzle)), ...atOpening];
   const rounds = savedRounds(player.runs);
   const lastRound = rounds.at(-1);
 
-  const toggleStar = ({ id }: Puzzle): void =>
-    savePart('saved', (ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [id, ...ids]));
   const lookAt = (puzzle: Puzzle): void => {
     const attempts = latestResultsOn(listed, player.results);
     const index = attempts.findIndex(({ puzzleId }) => puzzleId === puzzle.id);
@@ -44,8 +41,8 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
   return (
     <Screen
       selfScrolling={listed.length > 0}
-      top={<TitleBar overline={t('common:puzzles', { count: starred.size })} title={t('title')} />}
-      footer={starred.size > 0 && <RoundButtons open={openSavedRound(player.runs)} />}
+      top={<TitleBar overline={t('common:puzzles', { count: starred.length })} title={t('title')} />}
+      footer={starred.length > 0 && <RoundButtons open={openSavedRound(player.runs)} />}
     >
       {listed.length === 0 ? (
         <Notice
@@ -58,17 +55,10 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
         <FlatList
           data={listed}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <SavedRow
-              puzzle={item}
-              isSaved={starred.has(item)}
-              onPress={() => lookAt(item)}
-              onStar={() => toggleStar(item)}
-            />
-          )}
+          renderItem={({ item }) => <SavedRow puzzle={item} onPress={() => lookAt(item)} />}
           ListHeaderComponent={
-            <View style={styles.header}>
-              {lastRound && <RoundList rounds={rounds} marked={lastRound} accent={skin.star} />}
+            <View style={[layout.sections, styles.header]}>
+              {lastRound && <RoundList rounds={rounds} accented={lastRound} accent={skin.star} />}
               <Section label={t('newestFirst')} note={t('results:tapToLook')} />
             </View>
           }
@@ -83,5 +73,5 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 18, paddingVertical: space.tight },
+  header: { paddingVertical: space.tight },
 });

@@ -7,7 +7,13 @@ import { useActions, usePlayer } from '../../../state/useApp';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius, size, tinted } from '../../../theme/tokens';
 
-export function SaveStar({ puzzleId }: { readonly puzzleId: string }): ReactNode {
+interface Props {
+  readonly puzzleId: string;
+  /** Spoken, where a list has many stars to tell apart. */
+  readonly label?: string;
+}
+
+export function SaveStar({ puzzleId, label }: Props): ReactNode {
   const { t } = useTranslation('solve');
   const styles = useSheet();
   const { savePart } = useActions();
@@ -20,7 +26,7 @@ export function SaveStar({ puzzleId }: { readonly puzzleId: string }): ReactNode
     <Touchable
       role="checkbox"
       aria-checked={isStarred}
-      aria-label={t('star')}
+      aria-label={label ?? t('star')}
       testID="solve-star"
       onPress={toggle}
       style={[layout.centre, styles.button, isStarred && styles.starred]}
