@@ -57,7 +57,7 @@ const useSheet = skinnedSheet((skin) => ({
   // It reaches down over the title, which takes no touch of its own.
   target: {
     position: 'absolute',
-    top: -2,
+    top: 0,
     left: -6,
     right: -10,
     height: size.iconButton,
@@ -66,7 +66,6 @@ const useSheet = skinnedSheet((skin) => ({
   tag: {
     maxWidth: '100%',
     paddingHorizontal: 6,
-    paddingVertical: 1,
     borderRadius: radius.cell,
     backgroundColor: skin.status.failed.ink,
   },
