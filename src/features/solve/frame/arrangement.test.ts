@@ -41,7 +41,7 @@ test.each([
   [600, 600, { squareSize: 40 }],
   [844 - 94, 390 - 21, { squareSize: 41, isSideBySide: true }],
   [900, 900, { squareSize: 68, isSideBySide: true }],
-  [820, 1180 - 44, { squareSize: 83, isSideBySide: false }],
+  [820, 1180 - 44, { squareSize: 91, isSideBySide: false }],
 ])('%i by %i gives %j', (width, height, expected) => {
   expect(arrange({ width, height, coordinates: true })).toMatchObject(expected);
 });

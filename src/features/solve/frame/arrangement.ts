@@ -4,7 +4,7 @@ import { size, space } from '../../../theme/tokens';
 export const HEADER_HEIGHT = { oneRow: 56, twoRows: 112 };
 
 /** A note of three lines, a row of moves and a row of buttons; then the same with the note's pills. */
-export const PANEL_HEIGHT = { least: 197, withPills: 237, tablet: 330, withEveryNote: 440 };
+export const PANEL_HEIGHT = { least: 197, withPills: 237, tablet: 270, withEveryNote: 440 };
 export const PANEL_WIDTH = { least: 320, most: 440 };
 const PHONE_SQUARE = 52;
 const LARGEST_SQUARE = 96;
