@@ -4,7 +4,7 @@ import type { Position } from '../../chess/position';
 import { squaresOf } from '../../chess/rules';
 import { fileOf, rankOf, type Square, squareAt, SQUARES } from '../../chess/square';
 
-export const CROP = { files: 4, ranks: 3 };
+const CROP = { files: 4, ranks: 3 };
 
 /** The part of the board that holds Black's king and the most pieces, White's before Black's. */
 export function cropOf(position: Position): Span {

@@ -7,7 +7,10 @@ import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
 import type { Routes } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
+import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
+import { nextPuzzle } from '../../../training/next';
+import type { PracticeSource } from '../../../training/practiceSource';
 import { useStartPractice } from '../../practice/useStartPractice';
 import type { Heading } from '../../solve/way';
 import { lessonIds } from '../course/course';
@@ -29,11 +32,15 @@ export function LessonSummary({ id, lesson, heading, isInCourse, onward }: Props
   const navigation = useNavigation();
   const player = useShownPlayer();
   const startPractice = useStartPractice(player);
+  const today = useToday();
   const titleOf = useLessonTitle();
   const whole = lesson.steps.filter(isTask).length;
   const stars = starsFor(lesson.missed.length);
   const ids = lessonIds();
   const next = isInCourse ? ids.at(ids.indexOf(id) + 1) : undefined;
+  const source: PracticeSource = isFirstStep(id) ? { kind: 'atMyRating' } : { kind: 'pattern', tag: id };
+  const offersPuzzles =
+    (!isFirstStep(id) || id === 'readyForPuzzles') && nextPuzzle(player, source, today) !== undefined;
   return (
     <StarSummary
       heading={heading}
@@ -61,15 +68,13 @@ export function LessonSummary({ id, lesson, heading, isInCourse, onward }: Props
       }
     >
       <Section label={t('summary.whatNext')}>
-        {(!isFirstStep(id) || id === 'readyForPuzzles') && (
+        {offersPuzzles && (
           <Row
             leading={<IconTile icon="locate-outline" accent={skin.cardAccent.themes} />}
             title={t(isFirstStep(id) ? 'summary.catalogue' : 'summary.puzzles')}
             caption={t('summary.rated')}
             testID="summary-puzzles"
-            onPress={() =>
-              startPractice(isFirstStep(id) ? { kind: 'atMyRating' } : { kind: 'pattern', tag: id })
-            }
+            onPress={() => startPractice(source)}
           />
         )}
         <Row

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Mark } from '../../../board/types';
 import { fromOf, promotionOf, toOf } from '../../../chess/move';
 import { pieceOn } from '../../../chess/patterns/mateNet';
+import { opposite } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import { squareName, SQUARES } from '../../../chess/square';
 import { pieceWords } from '../../coach/naming';
@@ -31,7 +32,11 @@ function marksOf({ isRight, why, piece, square }: Finding, shown: Position): Mar
   if (ENDINGS.includes(why)) return marksOfEnd(shown);
   // A move that has been played is on the board already.
   if (!piece || shown.board[piece.square] === 0) return [];
-  if (square !== undefined) return [arrowOf(piece.square | (square << 6), isRight ? 'good' : 'defence')];
+  if (square !== undefined) {
+    const arrow = arrowOf(piece.square | (square << 6), isRight ? 'good' : 'defence');
+    const isLeftInCheck = square === shown.kingOf(opposite(shown.turn));
+    return isLeftInCheck ? [{ kind: 'check', square }, arrow] : [arrow];
+  }
   if (why === 'inTheWay') return [{ kind: 'blocked', square: piece.square }];
   return SQUARES.filter((target) => shown.attacks(piece.square, target)).map((target) => ({
     kind: 'good',

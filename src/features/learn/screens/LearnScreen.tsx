@@ -21,7 +21,7 @@ import { countDone, starsOn, suggestedLesson } from '../standing';
 
 const LEAST_CARD_WIDTH = { usual: 100, roomy: 136 };
 /** About what the bars and the cards above the patterns take. */
-const HEIGHT_TAKEN = 380;
+const HEIGHT_TAKEN = 470;
 
 function rowsOf(lessons: readonly PatternLesson[], columns: number): PatternLesson[][] {
   return Array.from({ length: Math.ceil(lessons.length / columns) }, (_, row) =>
