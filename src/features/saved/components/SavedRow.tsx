@@ -19,7 +19,8 @@ interface Props {
 export function SavedRow({ puzzle, onPress }: Props): ReactNode {
   const { t } = useTranslation(['common', 'saved']);
   const isPainted = useIsPainted();
-  const name = `${t('mateIn', { length: mateLength(puzzle) })} · ${t('puzzleNumber', { number: puzzle.indexInGroup })}`;
+  const name = t('puzzleNumber', { number: puzzle.indexInGroup });
+  const task = t('mateIn', { length: mateLength(puzzle) });
   return (
     <Card style={[layout.tightRow, layout.listItem, styles.card]}>
       <Touchable
@@ -31,11 +32,11 @@ export function SavedRow({ puzzle, onPress }: Props): ReactNode {
         <View style={layout.fill}>
           <AppText variant="strong">{name}</AppText>
           <AppText variant="caption" tone="inkSoft">
-            {`${t(`toMove.${solverOf(puzzle)}`)}\n${t(`levels.${puzzle.level}`)} · ${puzzle.difficulty}`}
+            {`${task} · ${t(`toMove.${solverOf(puzzle)}`)}\n${t(`levels.${puzzle.level}`)} · ${puzzle.difficulty}`}
           </AppText>
         </View>
       </Touchable>
-      <SaveStar puzzleId={puzzle.id} label={t('saved:keep', { puzzle: name })} />
+      <SaveStar puzzleId={puzzle.id} label={t('saved:keep', { puzzle: `${task}, ${name}` })} />
     </Card>
   );
 }
