@@ -51,7 +51,7 @@ test('5. Puzzle already solved once', async ({ ana: app }) => {
 });
 
 test('6. Puzzle failed', async ({ ana: app }) => {
-  await app.tap('home-themes', 'theme-M2', 'cell-3');
+  await app.tap('home-themes', 'theme-M2', 'range-0', 'cell-3');
   await app.fail();
   await app.tap('solve-back');
   await expect(app.get('cell-3')).toHaveAccessibleName('Puzzle 3, Failed');
@@ -116,7 +116,7 @@ test('9. Solve a puzzle in 40 s, background the app for 60 s midway, then solve 
 });
 
 test('10. Finished puzzle', async ({ ana: app }) => {
-  await app.tap('home-themes', 'theme-M3', 'cell-1');
+  await app.tap('home-themes', 'theme-M3', 'range-0', 'cell-1');
   const { fen, moves } = await app.solve();
   const line = parseLine(fen, moves);
   await app.tap('move-3');

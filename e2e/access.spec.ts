@@ -56,7 +56,7 @@ test('a puzzle is solved by keyboard whatever the input setting, with each turn 
   await app.tap('home-settings');
   await app.get('input-drag').press('Space');
   await expect(app.get('input-drag')).toBeChecked();
-  await app.tap('back', 'home-themes', 'theme-M2', 'cell-1');
+  await app.tap('back', 'home-themes', 'theme-M2', 'range-0', 'cell-1');
   const { fen, moves } = await app.puzzleOnBoard();
   const announcement = page.locator('[aria-live]:visible').first();
   await expect(announcement).toHaveText(/ played .* to move\. Mate in 2$/);

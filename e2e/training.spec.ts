@@ -36,7 +36,7 @@ test('a double tap on Save, Next or Start acts once', async ({ ana: app, page })
   await app.get('profile-name').fill('Bea');
   await app.get('profile-save').dblclick();
   await expect(app.get('profile-row')).toHaveCount(2);
-  await app.tap('profile-row', 'home-themes', 'theme-M1', 'cell-1');
+  await app.tap('profile-row', 'home-themes', 'theme-M1', 'range-0', 'cell-1');
   await app.solve();
   await app.get('solve-next').dblclick();
   expect((await app.puzzleOnBoard()).indexInGroup).toBe(2);
