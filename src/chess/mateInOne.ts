@@ -5,7 +5,7 @@ import { type Piece, Role } from './piece';
 import type { Position } from './position';
 import { type Square, SQUARES } from './square';
 
-const { hasLegalMove } = moveGeneration;
+const { hasMove } = moveGeneration;
 const { KING_STEPS, REACHED_BY, STEP } = Geometry;
 const { Pawn } = Role;
 const SPECIAL = MoveFlag.Promotion | MoveFlag.EnPassant | MoveFlag.Castle;
@@ -59,7 +59,7 @@ export function checkMates(position: Position, check: Move): boolean {
     if (STEP[(from << 6) | king] === 0 && isPlainlyIntercepted(position, king, to)) return false;
   }
   position.play(check);
-  const mates = !hasLegalMove(position);
+  const mates = !hasMove(position);
   position.undo();
   return mates;
 }

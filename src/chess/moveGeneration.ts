@@ -227,7 +227,7 @@ export function generateChecks(position: Position, out: Int32Array, start: numbe
   return end;
 }
 
-export function hasLegalMove(position: Position): boolean {
+export function hasMove(position: Position): boolean {
   if (addKingSteps(position, scratch, 0, 1) > 0) return true;
   const pinned = findScreens(position, position.turn);
   if (checker === DOUBLE_CHECK) return false;

@@ -1,5 +1,5 @@
 import { MAX_MOVES, type Move, MoveFlag, toOf } from './move';
-import { generateChecks, generateMoves, hasLegalMove } from './moveGeneration';
+import { generateChecks, generateMoves, hasMove } from './moveGeneration';
 import { type Color, makePiece, opposite, type Piece, Role, ROLE_POINTS, roleOf } from './piece';
 import type { Position } from './position';
 import type { Square } from './square';
@@ -21,11 +21,11 @@ export function checkingMoves(position: Position): Move[] {
 }
 
 export function isCheckmate(position: Position): boolean {
-  return position.isCheck() && !hasLegalMove(position);
+  return position.isCheck() && !hasMove(position);
 }
 
 export function isStalemate(position: Position): boolean {
-  return !position.isCheck() && !hasLegalMove(position);
+  return !position.isCheck() && !hasMove(position);
 }
 
 /** The piece that a move takes, or 0. */

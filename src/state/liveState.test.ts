@@ -5,7 +5,7 @@ import { continuation } from '../training/continue';
 import { countsOf } from '../training/progress';
 import type { TestRequest } from '../training/testBuilder';
 import { PRACTICE } from '../../test/fakes/fakePlayer';
-import { scoreOf } from '../training/attempt';
+import { tallyOf } from '../training/attempt';
 import { mapOf } from '../training/practiceSource';
 import { awaitedIn } from '../training/runs';
 import { finishedTests, openTest } from '../training/tests';
@@ -154,7 +154,7 @@ describe('tests', () => {
     const { runs, progress } = app.player();
     const [{ plan, answers }] = finishedTests(runs);
     expect([open(), plan.id]).toEqual([undefined, id]);
-    expect(scoreOf(answers)).toMatchObject({ solved: 4, ratingDelta: progress.rating - 15_000 });
+    expect(tallyOf(answers)).toMatchObject({ solved: 4, ratingDelta: progress.rating - 15_000 });
     expect(answers.map(({ result }) => result)).toEqual(['solved', 'failed', 'solved', 'solved', 'solved']);
   });
 

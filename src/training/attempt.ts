@@ -30,14 +30,14 @@ export interface Attempt {
 
 export const hasResult = (attempt: Attempt): boolean => attempt.result !== 'abandoned';
 
-export interface Score {
+export interface Tally {
   readonly solved: number;
   readonly activeMs: number;
   /** Undefined when none was rated. */
   readonly ratingDelta: Tenths | undefined;
 }
 
-export function scoreOf(attempts: readonly Attempt[]): Score {
+export function tallyOf(attempts: readonly Attempt[]): Tally {
   const rated = attempts.filter((attempt) => attempt.rated);
   return {
     solved: attempts.filter((attempt) => attempt.result === 'solved').length,

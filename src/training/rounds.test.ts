@@ -1,6 +1,6 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { launch, relaunch } from '../../test/storage/launch';
-import { scoreOf } from './attempt';
+import { tallyOf } from './attempt';
 import { nextRoundOf, nextSavedRound, openSavedRound, roundsOfTest, savedRounds } from './rounds';
 import { finishedTests, openTest } from './tests';
 
@@ -31,7 +31,7 @@ test('a test taken again, from any of its rounds, has the same puzzles and rates
 
   const { runs, progress, bookmarks } = (await relaunch(app)).player();
   const rounds = roundsOfTest(runs, last);
-  expect(rounds.map(({ answers }) => scoreOf(answers).solved)).toEqual([1, 3, 5]);
+  expect(rounds.map(({ answers }) => tallyOf(answers).solved)).toEqual([1, 3, 5]);
   expect(new Set(rounds.map(({ plan }) => [...plan.puzzleIds].sort().join())).size).toBe(1);
   expect([progress.rating, bookmarks, finishedTests(runs).length]).toEqual([rating, [], 4]);
 });

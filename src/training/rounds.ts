@@ -6,14 +6,14 @@ import { awaitedIn, isFinished, type Run, type Runs, runsOf } from './runs';
 import { finishedTests, type Test } from './tests';
 
 /** Each round has an order of its own, so that the player learns the positions and not their sequence. */
-const shuffled = (ids: readonly string[], random: () => number): string[] =>
+const inNewOrder = (ids: readonly string[], random: () => number): string[] =>
   deal([[...ids]], ids.length, random);
 
 const firstRoundOf = ({ plan }: Test): string => plan.repeats ?? plan.id;
 
 export function nextRoundOf(test: Test, random: () => number): RunRequest<'test'> {
   const { kind, source, themes, puzzleIds } = test.plan;
-  return { kind, source, themes, puzzleIds: shuffled(puzzleIds, random), repeats: firstRoundOf(test) };
+  return { kind, source, themes, puzzleIds: inNewOrder(puzzleIds, random), repeats: firstRoundOf(test) };
 }
 
 /** Its finished rounds, oldest first. */
@@ -30,7 +30,7 @@ export function savedPuzzles({ saved, progress }: Pick<Player, 'saved' | 'progre
 
 export function nextSavedRound(player: Player, random: () => number): RunRequest<'saved'> | undefined {
   const ids = savedPuzzles(player).map(({ id }) => id);
-  return ids.length === 0 ? undefined : { kind: 'saved', puzzleIds: shuffled(ids, random) };
+  return ids.length === 0 ? undefined : { kind: 'saved', puzzleIds: inNewOrder(ids, random) };
 }
 
 /** The finished ones, oldest first. */

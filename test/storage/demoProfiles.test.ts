@@ -4,7 +4,7 @@ import { DEMO_PROFILES, writeDemoProfiles } from '../../dev/demoProfiles';
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
 import { bestOf, sprintsAt } from '../../src/features/sprint/sprints';
 import { ownerOf, RESERVE_KEY } from '../../src/storage/keys';
-import { scoreOf } from '../../src/training/attempt';
+import { tallyOf } from '../../src/training/attempt';
 import { activityOf, dayOf, daysInARow } from '../../src/training/days';
 import { restorePlayer } from '../../src/training/player';
 import { dueReviews } from '../../src/training/progress';
@@ -30,7 +30,7 @@ test('the demo profiles open as they are described', async () => {
   expect(livedIn.progress.mistakes).toHaveLength(7);
   expect(livedIn.progress.rating).toBeGreaterThan(livedIn.profile.startRating + 500);
   expect(finishedTests(livedIn.runs)).toHaveLength(6);
-  expect(savedRounds(livedIn.runs).map(({ answers }) => scoreOf(answers).solved)).toEqual([9, 11, 12]);
+  expect(savedRounds(livedIn.runs).map(({ answers }) => tallyOf(answers).solved)).toEqual([9, 11, 12]);
   expect(statisticsOf(livedIn.progress).weakestPattern).toBe(DEMO_PROFILES.livedIn.weakAt);
   expect(daysInARow(activityOf(livedIn.results), dayOf(Date.now()))).toBe(11);
   expect(dueReviews(livedIn.progress, Date.now()).length).toBeGreaterThan(0);

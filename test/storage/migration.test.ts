@@ -1,5 +1,5 @@
 import { DEVICE_KEY, nameIn } from '../../src/storage/keys';
-import { scoreOf } from '../../src/training/attempt';
+import { tallyOf } from '../../src/training/attempt';
 import { continuation, placeOnMap } from '../../src/training/continue';
 import { countsOf } from '../../src/training/progress';
 import { awaitedIn } from '../../src/training/runs';
@@ -26,7 +26,7 @@ function expectAsShownInFormat1({ state }: LaunchedApp) {
     continues: continuation(player)?.puzzle.id ?? null,
     openTest: openTest(player.runs) ? awaitedIn(openTest(player.runs)!) : null,
     scores: finishedTests(player.runs)
-      .map(({ answers }) => `${scoreOf(answers).solved}/${answers.length}`)
+      .map(({ answers }) => `${tallyOf(answers).solved}/${answers.length}`)
       .join(' '),
   }));
   expect({ appearance: state().appearance, players }).toMatchObject(paged.shown);

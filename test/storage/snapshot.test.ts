@@ -1,5 +1,5 @@
 import { nameIn, ownerOf } from '../../src/storage/keys';
-import { scoreOf } from '../../src/training/attempt';
+import { tallyOf } from '../../src/training/attempt';
 import { continuation } from '../../src/training/continue';
 import { PART_NAMES, partNamed } from '../../src/training/parts';
 import { countsOf, dueReviews, progressOn } from '../../src/training/progress';
@@ -37,7 +37,7 @@ test.each([
   expect(dueReviews(lucia.progress, Date.UTC(2026, 0, 17))).toHaveLength(1);
   expect(continuation(lucia)?.puzzle).toBe(unfinished);
   expect(finishedTests(lucia.runs)).toMatchObject([{ plan: { source: 'new', themes: ['M2', 'M3'] } }]);
-  expect(scoreOf(finishedTests(lucia.runs)[0].answers).solved).toBe(4);
+  expect(tallyOf(finishedTests(lucia.runs)[0].answers).solved).toBe(4);
   expect(openTest(lucia.runs)).toMatchObject({
     plan: { themes: ['M4', 'M5P'] },
     answers: [{ result: 'solved' }],

@@ -1,6 +1,6 @@
 import type { Ply } from '../line';
 import { toOf } from '../move';
-import { hasLegalMove } from '../moveGeneration';
+import { hasMove } from '../moveGeneration';
 import { capturedBy } from '../rules';
 import { lengthOf, makeProvers } from './prover';
 import { findReply } from './reply';
@@ -41,7 +41,7 @@ function* provedMate({ after }: Ply, movesLeft: number): Sliced<Outlook | undefi
 }
 
 function* searchedReply({ after }: Ply): Sliced<Outlook> {
-  if (!hasLegalMove(after)) return { sequel: [] };
+  if (!hasMove(after)) return { sequel: [] };
   const { ply, matesIn, matedIn } = yield* findReply(after);
   return { sequel: [ply], appMatesIn: matesIn || undefined, playerMatesIn: matedIn || undefined };
 }

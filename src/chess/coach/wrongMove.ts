@@ -1,6 +1,6 @@
 import { makePly, type Ply } from '../line';
 import { toOf } from '../move';
-import { hasLegalMove } from '../moveGeneration';
+import { hasMove } from '../moveGeneration';
 import { isCheckmate, materialLead } from '../rules';
 import type { Square } from '../square';
 import type { Answer, Verdict } from './answer';
@@ -90,7 +90,7 @@ export function explainWrongMove(played: Ply, solution: readonly Ply[], answer?:
 
 /** For a position with no stored answer. Its only verdicts are mates, which it has proved. */
 export function* searchWrongMove(played: Ply, solution: readonly Ply[]): Sliced<Refutation> {
-  if (!hasLegalMove(played.after)) return explainWrongMove(played, solution);
+  if (!hasMove(played.after)) return explainWrongMove(played, solution);
   const { ply, matesIn, matedIn } = yield* findReply(played.after, lengthOf(solution) - 1);
   const verdict = (matesIn > 0 && 'mated') || (matedIn > 0 && 'mates') || undefined;
   return explainWrongMove(played, solution, { reply: ply.move, verdict });

@@ -52,7 +52,7 @@ export class AlphaBeta {
   }
 
   /** The score of a move at the root, searched `depth` plies deep; `alpha` or less if it is no better. */
-  *scoreOf(move: Move, depth: number, alpha: number): Sliced<number> {
+  *searchMove(move: Move, depth: number, alpha: number): Sliced<number> {
     const { position } = this;
     const balance = -this.rootBalance - this.gainOf(move);
     position.play(move);

@@ -22,7 +22,7 @@ export function* bestMove(position: Position, mateAfter: MateWatch): Sliced<Move
       let best = -MATE_SCORE;
       for (const move of moves) {
         if ((ceilings.get(move) ?? MATE_SCORE) <= best) continue;
-        const score = yield* search.scoreOf(move, depth, best);
+        const score = yield* search.searchMove(move, depth, best);
         if (score <= best) continue;
         if (depth > 1 && !ceilings.has(move)) {
           const length = yield* mateAfter(move);

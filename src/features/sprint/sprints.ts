@@ -1,5 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { type Attempt, scoreOf } from '../../training/attempt';
+import { type Attempt, tallyOf } from '../../training/attempt';
 import type { RunPlan, RunRequest } from '../../training/runPlan';
 import { type Run, type Runs, runsOf } from '../../training/runs';
 
@@ -15,7 +15,7 @@ export const planSprint = (pace: SprintPace): RunRequest => ({
   ofExercises: true,
 });
 
-export const missesIn = (answers: readonly Attempt[]): number => answers.length - scoreOf(answers).solved;
+export const missesIn = (answers: readonly Attempt[]): number => answers.length - tallyOf(answers).solved;
 
 /** Newest first. One that was cut short counts as far as it got, and one with no answer does not count. */
 export function sprintsAt(runs: Runs, pace: SprintPace): Run<'sprint'>[] {
@@ -23,7 +23,7 @@ export function sprintsAt(runs: Runs, pace: SprintPace): Run<'sprint'>[] {
 }
 
 export function bestOf(sprints: readonly Run[]): number {
-  return sprints.reduce((best, { answers }) => Math.max(best, scoreOf(answers).solved), 0);
+  return sprints.reduce((best, { answers }) => Math.max(best, tallyOf(answers).solved), 0);
 }
 
 /** The best that a run has to beat. */

@@ -9,7 +9,7 @@ import { legalMoves } from '../../../src/chess/rules';
 import { formatUci, parseUci } from '../../../src/chess/uci';
 import type { Stockfish } from '../mining/stockfish';
 import { isAsGood, plainReplies } from './plainReplies';
-import { isMate, isMated, MATE, type Score, scoreOf } from './score';
+import { isMate, isMated, MATE, type Score, scoreIn } from './score';
 
 /**
  * Stockfish's nodes at a first look, and at each further one that the defender's score is still `below`.
@@ -110,7 +110,7 @@ export class Defender {
     const limit = `nodes ${nodes} depth ${DEEPEST} searchmoves ${replies.map(formatUci).join(' ')}`;
     const look = async (): Promise<Defence> => {
       const [best] = await this.engine.analyse(formatFen(position), limit);
-      return { reply: parseUci(position, best.move), score: scoreOf(best) };
+      return { reply: parseUci(position, best.move), score: scoreIn(best) };
     };
     const defence = await look();
     // Stopped by its node limit, Stockfish may report a mate before it has tried the other replies.

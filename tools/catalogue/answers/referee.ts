@@ -4,7 +4,7 @@ import type { Move } from '../../../src/chess/move';
 import type { Position } from '../../../src/chess/position';
 import { formatUci } from '../../../src/chess/uci';
 import type { Stockfish } from '../mining/stockfish';
-import { isMated, type Score, scoreOf } from './score';
+import { isMated, type Score, scoreIn } from './score';
 
 /** From the solver's side, so the defender likes each better than the one before. */
 const OUTCOMES = ['mates', 'wins', 'level', 'loses'] as const;
@@ -34,14 +34,14 @@ export async function rule(
   const fen = formatFen(position);
   const limit = `nodes ${nodes} depth 30`;
   const [best] = await engine.analyse(fen, limit);
-  const outcome = outcomeOf(scoreOf(best));
+  const outcome = outcomeOf(scoreIn(best));
   return {
-    isHopeless: scoreOf(best) <= -WON_FROM,
+    isHopeless: scoreIn(best) <= -WON_FROM,
     isTrue: (verdict) => OUTCOMES[outcome] === (verdict === 'mated' ? 'loses' : verdict),
     async changesOutcome(reply) {
       if (formatUci(reply) === best.move) return false;
       const [tried] = await engine.analyse(fen, `${limit} searchmoves ${formatUci(reply)}`);
-      return outcomeOf(scoreOf(tried)) < outcome && scoreOf(best) - scoreOf(tried) >= NOISE;
+      return outcomeOf(scoreIn(tried)) < outcome && scoreIn(best) - scoreIn(tried) >= NOISE;
     },
   };
 }

@@ -7,7 +7,7 @@ export type Score = number;
 export const MATE = 100_000;
 const LONGEST_MATE = 1000;
 
-export function scoreOf({ unit, score }: Variation): Score {
+export function scoreIn({ unit, score }: Variation): Score {
   if (unit === 'cp') return score;
   return score > 0 ? MATE - score : -MATE - score;
 }

@@ -1,5 +1,5 @@
 import { makePly, parseLine, type Ply, solverTurns } from '../../../src/chess/line';
-import { hasLegalMove } from '../../../src/chess/moveGeneration';
+import { hasMove } from '../../../src/chess/moveGeneration';
 import { legalMoves } from '../../../src/chess/rules';
 import type { PuzzleLine } from '../puzzleLine';
 
@@ -16,6 +16,6 @@ export function slipsByTurn({ fen, moves }: PuzzleLine): Slip[][] {
     legalMoves(solution[0].before)
       .filter((move) => move !== solution[0].move)
       .map((move) => ({ played: makePly(solution[0].before, move), solution }))
-      .filter(({ played }) => hasLegalMove(played.after)),
+      .filter(({ played }) => hasMove(played.after)),
   );
 }

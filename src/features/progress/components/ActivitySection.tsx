@@ -9,7 +9,7 @@ import { Section } from '../../../components/Section';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useToday } from '../../../navigation/useToday';
 import { size, space } from '../../../theme/tokens';
-import { type Attempt, scoreOf } from '../../../training/attempt';
+import { type Attempt, tallyOf } from '../../../training/attempt';
 import { activityOf, daysInARow } from '../../../training/days';
 import { percentOf, resultsOfWeek } from '../../../training/statistics';
 import { ActivityCalendar } from './ActivityCalendar';
@@ -21,7 +21,7 @@ export function ActivitySection({ results }: { readonly results: readonly Attemp
   const width = useWideRoom().columnWidth - 2 * (space.base + size.border);
   const activity = useMemo(() => activityOf(results), [results]);
   const week = useMemo(() => resultsOfWeek(results, today), [results, today]);
-  const { solved, ratingDelta, activeMs } = scoreOf(week);
+  const { solved, ratingDelta, activeMs } = tallyOf(week);
   const count = daysInARow(activity, today);
   const figures = [
     [t('activity.played'), t('common:number', { value: week.length })],

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Role } from '../../../chess/piece';
 import { HomeCard } from '../../../components/HomeCard';
 import { useFormats } from '../../../i18n/formats';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { resultsOfWeek } from '../../../training/statistics';
 import type { OnHome } from '../../feature';
 
@@ -12,7 +12,7 @@ export function ProgressCard({ player: { profile, progress, results }, today }: 
   const { t } = useTranslation('progress');
   const formats = useFormats();
   const navigation = useNavigation();
-  const { ratingDelta } = useMemo(() => scoreOf(resultsOfWeek(results, today)), [results, today]);
+  const { ratingDelta } = useMemo(() => tallyOf(resultsOfWeek(results, today)), [results, today]);
   const caption = (): string => {
     if (ratingDelta !== undefined) return t('thisWeek', { change: formats.ratingChange(ratingDelta) });
     if (progress.rated.length === 0) return t('invite');

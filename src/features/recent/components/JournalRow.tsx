@@ -10,7 +10,7 @@ import { Section } from '../../../components/Section';
 import { useFormats } from '../../../i18n/formats';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import type { Day } from '../../../training/days';
 import { ResultRow } from '../../results/components/ResultRow';
 import type { JournalLine } from '../journal';
@@ -37,7 +37,7 @@ export const JournalRow = memo(function JournalRow({ line, today }: Props): Reac
       </View>
     );
   }
-  const { solved, ratingDelta } = scoreOf(attempts);
+  const { solved, ratingDelta } = tallyOf(attempts);
   if (line.kind === 'tasks') {
     return (
       <Card accessible testID="recent-tasks" style={[layout.roomyRow, layout.listItem]}>

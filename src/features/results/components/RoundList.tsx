@@ -5,7 +5,7 @@ import { Section } from '../../../components/Section';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { MeterLine, MeterLines } from './MeterLine';
 
@@ -28,7 +28,7 @@ export function RoundList({ rounds, accented, accent }: Props): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const lines = rounds.flatMap((round, index) =>
     showsAll || index === 0 || round === accented || index >= rounds.length - LATEST_SHOWN
-      ? [{ round, number: index + 1, size: round.answers.length, ...scoreOf(round.answers) }]
+      ? [{ round, number: index + 1, size: round.answers.length, ...tallyOf(round.answers) }]
       : [],
   );
   const slowest = Math.max(1, ...lines.map(({ activeMs, size }) => activeMs / size));

@@ -13,7 +13,7 @@ import { TrendPill } from '../../../components/TrendPill';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useSkin } from '../../../theme/skin';
 import { radius, space } from '../../../theme/tokens';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { ResultList } from './ResultList';
 import { RoundList } from './RoundList';
@@ -37,7 +37,7 @@ export function RoundSummary({ run, rounds, title, context, accent, onAgain, onL
   const skin = useSkin();
   const formats = useFormats();
   const { plan, answers } = run;
-  const score = scoreOf(answers);
+  const score = tallyOf(answers);
   return (
     <Screen
       top={<TitleBar overline={formats.dateAndTime(plan.createdAt)} title={title} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { StepStrip } from '../../solve/frame/StepStrip';
 
@@ -16,7 +16,7 @@ export function RunStrip({ run: { plan, answers } }: { readonly run: Run }): Rea
   const label = t('answered', {
     answered: answers.length,
     size: steps.length,
-    correct: scoreOf(answers).solved,
+    correct: tallyOf(answers).solved,
   });
   const first = Math.max(0, Math.min(answers.length - MOST_STEPS / 2, steps.length - MOST_STEPS));
   return <StepStrip steps={steps.slice(first, first + MOST_STEPS)} label={label} />;

@@ -7,14 +7,14 @@ import { layout } from '../../../components/layout';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
-import { type Attempt, scoreOf } from '../../../training/attempt';
+import { type Attempt, tallyOf } from '../../../training/attempt';
 
 /** Score, rating change and time. The rating is left out when nothing was at stake. */
 export function ScoreTiles({ attempts }: { readonly attempts: readonly Attempt[] }): ReactNode {
   const { t } = useTranslation(['results', 'common']);
   const { status } = useSkin();
   const formats = useFormats();
-  const { solved, ratingDelta, activeMs } = scoreOf(attempts);
+  const { solved, ratingDelta, activeMs } = tallyOf(attempts);
   const tile = (name: 'solved' | 'rating' | 'time', figure: string, color?: string): ReactNode => (
     <Card accessible style={[layout.centre, styles.tile]}>
       <AppText

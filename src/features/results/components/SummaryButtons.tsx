@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,18 +6,19 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 
 /** A way to train on, beside Done. */
-export function SummaryButtons({
-  more,
-  onDone,
-}: {
-  readonly more: ButtonProps;
-  readonly onDone: () => void;
-}): ReactNode {
+export function SummaryButtons({ more }: { readonly more: ButtonProps }): ReactNode {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   return (
     <View style={layout.equalRow}>
       <Button {...more} kind="secondary" style={layout.fill} />
-      <Button label={t('done')} icon="checkmark" testID="summary-done" style={layout.fill} onPress={onDone} />
+      <Button
+        label={t('done')}
+        icon="checkmark"
+        testID="summary-done"
+        style={layout.fill}
+        onPress={() => navigation.dispatch(StackActions.popTo('Home'))}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPuzzle } from '../../../catalogue/puzzle';
-import { hasLegalMove } from '../../../chess/moveGeneration';
+import { hasMove } from '../../../chess/moveGeneration';
 import { COLOR_NAMES, opposite } from '../../../chess/piece';
 import { GlyphButton } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
@@ -68,7 +68,7 @@ export const StudyHeader = memo(function StudyHeader({
   const headline = subject === 'solved' || subject === 'solution' ? recap.headline : t(`result.${subject}`);
   const ply = shownPly(study);
   const position = shownPosition(study);
-  const playsOn = study.own !== undefined && hasLegalMove(position);
+  const playsOn = study.own !== undefined && hasMove(position);
   const answerer = awaitsAnswer(study) ? position.turn : opposite(position.turn);
   return (
     <>

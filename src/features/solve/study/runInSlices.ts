@@ -9,13 +9,13 @@ export function runInSlices<Result>(
   work: Sliced<Result>,
   clock: Clock,
   pauseMs: number,
-  onDone: (result: Result) => void,
+  onResult: (result: Result) => void,
 ): () => void {
   const takeTurn = (): void => {
     const deadline = clock.monotonic() + TURN_MS;
     let step = work.next();
     while (!step.done && clock.monotonic() < deadline) step = work.next();
-    if (step.done) onDone(step.value);
+    if (step.done) onResult(step.value);
     else timer = setTimeout(takeTurn, 0);
   };
   let timer = setTimeout(takeTurn, pauseMs);

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { useSkin } from '../../../theme/skin';
 import { withOpacity } from '../../../theme/tokens';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { bestOf } from '../sprints';
 
@@ -20,7 +20,7 @@ export function SprintBars({ sprints }: { readonly sprints: readonly Run[] }): R
   const best = bestOf(sprints);
   const scores = sprints
     .slice(0, BARS)
-    .map(({ answers }) => scoreOf(answers).solved)
+    .map(({ answers }) => tallyOf(answers).solved)
     .reverse();
   return (
     <Section label={t('yours')} note={best > 0 ? t('best', { best }) : undefined}>

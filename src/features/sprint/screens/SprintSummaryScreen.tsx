@@ -7,7 +7,7 @@ import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { ResultList } from '../../results/components/ResultList';
 import { SummaryButtons } from '../../results/components/SummaryButtons';
 import { useRun } from '../../results/useRun';
@@ -21,7 +21,7 @@ export function SprintSummaryScreen({ navigation, route }: ScreenProps<'SprintSu
   const { profile, runs } = useShownPlayer();
   const { answers } = useRun(runId);
   const again = useStartSprint(pace, (params) => navigation.replace('Sprint', params));
-  const count = scoreOf(answers).solved;
+  const count = tallyOf(answers).solved;
   const best = bestBeside(runs, pace, runId);
   const standing = best > 0 ? t('yourBest', { best }) : undefined;
   const listOf = (result: 'solved' | 'failed', label: string): ReactNode => (
@@ -35,10 +35,7 @@ export function SprintSummaryScreen({ navigation, route }: ScreenProps<'SprintSu
     <Screen
       top={<TitleBar overline={`${profile.name} · ${t(`${pace}.title`)}`} title={t('title')} />}
       footer={
-        <SummaryButtons
-          more={{ label: t('again'), icon: 'flash', testID: 'sprint-again', onPress: again }}
-          onDone={() => navigation.popTo('Home')}
-        />
+        <SummaryButtons more={{ label: t('again'), icon: 'flash', testID: 'sprint-again', onPress: again }} />
       }
     >
       <Celebration

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Role } from '../../../chess/piece';
 import { HomeCard } from '../../../components/HomeCard';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { finishedTests } from '../../../training/tests';
 import type { OnHome } from '../../feature';
 
@@ -15,7 +15,7 @@ export function TestsCard({ player }: OnHome): ReactNode {
     <HomeCard
       name="tests"
       title={t('tests')}
-      caption={last ? t('lastScore', { correct: scoreOf(last).solved, size: last.length }) : t('invite')}
+      caption={last ? t('lastScore', { correct: tallyOf(last).solved, size: last.length }) : t('invite')}
       piece={Role.Knight}
       icon="list"
       onPress={() => navigation.navigate('TestBuilder', { source: 'new' })}

@@ -12,7 +12,7 @@ import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
 import { useSkin } from '../../../theme/skin';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { roundsOfTest } from '../../../training/rounds';
 import { finishedTests, type Test } from '../../../training/tests';
 
@@ -53,7 +53,7 @@ export function TestHistoryScreen({ navigation }: ScreenProps<'TestHistory'>): R
               onPress={() => navigation.navigate('TestSummary', { runId: test.plan.id })}
             >
               <AppText variant="title" maxFontSizeMultiplier={1.3}>
-                {t('common:outOf', { part: scoreOf(test.answers).solved, whole: test.answers.length })}
+                {t('common:outOf', { part: tallyOf(test.answers).solved, whole: test.answers.length })}
               </AppText>
             </Row>
           )}

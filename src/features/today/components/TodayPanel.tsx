@@ -9,7 +9,7 @@ import { Pill } from '../../../components/Pill';
 import { IconTile } from '../../../components/Tile';
 import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
-import { scoreOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { activityOf, daysInARow } from '../../../training/days';
 import { isFinished } from '../../../training/runs';
 import type { OnHome } from '../../feature';
@@ -33,7 +33,7 @@ export function TodayPanel({ player, today }: OnHome): ReactNode {
   const hasPuzzles = run ? !run.plan.ofExercises : isReadyForPuzzles(player);
 
   const caption = (): string => {
-    if (isDone) return t('score', { part: scoreOf(run.answers).solved, whole: count });
+    if (isDone) return t('score', { part: tallyOf(run.answers).solved, whole: count });
     if (run) return t('underWay', { part: run.answers.length, whole: count });
     if (!hasPuzzles) return t(lessonFor(player) ? 'lessonFirst' : 'neverRated');
     const { reviews, mistakes, fresh } = outlineOf(player, today);

@@ -48,10 +48,7 @@ export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySumm
         />
       }
       footer={
-        <SummaryButtons
-          more={{ label: t('keepTraining'), testID: 'today-more', onPress: keepTraining }}
-          onDone={() => navigation.popTo('Home')}
-        />
+        <SummaryButtons more={{ label: t('keepTraining'), testID: 'today-more', onPress: keepTraining }} />
       }
     >
       <Celebration
