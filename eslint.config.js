@@ -88,6 +88,10 @@ module.exports = [
       ],
     },
   },
+  {
+    files: ['src/features/*/feature.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\./screens/\\w+$'] }] },
+  },
   ...LAYERS.map((layer) => ({
     files: [`src/${layer}/**`],
     ignores: TESTS,

@@ -4,17 +4,17 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSkin } from '../theme/skin';
 import type { Routes, Screens, ScreenSet } from './routes';
+import { useScreenAnimation } from './useScreenAnimation';
 
 const Stack = createNativeStackNavigator();
 
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
 function entriesFor(screens: Screens = {}, options?: NativeStackNavigationOptions): ReactNode[] {
-  return Object.entries(screens).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component as ComponentType} options={options} />
+  return Object.entries(screens).map(([name, load]) => (
+    <Stack.Screen key={name} name={name} getComponent={load as () => ComponentType} options={options} />
   ));
 }
 
@@ -25,7 +25,7 @@ interface Props {
 
 export function AppNavigator({ sets, firstScreen }: Props): ReactNode {
   const skin = useSkin();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useScreenAnimation();
   const theme = {
     ...DefaultTheme,
     dark: skin.scheme === 'dark',

@@ -9,7 +9,8 @@ export type RouteList = { [Name in keyof Routes]: Routes[Name] };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RouteList, Name>;
 
-export type Screens = { readonly [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+/** Each is required when it is first opened, so a launch runs none of its code. */
+export type Screens = { readonly [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> };
 
 export interface ScreenSet {
   readonly screens?: Screens;

@@ -9,8 +9,8 @@ export interface Site {
   close(): void;
 }
 
-/** Makes the production web build of the app or of the demo entry, and returns its folder. */
-export function buildSite(project: '.' | 'dev'): string {
+/** Makes the production web build of the Expo project in a folder, and returns the build's folder. */
+export function buildSite(project: string): string {
   execSync(`npx expo export --platform web ${project}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1' },

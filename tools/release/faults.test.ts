@@ -56,11 +56,11 @@ test('fails when a package ships without its licence', () => {
   expect(faults()).toEqual([expect.stringContaining('@scope/inner without its licence')]);
 });
 
-test('fails from 8 MB, counting the assets', () => {
-  write('code', Buffer.alloc(7_998_999));
+test('fails from 14 MB, counting the assets', () => {
+  write('code', Buffer.alloc(13_998_999));
   expect(faults()).toEqual([]);
   write('font', Buffer.alloc(1001));
-  expect(faults()).toEqual([expect.stringContaining('under 8.00 MB')]);
+  expect(faults()).toEqual([expect.stringContaining('under 14.00 MB')]);
 });
 
 test('refuses a map whose paths it would not recognise', () => {

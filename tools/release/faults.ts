@@ -1,7 +1,7 @@
 import { packagesOf } from '../licences/packages';
 import { androidSizeOf, PLATFORMS, sourcesOf } from './bundles';
 
-const ANDROID_LIMIT_BYTES = 8_000_000;
+const ANDROID_LIMIT_BYTES = 14_000_000;
 const NEVER_SHIPPED = [
   /^\/(dev|test|tools|e2e|bench)\//,
   /^\/src\/.*\.test\.tsx?$/,

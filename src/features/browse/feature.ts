@@ -3,9 +3,6 @@ import { levelOffer } from './components/LevelOffer';
 import { ThemesCard } from './components/ThemesCard';
 import type { Feature } from '../feature';
 import { browseLocales } from './locales';
-import { LevelScreen } from './screens/LevelScreen';
-import { PuzzleMapScreen } from './screens/PuzzleMapScreen';
-import { ThemesScreen } from './screens/ThemesScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -17,7 +14,11 @@ declare module '../../navigation/routes' {
 
 export const browse: Feature = {
   locales: browseLocales,
-  screens: { Level: LevelScreen, Themes: ThemesScreen, PuzzleMap: PuzzleMapScreen },
+  screens: {
+    Level: () => require('./screens/LevelScreen').LevelScreen,
+    Themes: () => require('./screens/ThemesScreen').ThemesScreen,
+    PuzzleMap: () => require('./screens/PuzzleMapScreen').PuzzleMapScreen,
+  },
   homeRows: [levelOffer],
   homeCard: ThemesCard,
 };

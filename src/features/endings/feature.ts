@@ -1,7 +1,6 @@
 import type { EndingId } from '../../chess/endings/material';
 import type { Feature } from '../feature';
 import { endingsLocales } from './locales';
-import { EndingScreen } from './screens/EndingScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -9,4 +8,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const endings: Feature = { locales: endingsLocales, boardScreens: { Ending: EndingScreen } };
+export const endings: Feature = {
+  locales: endingsLocales,
+  boardScreens: { Ending: () => require('./screens/EndingScreen').EndingScreen },
+};

@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, type ReactNode } from 'react';
 import type { Feature } from '../feature';
 import { homeLocales } from './locales';
 import { HomeScreen } from './screens/HomeScreen';
@@ -10,5 +10,6 @@ declare module '../../navigation/routes' {
 }
 
 export function homeFor(features: readonly Feature[]): Feature {
-  return { locales: homeLocales, screens: { Home: () => createElement(HomeScreen, { features }) } };
+  const Home = (): ReactNode => createElement(HomeScreen, { features });
+  return { locales: homeLocales, screens: { Home: () => Home } };
 }

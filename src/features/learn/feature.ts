@@ -3,10 +3,6 @@ import type { Feature } from '../feature';
 import { LearnCard, WayInRow } from './components/onHome';
 import type { LessonId } from './course/course';
 import { learnLocales } from './locales';
-import { FirstStepsScreen } from './screens/FirstStepsScreen';
-import { LearnScreen } from './screens/LearnScreen';
-import { LessonScreen } from './screens/LessonScreen';
-import { TourScreen } from './screens/TourScreen';
 import { wayInFor } from './standing';
 
 declare module '../../navigation/routes' {
@@ -27,8 +23,14 @@ declare module '../../navigation/routes' {
 
 export const learn: Feature = {
   locales: learnLocales,
-  screens: { Learn: LearnScreen, FirstSteps: FirstStepsScreen },
-  boardScreens: { Lesson: LessonScreen, Tour: TourScreen },
+  screens: {
+    Learn: () => require('./screens/LearnScreen').LearnScreen,
+    FirstSteps: () => require('./screens/FirstStepsScreen').FirstStepsScreen,
+  },
+  boardScreens: {
+    Lesson: () => require('./screens/LessonScreen').LessonScreen,
+    Tour: () => require('./screens/TourScreen').TourScreen,
+  },
   homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, Row: WayInRow }],
   homeCard: LearnCard,
 };

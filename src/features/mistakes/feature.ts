@@ -1,7 +1,6 @@
 import { MistakesCard } from './components/MistakesCard';
 import type { Feature } from '../feature';
 import { mistakesLocales } from './locales';
-import { MistakesScreen } from './screens/MistakesScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -11,6 +10,6 @@ declare module '../../navigation/routes' {
 
 export const mistakes: Feature = {
   locales: mistakesLocales,
-  screens: { Mistakes: MistakesScreen },
+  screens: { Mistakes: () => require('./screens/MistakesScreen').MistakesScreen },
   homeCard: MistakesCard,
 };

@@ -2,8 +2,6 @@ import type { Attempt } from '../../training/attempt';
 import type { PracticeSource } from '../../training/practiceSource';
 import type { Feature } from '../feature';
 import { practiceLocales } from './locales';
-import { PracticeScreen } from './screens/PracticeScreen';
-import { PracticeSummaryScreen } from './screens/PracticeSummaryScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -14,6 +12,6 @@ declare module '../../navigation/routes' {
 
 export const practice: Feature = {
   locales: practiceLocales,
-  boardScreens: { Practice: PracticeScreen },
-  screens: { PracticeSummary: PracticeSummaryScreen },
+  boardScreens: { Practice: () => require('./screens/PracticeScreen').PracticeScreen },
+  screens: { PracticeSummary: () => require('./screens/PracticeSummaryScreen').PracticeSummaryScreen },
 };

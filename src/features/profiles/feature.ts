@@ -1,7 +1,5 @@
 import type { Feature } from '../feature';
 import { profilesLocales } from './locales';
-import { ProfileEditorScreen } from './screens/ProfileEditorScreen';
-import { ProfilesScreen } from './screens/ProfilesScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -12,5 +10,8 @@ declare module '../../navigation/routes' {
 
 export const profiles: Feature = {
   locales: profilesLocales,
-  screens: { Profiles: ProfilesScreen, ProfileEditor: ProfileEditorScreen },
+  screens: {
+    Profiles: () => require('./screens/ProfilesScreen').ProfilesScreen,
+    ProfileEditor: () => require('./screens/ProfileEditorScreen').ProfileEditorScreen,
+  },
 };

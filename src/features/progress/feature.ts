@@ -2,8 +2,6 @@ import { ProgressCard } from './components/ProgressCard';
 import type { Feature } from '../feature';
 import { progressLocales } from './locales';
 import type { Overlooked } from './oversights';
-import { OverlookedScreen } from './screens/OverlookedScreen';
-import { ProgressScreen } from './screens/ProgressScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -14,6 +12,9 @@ declare module '../../navigation/routes' {
 
 export const progress: Feature = {
   locales: progressLocales,
-  screens: { Progress: ProgressScreen, Overlooked: OverlookedScreen },
+  screens: {
+    Progress: () => require('./screens/ProgressScreen').ProgressScreen,
+    Overlooked: () => require('./screens/OverlookedScreen').OverlookedScreen,
+  },
   homeCard: ProgressCard,
 };

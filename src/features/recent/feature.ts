@@ -1,6 +1,5 @@
 import type { Feature } from '../feature';
 import { recentLocales } from './locales';
-import { RecentScreen } from './screens/RecentScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -8,4 +7,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const recent: Feature = { locales: recentLocales, screens: { Recent: RecentScreen } };
+export const recent: Feature = {
+  locales: recentLocales,
+  screens: { Recent: () => require('./screens/RecentScreen').RecentScreen },
+};

@@ -1,7 +1,6 @@
 import type { Attempt } from '../../training/attempt';
 import type { Feature } from '../feature';
 import { resultsLocales } from './locales';
-import { SecondLookScreen } from './screens/SecondLookScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -10,4 +9,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const results: Feature = { locales: resultsLocales, boardScreens: { SecondLook: SecondLookScreen } };
+export const results: Feature = {
+  locales: resultsLocales,
+  boardScreens: { SecondLook: () => require('./screens/SecondLookScreen').SecondLookScreen },
+};

@@ -1,8 +1,5 @@
 import type { Feature } from '../feature';
 import { savedLocales } from './locales';
-import { SavedRoundScreen } from './screens/SavedRoundScreen';
-import { SavedScreen } from './screens/SavedScreen';
-import { SavedSummaryScreen } from './screens/SavedSummaryScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -14,6 +11,9 @@ declare module '../../navigation/routes' {
 
 export const saved: Feature = {
   locales: savedLocales,
-  screens: { Saved: SavedScreen, SavedSummary: SavedSummaryScreen },
-  boardScreens: { SavedRound: SavedRoundScreen },
+  screens: {
+    Saved: () => require('./screens/SavedScreen').SavedScreen,
+    SavedSummary: () => require('./screens/SavedSummaryScreen').SavedSummaryScreen,
+  },
+  boardScreens: { SavedRound: () => require('./screens/SavedRoundScreen').SavedRoundScreen },
 };

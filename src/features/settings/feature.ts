@@ -1,8 +1,5 @@
 import type { Feature } from '../feature';
 import { settingsLocales } from './locales';
-import { AboutScreen } from './screens/AboutScreen';
-import { LicencesScreen } from './screens/LicencesScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -14,5 +11,9 @@ declare module '../../navigation/routes' {
 
 export const settings: Feature = {
   locales: settingsLocales,
-  screens: { Settings: SettingsScreen, About: AboutScreen, Licences: LicencesScreen },
+  screens: {
+    Settings: () => require('./screens/SettingsScreen').SettingsScreen,
+    About: () => require('./screens/AboutScreen').AboutScreen,
+    Licences: () => require('./screens/LicencesScreen').LicencesScreen,
+  },
 };

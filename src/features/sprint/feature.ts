@@ -1,9 +1,6 @@
 import type { Feature } from '../feature';
 import { SprintCard } from './components/SprintCard';
 import { sprintLocales } from './locales';
-import { SprintScreen } from './screens/SprintScreen';
-import { SprintStartScreen } from './screens/SprintStartScreen';
-import { SprintSummaryScreen } from './screens/SprintSummaryScreen';
 import type { SprintPace } from './sprints';
 
 declare module '../../navigation/routes' {
@@ -16,7 +13,10 @@ declare module '../../navigation/routes' {
 
 export const sprint: Feature = {
   locales: sprintLocales,
-  screens: { SprintStart: SprintStartScreen, SprintSummary: SprintSummaryScreen },
-  boardScreens: { Sprint: SprintScreen },
+  screens: {
+    SprintStart: () => require('./screens/SprintStartScreen').SprintStartScreen,
+    SprintSummary: () => require('./screens/SprintSummaryScreen').SprintSummaryScreen,
+  },
+  boardScreens: { Sprint: () => require('./screens/SprintScreen').SprintScreen },
   homeCard: SprintCard,
 };

@@ -4,10 +4,6 @@ import { ResumeTestRow } from './components/ResumeTestRow';
 import { TestsCard } from './components/TestsCard';
 import type { Feature } from '../feature';
 import { testsLocales } from './locales';
-import { TestBuilderScreen } from './screens/TestBuilderScreen';
-import { TestHistoryScreen } from './screens/TestHistoryScreen';
-import { TestRunnerScreen } from './screens/TestRunnerScreen';
-import { TestSummaryScreen } from './screens/TestSummaryScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -20,8 +16,12 @@ declare module '../../navigation/routes' {
 
 export const tests: Feature = {
   locales: testsLocales,
-  screens: { TestBuilder: TestBuilderScreen, TestSummary: TestSummaryScreen, TestHistory: TestHistoryScreen },
-  boardScreens: { TestRunner: TestRunnerScreen },
+  screens: {
+    TestBuilder: () => require('./screens/TestBuilderScreen').TestBuilderScreen,
+    TestSummary: () => require('./screens/TestSummaryScreen').TestSummaryScreen,
+    TestHistory: () => require('./screens/TestHistoryScreen').TestHistoryScreen,
+  },
+  boardScreens: { TestRunner: () => require('./screens/TestRunnerScreen').TestRunnerScreen },
   homeRows: [{ applies: ({ player }) => openTest(player.runs) !== undefined, Row: ResumeTestRow }],
   homeCard: TestsCard,
 };

@@ -2,8 +2,6 @@ import type { Feature } from '../feature';
 import { reviewRow } from './components/ReviewRow';
 import { TodayPanel } from './components/TodayPanel';
 import { todayLocales } from './locales';
-import { TodayScreen } from './screens/TodayScreen';
-import { TodaySummaryScreen } from './screens/TodaySummaryScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -14,8 +12,8 @@ declare module '../../navigation/routes' {
 
 export const today: Feature = {
   locales: todayLocales,
-  screens: { TodaySummary: TodaySummaryScreen },
-  boardScreens: { Today: TodayScreen },
+  screens: { TodaySummary: () => require('./screens/TodaySummaryScreen').TodaySummaryScreen },
+  boardScreens: { Today: () => require('./screens/TodayScreen').TodayScreen },
   homePanel: TodayPanel,
   homeRows: [reviewRow],
 };
