@@ -56,7 +56,7 @@ test.each([
     'kyc1vpum',
     1,
     'You give up the rook to lure the king to f7. There Qf8 is mate, as your rook protects the queen.',
-    'Entregas la torre para atraer al rey a f7. Allí Qf8 es mate, porque tu torre protege la dama.',
+    'Entregas la torre para atraer al rey a f7. Allí Qf8 es mate, porque tu torre defiende la dama.',
   ],
   [
     '955chcg4',
@@ -147,7 +147,7 @@ test.each([
   [
     '8/8/8/8/8/4k3/4q3/4K3 w - - 0 1',
     'The queen checks and covers d1, d2, f1 and f2. Black’s king protects her.',
-    'La dama da jaque y controla d1, d2, f1 y f2. El rey negro la protege.',
+    'La dama da jaque y controla d1, d2, f1 y f2. El rey negro la defiende.',
   ],
   [
     'R6k/6rp/8/8/8/8/1B6/7K b - - 0 1',
@@ -157,7 +157,7 @@ test.each([
   [
     '8/8/6pp/7k/5KPp/8/8/7R b - g3 0 1',
     'The pawn checks. White’s king protects it and covers g5; g6, h4 and h6 are blocked. The h4 pawn is pinned.',
-    'El peón da jaque. El rey blanco lo protege y controla g5; g6, h4 y h6 están ocupadas. El peón de h4 está clavado.',
+    'El peón da jaque. El rey blanco lo defiende y controla g5; g6, h4 y h6 están ocupadas. El peón de h4 está clavado.',
   ],
 ])('why %s is mate', (fen, ...sentences) => {
   expect(inBoth((t) => mateNote(t, parseFen(fen)))).toEqual(sentences);

@@ -21,8 +21,9 @@ export function ChaseSummary({ id, chase, onAfresh }: Props): ReactNode {
   const navigation = useNavigation();
   const stars = meritOf(chase, id);
   const targets = targetsFrom(chase.start, id);
+  const moves = chase.rounds.length;
   const account = [
-    t('summary.score', { ...targets, moves: chase.rounds.length }),
+    t(moves > targets.quickest ? 'summary.score' : 'summary.quickest', { ...targets, moves }),
     chase.aids > 0 && t('summary.aids', { count: chase.aids }),
     stars < 3 && t('summary.forThree', targets),
   ];

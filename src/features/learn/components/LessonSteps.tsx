@@ -49,7 +49,7 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
       const resume =
         left && at === 0
           ? {
-              label: t('buttons.resume', { number: left.at + 1 }),
+              label: t('buttons.resume'),
               testID: 'lesson-resume',
               onPress: () => goTo(left),
             }

@@ -9,7 +9,7 @@ export const CHECK: Record<FirstStep<'check'>, readonly Step[]> = {
       title: { en: 'Squares have names', es: 'Las casillas' },
       words: {
         en: 'Every square has a name: a *letter* from a to h, then a *number* from 1 to 8. This rook stands on *d4*.',
-        es: 'Cada casilla tiene un nombre: una *letra*, de la a a la h, y un *número*, del 1 al 8. Esta torre está en *d4*.',
+        es: 'Cada casilla tiene un nombre: la *letra* de su columna y el *número* de su fila. Esta torre está en *d4*.',
       },
     }),
     show({

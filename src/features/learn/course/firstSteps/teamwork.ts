@@ -34,7 +34,7 @@ export const TEAMWORK: Record<FirstStep<'teamwork'>, readonly Step[]> = {
       title: { en: 'Which check?', es: '¿Qué jaque elijo?' },
       words: {
         en: 'Both rooks can give check. But the knight guards a8, so only the check on e8 is mate. Always look at the *black pieces* too.',
-        es: 'Las dos torres pueden dar jaque, pero el caballo vigila a8. Solo es mate en e8. Mira siempre las *piezas negras*.',
+        es: 'Las dos torres pueden dar jaque, pero el caballo controla a8. Solo es mate en e8. Mira siempre las *piezas negras*.',
       },
     }),
     ask('mate', '7k/6pp/8/8/8/7b/8/2R1R1K1 w - -', {

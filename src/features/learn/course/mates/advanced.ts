@@ -51,7 +51,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '4R1k1/5p1p/7B/8/8/8/8/6K1 b - -',
     words: {
       en: 'The rook checks down the *open g-file*, and the bishop on b2 takes the corner from the king. Think of it whenever the pawn on g7 is gone, or can be taken.',
-      es: 'La torre da jaque por la *columna g abierta* y el alfil de b2 le quita el rincón al rey. Piensa en este mate cuando falte el peón de g7 o puedas capturarlo.',
+      es: 'La torre da jaque por la *columna g abierta* y el alfil de b2 le quita la esquina al rey. Piensa en este mate cuando falte el peón de g7 o puedas capturarlo.',
     },
     example: 'y92gvgnb',
     exercises: ['sv7qvvuu', 'e0lfoy21', 'kx635cq6', '4253uwxx', '5nmdlx0b', '2srtb5cd', 'yc0ldu0m'],
@@ -114,7 +114,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     picture: { fen: '4k3/4R3/4NP2/8/8/8/8/6K1 b - -' },
     words: {
       en: 'The rook, protected by the pawn, checks face to face and holds the seventh rank. The *knight right behind it* takes d8 and f8 from the king.',
-      es: 'La torre, apoyada por el peón, da jaque de frente y domina la séptima fila. El *caballo, justo detrás*, le quita d8 y f8 al rey.',
+      es: 'La torre, apoyada por el peón, da jaque de frente y controla la séptima fila. El *caballo, justo detrás*, le quita d8 y f8 al rey.',
     },
     example: 'ehbwd073',
     exercises: ['vgq3ofzl', '7sc6dy4x', '5dzdxqto', 'dw529j9a', 'szp30m9w', 'm39sq7f6', 'dt2qhg87'],

@@ -17,7 +17,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     card: '4R1k1/4R3/8/8/8/8/8/6K1 b - -',
     words: {
       en: 'The rook on a7 *shuts off* the seventh rank, and the rook on b8 mates along the eighth. Checking by turns, two rooks walk a king to the edge rung by rung.',
-      es: 'La torre de a7 *corta* la séptima fila y la de b8 da mate por la octava. Dando jaque por turnos, dos torres llevan al rey hasta la banda peldaño a peldaño.',
+      es: 'La torre de a7 *corta* la séptima fila y la de b8 da mate por la octava. Dando jaque por turnos, dos torres llevan al rey hasta el borde peldaño a peldaño.',
     },
     example: '7zs74vy9',
     exercises: ['b7jfojii', 'o98b6d01', 'kllp8i7c', '4ccjyks2', 'jxhk7v8f', 'zsgxk4u8'],
@@ -87,7 +87,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     picture: { fen: '6kR/6P1/5K2/8/8/8/8/8 b - -' },
     words: {
       en: 'The *pawn on g7* protects the rook in the corner. White’s king guards that pawn and f7. When a pawn stands right in front of a king, look for a check beside it.',
-      es: 'El *peón de g7* apoya a la torre en el rincón. El rey blanco defiende ese peón y controla f7. Si tienes un peón justo delante del rey, busca un jaque a su lado.',
+      es: 'El *peón de g7* apoya a la torre en la esquina. El rey blanco defiende ese peón y controla f7. Si tienes un peón justo delante del rey, busca un jaque a su lado.',
     },
     example: '5j5y6bwd',
     exercises: ['vnjs71xt', 'xftas7sq', '1aq8ebqx', 's8ht9mls', '9k95rfvm', 'c88c2byy', '6r2x905z'],
