@@ -1,6 +1,7 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
-import type { Level, Puzzle } from '../catalogue/puzzle';
+import { loadBundledCatalogue } from '../catalogue/bundled';
+import { type Level, mateLength, menIn, type Puzzle, solverOf } from '../catalogue/puzzle';
 import { bookmarksAfterOpening } from './bookmarks';
 import { continuation, placeOnMap } from './continue';
 import type { Player } from './player';
@@ -23,6 +24,18 @@ test('for a new player, Continue and the map agree on the puzzle nearest the rat
   expect(offered(fresh)).toMatchObject({ theme: 'M1', difficulty: 1400 });
   expect(placeOnMap(fresh, matesInOne[0])).toBe(offered(fresh));
   expect(offered(fakePlayer(catalogue, 2310))).toMatchObject({ theme: 'M2', difficulty: 2300 });
+});
+
+test('a beginner who only taps Continue starts as White, and stays on mates in 1 on thin boards', () => {
+  let player = fakePlayer(loadBundledCatalogue(), 700);
+  expect(placeOnMap(player, { level: 'INT', theme: 'M1' })).toBe(offered(player));
+  const served = Array.from({ length: 15 }, () => {
+    const { puzzle, source } = continuation(player)!;
+    player = afterPlaying(opening(player, puzzle, source), 'failed', [puzzle]);
+    return puzzle;
+  });
+  expect(served.slice(0, 3).map(solverOf)).toEqual(['white', 'white', 'white']);
+  expect(served.filter((puzzle) => mateLength(puzzle) > 1 || menIn(puzzle) > 14)).toEqual([]);
 });
 
 test('an unfinished puzzle is reopened, even a repeat', () => {

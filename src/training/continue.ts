@@ -1,7 +1,7 @@
 import { type Puzzle, themesAt } from '../catalogue/puzzle';
 import { type Bookmark, resultsOn, withoutDetour } from './bookmarks';
-import { type Group, nearestUnsolved } from './nearest';
-import { nextPuzzle, nextUnsolved } from './next';
+import { type Group, isBeginner, nearestUnsolved } from './nearest';
+import { nextAtRating, nextPuzzle, nextUnsolved } from './next';
 import type { Player } from './player';
 import { mapOf, type PracticeSource } from './practiceSource';
 
@@ -46,6 +46,12 @@ function firstUnfinishedMap(player: Player): Continuation | undefined {
   return undefined;
 }
 
+/** A map goes on by number, which would lead a beginner straight to full boards. */
+function gentleStart(player: Player): Continuation | undefined {
+  const puzzle = isBeginner(player.progress) ? nextAtRating(player) : undefined;
+  return puzzle && { puzzle, source: { kind: 'atMyRating' } };
+}
+
 /** What Home's Continue opens. Undefined when the whole level is solved. */
 export function continuation(player: Player): Continuation | undefined {
   const isAtLevel = (bookmark: Bookmark): boolean => bookmark.level === player.profile.level;
@@ -54,6 +60,7 @@ export function continuation(player: Player): Continuation | undefined {
   return (
     (last && leftUnfinished(player, last)) ??
     (chosen && goOnFrom(player, chosen)) ??
+    gentleStart(player) ??
     firstUnfinishedMap(player)
   );
 }

@@ -1,12 +1,12 @@
-import { LEVEL_BANDS, mateLength, menIn, type Puzzle } from '../catalogue/puzzle';
+import { LEVEL_BANDS, mateLength, menIn, type Puzzle, solverOf } from '../catalogue/puzzle';
 import { type Progress, statusOf } from './progress';
 import { isUnsolved, type Status } from './puzzleProgress';
 import { toPoints } from './rating';
 
 export type Group = Pick<Puzzle, 'level' | 'theme'>;
 
-/** What a longer mate and a fuller board weigh with a beginner, in points of difficulty. */
-const BEGINNERS_BURDEN = { move: 250, man: 15 };
+/** What a longer mate, a fuller board and Black's side of it weigh with a beginner, in points of difficulty. */
+const BEGINNERS_BURDEN = { move: 400, man: 25, black: 100 };
 
 /** Every puzzle is rated above such a player. */
 export const isBeginner = ({ rating }: Progress): boolean => toPoints(rating) < LEVEL_BANDS.INT.from;
@@ -15,7 +15,8 @@ export const isBeginner = ({ rating }: Progress): boolean => toPoints(rating) < 
 export function distanceFromRating(progress: Progress, puzzle: Puzzle, offset = 0): number {
   const gap = Math.abs(puzzle.difficulty - toPoints(progress.rating) - offset);
   if (!isBeginner(progress)) return gap;
-  return gap + BEGINNERS_BURDEN.move * mateLength(puzzle) + BEGINNERS_BURDEN.man * menIn(puzzle);
+  const { move, man, black } = BEGINNERS_BURDEN;
+  return gap + move * mateLength(puzzle) + man * menIn(puzzle) + (solverOf(puzzle) === 'black' ? black : 0);
 }
 
 /** The first of those that suit the player best. */

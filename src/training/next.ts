@@ -1,10 +1,11 @@
-import { type Puzzle, type Theme, themesAt } from '../catalogue/puzzle';
+import { LEVEL_BANDS, type Puzzle, type Theme, themesAt } from '../catalogue/puzzle';
 import type { Tag } from '../chess/patterns/tags';
 import { distanceFromRating, type Group, nearest, withStatus } from './nearest';
 import type { Player } from './player';
 import type { PracticeSource } from './practiceSource';
 import { dueReviews, type Progress, progressOn, statusOf } from './progress';
 import { isUnseen, isUnsolved, type PuzzleProgress } from './puzzleProgress';
+import { toPoints } from './rating';
 
 /** A theme is in the draw while its best puzzle is at most this much further off than the best of all. */
 const THEME_MIX_POINTS = 100;
@@ -43,6 +44,10 @@ function nextMistake(
   return ahead.reduce((newest, mistake) => (mistake.mistakeTurn > newest.mistakeTurn ? mistake : newest))
     .puzzle;
 }
+
+/** Not while even the hardest pace asks for less than the easiest puzzle. */
+export const paceMatters = ({ rating }: Progress): boolean =>
+  toPoints(rating) + PACE_OFFSETS.harder > LEVEL_BANDS.INT.from;
 
 export function nextAtRating(
   { profile: { level }, progress, settings }: Player,

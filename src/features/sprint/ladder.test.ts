@@ -1,6 +1,6 @@
 import { seededRandom } from '../../../test/fakes/seeded';
 import { loadExercises } from '../../catalogue/exercises';
-import { solverOf } from '../../catalogue/puzzle';
+import { mateLength, menIn, solverOf } from '../../catalogue/puzzle';
 import type { Attempt } from '../../training/attempt';
 import { ladderOf } from './ladder';
 
@@ -19,3 +19,13 @@ test('runs rise from easy to hard in one colour, and twenty in a row repeat noth
   }
   expect([sides.size, new Set(results.map(({ puzzleId }) => puzzleId)).size]).toEqual([2, 600]);
 });
+
+test.each([1, 2, 3, 4])(
+  'a beginner plays White, and starts on mates in 1 on thin boards (seed %i)',
+  (seed) => {
+    const ladder = ladderOf(loadExercises().all, [], seededRandom(seed), 'giveCheck');
+    expect(new Set(ladder.map(solverOf))).toEqual(new Set(['white']));
+    expect(ladder.slice(0, 20).filter((each) => mateLength(each) > 1 || menIn(each) > 12)).toEqual([]);
+    expect(ladder[49].difficulty).toBeGreaterThan(2100);
+  },
+);

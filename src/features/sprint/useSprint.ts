@@ -5,6 +5,7 @@ import { useInSight } from '../../device/sight';
 import { useLiveState } from '../../state/useApp';
 import type { Attempt } from '../../training/attempt';
 import type { Play } from '../../training/solving/play';
+import { lessonFor } from '../learn/taught';
 import type { LiveAttempt } from '../solve/attempt/liveAttempt';
 import { useAttempt } from '../solve/attempt/useAttempt';
 import { ladderOf } from './ladder';
@@ -27,7 +28,7 @@ export function useSprint(runId: string, pace: SprintPace, onEnd: () => void): S
   const liveState = useLiveState();
   const [ladder] = useState(() => {
     const { player, random } = liveState.getState();
-    return ladderOf(loadExercises().all, player?.results ?? [], random);
+    return ladderOf(loadExercises().all, player?.results ?? [], random, player && lessonFor(player));
   });
   const { attempt, problem, made, begin } = useAttempt(
     ladder[0],

@@ -3,10 +3,11 @@ import { seededRandom } from '../../../test/fakes/seeded';
 import { loadBundledCatalogue } from '../../catalogue/bundled';
 import { findProblem } from '../../catalogue/findProblem';
 import { isPuzzle, LEVELS, mateLength, menIn, type Puzzle, solverOf } from '../../catalogue/puzzle';
+import type { Attempt } from '../../training/attempt';
 import { dayOf } from '../../training/days';
 import type { Player } from '../../training/player';
 import { statusOf } from '../../training/progress';
-import { withRunEvent } from '../../training/runs';
+import { withAnswer, withRunEvent } from '../../training/runs';
 import { FIRST_STEPS } from '../learn/firstSteps';
 import { planTheDay, runOfTheDay } from './plan';
 import { outlineOf } from './puzzleDay';
@@ -117,6 +118,25 @@ test('a beginner gets each lesson in turn, with exercises that climb, and then p
   expect(
     days[0].filter((each) => mateLength(each) > 1 || solverOf(each) === 'black' || menIn(each) > 12),
   ).toEqual([]);
+  const tagsBeforePawns = days
+    .slice(0, FIRST_STEPS.indexOf('withPawn'))
+    .flatMap((day) => day.flatMap(({ tags = [] }) => tags));
+  expect(tagsBeforePawns.filter((tag) => /^(promotion|pin|discoveredCheck|doubleCheck)$/.test(tag))).toEqual(
+    [],
+  );
   expect(days.at(-1)![0].difficulty).toBeGreaterThan(days[0].at(-1)!.difficulty + 300);
   expect(planned(after(FIRST_STEPS.length)).every(isPuzzle)).toBe(true);
+});
+
+test('two of the exercises that a beginner missed come back the next time, and none that was solved', () => {
+  const beginner = fakePlayer(catalogue, 700);
+  const plan = { ...planTheDay(beginner, dayOf(MONDAY, -1), seededRandom(1)), id: 'sunday', createdAt: 0 };
+  const results = plan.puzzleIds.map(
+    (puzzleId, turn) => ({ puzzleId, runId: plan.id, result: turn < 7 ? 'solved' : 'failed' }) as Attempt,
+  );
+  const runs = results.reduce(withAnswer, withRunEvent([], plan, catalogue));
+  const monday = planned({ ...beginner, results, runs }).map(({ id }) => id);
+
+  expect(new Set(monday).size).toBe(10);
+  expect(monday.filter((id) => plan.puzzleIds.includes(id))).toEqual(plan.puzzleIds.slice(7, 9));
 });

@@ -4,7 +4,8 @@ import type { Player } from '../../training/player';
 import type { RunRequest } from '../../training/runPlan';
 import { type Run, runsOf } from '../../training/runs';
 import { isReadyForPuzzles } from '../learn/standing';
-import { drawExercises, lessonFor } from './beginnersDay';
+import { lessonFor } from '../learn/taught';
+import { drawExercises } from './beginnersDay';
 import { drawPuzzles } from './puzzleDay';
 
 /** A date, not a moment, so that the plan is found again in another time zone. */

@@ -9,7 +9,7 @@ import { IconTile } from '../../../components/Tile';
 import { useActions } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { isBeginner } from '../../../training/nearest';
-import { nextAtRating } from '../../../training/next';
+import { nextAtRating, paceMatters } from '../../../training/next';
 import type { Player } from '../../../training/player';
 import { PACES } from '../../../training/settings';
 import { useStartPractice } from '../../practice/useStartPractice';
@@ -35,19 +35,21 @@ export function AtMyRating({ player }: { readonly player: Player }): ReactNode {
         testID="at-my-rating"
         onPress={() => startPractice({ kind: 'atMyRating' })}
       />
-      <Segmented
-        label={t('pace.label')}
-        testID="pace"
-        options={PACES}
-        value={player.settings.pace}
-        onChange={(pace) => changeSettings({ pace })}
-      >
-        {(pace, tone) => (
-          <AppText variant="control" tone={tone}>
-            {t(`pace.${pace}`)}
-          </AppText>
-        )}
-      </Segmented>
+      {paceMatters(player.progress) && (
+        <Segmented
+          label={t('pace.label')}
+          testID="pace"
+          options={PACES}
+          value={player.settings.pace}
+          onChange={(pace) => changeSettings({ pace })}
+        >
+          {(pace, tone) => (
+            <AppText variant="control" tone={tone}>
+              {t(`pace.${pace}`)}
+            </AppText>
+          )}
+        </Segmented>
+      )}
     </View>
   );
 }

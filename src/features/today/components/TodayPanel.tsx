@@ -14,7 +14,7 @@ import { activityOf, daysInARow } from '../../../training/days';
 import { isFinished } from '../../../training/runs';
 import type { OnHome } from '../../feature';
 import { isReadyForPuzzles } from '../../learn/standing';
-import { lessonFor } from '../beginnersDay';
+import { lessonFor } from '../../learn/taught';
 import { runOfTheDay } from '../plan';
 import { outlineOf } from '../puzzleDay';
 import { useOpenToday } from '../useOpenToday';

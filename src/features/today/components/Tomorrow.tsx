@@ -11,16 +11,15 @@ import { useSkin } from '../../../theme/skin';
 import { dayOf } from '../../../training/days';
 import { dueReviews } from '../../../training/progress';
 import type { OnHome } from '../../feature';
-import { isReadyForPuzzles } from '../../learn/standing';
+import { lessonFor } from '../../learn/taught';
 import { useLessonTitle } from '../../learn/useLessonTitle';
-import { lessonFor } from '../beginnersDay';
 
 export function Tomorrow({ player, today }: OnHome): ReactNode {
   const { t } = useTranslation('today');
   const skin = useSkin();
   const titleOf = useLessonTitle();
   const outlook = (): [icon: IconName, title: string, caption: string] => {
-    const lesson = isReadyForPuzzles(player) ? undefined : lessonFor(player);
+    const lesson = lessonFor(player);
     if (lesson) return ['school-outline', titleOf(lesson), t('tomorrow.lesson')];
     const count = dueReviews(player.progress, dayOf(today, 1)).length;
     if (count > 0) return ['repeat', t('reviews', { count }), t('tomorrow.reviews')];
