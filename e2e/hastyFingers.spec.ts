@@ -1,6 +1,6 @@
 import { parseLine } from '../src/chess/line';
 import type { Driver } from '../tools/browser/driver';
-import { catalogue } from '../tools/browser/puzzles';
+import { catalogue, wrongMoveIn } from '../tools/browser/puzzles';
 import { expect, test } from './fixtures';
 
 const numbered = (theme, number: number) => catalogue.group('INT', theme)[number - 1];
@@ -72,6 +72,17 @@ test('a double tap opens one screen, and Back twice goes back two', async ({ ana
   await app.tap('map-continue');
   await tapTwice(app, await app.middleOf('back'), 130);
   await expect(app.get('theme-M1')).toBeVisible();
+});
+
+test("two taps on a sprint's Stop leave its summary up", async ({ ana: app, page }) => {
+  await page.clock.install();
+  await app.tap('home-sprint', 'sprint-start');
+  await app.move(wrongMoveIn(await app.exerciseOnBoard()));
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tapTwice(app, await app.middleOf('back'), 450);
+  await page.clock.resume();
+  await app.tap('result');
+  await expect(app.get('refutation')).toBeVisible();
 });
 
 test('a piece taken up before the reply is played after it, by drag or by tap', async ({

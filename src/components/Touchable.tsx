@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useId, useLayoutEffect, useRef } from 'react';
 import {
   type GestureResponderEvent,
@@ -24,7 +24,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ style, hasTwin, onPress, ...pressable }: TouchableProps): ReactNode {
   const screen = useContext(NavigationContext);
   const id = useId();
-  const control = pressable.testID ?? id;
+  // Its namesake on the next screen is another control.
+  const control = `${useContext(NavigationRouteContext)?.key} ${pressable.testID ?? id}`;
   useLayoutEffect(() => {
     admitTapsFor(control);
     return () => shieldLastTap(control);

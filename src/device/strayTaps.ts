@@ -10,6 +10,8 @@ import { create } from 'zustand';
 const DOUBLE_TAP_MS = 500;
 /** How far the second half of a double tap may land from the first, in points. */
 export const SHIELD_REACH = 22;
+/** Too short to take in a screen that came unasked, and to aim at something on it. */
+const REACTION_MS = 400;
 
 export interface Spot {
   readonly x: number;
@@ -19,7 +21,7 @@ export interface Spot {
 let lastTap: (Spot & { readonly control: string }) | undefined;
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
-export const useShield = create<{ readonly spot?: Spot }>(() => ({}));
+export const useShield = create<{ readonly spot?: Spot; readonly coversAll?: boolean }>(() => ({}));
 
 function forgetTap(): void {
   clearTimeout(expiry);
@@ -53,10 +55,16 @@ export function shieldLastTap(control = lastTap?.control): void {
   forgetTapSoon();
 }
 
+/** To be called when the app moves on by itself, since a finger may be on its way to what was there. */
+export function shieldWholeScreen(): void {
+  useShield.setState({ coversAll: true });
+  setTimeout(() => useShield.setState({ coversAll: false }), REACTION_MS);
+}
+
 /** A phone may have aimed a tap before the shield was drawn, so controls ask as well. */
 export function isShielded(spot: Spot): boolean {
-  const shield = useShield.getState().spot;
-  if (!shield) return false;
+  const { spot: shield, coversAll = false } = useShield.getState();
+  if (coversAll || !shield) return coversAll;
   return Math.max(Math.abs(spot.x - shield.x), Math.abs(spot.y - shield.y)) < SHIELD_REACH - 1;
 }
 

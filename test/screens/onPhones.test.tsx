@@ -109,6 +109,16 @@ test('a double tap acts once, while quick taps elsewhere, on a control that stay
   expect(isShown('home-rating')).toBe(true);
 });
 
+test("a sprint's summary outlasts a tap that comes as the time runs out", async () => {
+  await launchPhone();
+  await createProfile();
+  await press('home-sprint');
+  await tapAt('sprint-start', 700, 0);
+  await wait(180_100);
+  await tapAt('summary-done', 300, 1000);
+  expect(isShown('summary-done')).toBe(true);
+});
+
 test('two taps on Repair leave its report up', async () => {
   const { storage } = await launchPhone();
   await createProfile();

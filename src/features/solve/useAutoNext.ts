@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { watchSight } from '../../device/sight';
+import { shieldWholeScreen } from '../../device/strayTaps';
 
 /** Long enough to see the mate and the points. */
 const AUTO_NEXT_MS = 1500;
@@ -11,7 +12,10 @@ export function useAutoNext(isDue: boolean, onGoOn: () => void): void {
   const goOn = useEffectEvent(onGoOn);
   useEffect(() => {
     if (!isDue) return;
-    const timer = setTimeout(() => goOn(), AUTO_NEXT_MS);
+    const timer = setTimeout(() => {
+      shieldWholeScreen();
+      goOn();
+    }, AUTO_NEXT_MS);
     const stay = (): void => clearTimeout(timer);
     const stops = [
       stay,

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { shieldWholeScreen } from '../../device/strayTaps';
 import { useApp } from '../../state/useApp';
 import { elapsedMs, setRunning, UNSTARTED } from '../../training/solving/stopwatch';
 
@@ -10,7 +11,10 @@ export function useCountdown(totalMs: number, isRunning: boolean, onZero: () => 
     () => Math.max(0, totalMs - elapsedMs(stopwatch.current, clock.monotonic())),
     [totalMs, clock],
   );
-  const ring = useEffectEvent(onZero);
+  const ring = useEffectEvent(() => {
+    shieldWholeScreen();
+    onZero();
+  });
   useEffect(() => {
     if (!isRunning) return;
     stopwatch.current = setRunning(stopwatch.current, true, clock.monotonic());
