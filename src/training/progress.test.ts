@@ -65,8 +65,11 @@ describe('Review', () => {
     afterPlaying(player, 'solved', [first], { startedAt, hinted });
   const failed = afterPlaying(fresh, 'failed', [first]);
   const mended = solved(afterPlaying(failed, 'solved', [second]), at(0, 20));
-  const dueAt = (player: typeof fresh) =>
-    dueReviews(player.progress, Infinity).map((entry) => entry.review?.dueAt);
+  /** The first day after the last result on which anything is due, if there is one. */
+  const dueAt = ({ progress, results }: typeof fresh) =>
+    Array.from({ length: 99 }, (_, day) => at(day))
+      .filter((day) => day > results.at(-1)!.endedAt && dueReviews(progress, day).length > 0)
+      .slice(0, 1);
 
   test('brings a mended mistake back after 1, 3, 7 and 21 calendar days, and then no more', () => {
     let player = mended;

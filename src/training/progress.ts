@@ -4,7 +4,7 @@ import type { Attempt } from './attempt';
 import { afterFailure, afterSolve, type PuzzleProgress, type Status } from './puzzleProgress';
 import { RATING_FLOOR, type Tenths } from './rating';
 import { recordOf } from './recordOf';
-import { isDue } from './review';
+import { isDueAt } from './review';
 
 export interface Counts {
   readonly total: number;
@@ -146,5 +146,6 @@ export function countsOf(progress: Progress, level?: Level, theme?: Theme): Coun
 }
 
 export function dueReviews(progress: Progress, now: number): readonly PuzzleProgress[] {
-  return progress.inReview.filter((entry) => isDue(entry.review, now));
+  const isDue = isDueAt(now);
+  return progress.inReview.filter(({ review }) => review && isDue(review));
 }

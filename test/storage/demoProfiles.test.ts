@@ -32,7 +32,7 @@ test('the demo profiles open as they are described', async () => {
   expect(finishedTests(livedIn.runs)).toHaveLength(6);
   expect(savedRounds(livedIn.runs).map(({ answers }) => tallyOf(answers).solved)).toEqual([9, 11, 12]);
   expect(statisticsOf(livedIn.progress).weakestPattern).toBe(DEMO_PROFILES.livedIn.weakAt);
-  expect(daysInARow(activityOf(livedIn.results), dayOf(Date.now()))).toBe(11);
+  expect(daysInARow(activityOf(livedIn, dayOf(Date.now())))).toBe(11);
   expect(dueReviews(livedIn.progress, Date.now()).length).toBeGreaterThan(0);
   expect([livedIn, climber].map(settledLevel)).toEqual([undefined, 'ADV']);
   expect([livedIn, climber, beginner].map(({ runs }) => bestOf(sprintsAt(runs, 'timed')))).toEqual([

@@ -61,6 +61,10 @@ export class Driver {
     await (await this.devTools()).send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREAS[phone] });
   }
 
+  async travelTo(timezoneId: string): Promise<void> {
+    await (await this.devTools()).send('Emulation.setTimezoneOverride', { timezoneId });
+  }
+
   async createProfile(name: string, elo = '1500'): Promise<void> {
     await this.tap('profile-add');
     await this.get('profile-name').fill(name);

@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import type { Day } from '../../training/days';
+import { dateOf, type Day } from '../../training/days';
 import type { Player } from '../../training/player';
 import type { RunRequest } from '../../training/runPlan';
 import { type Run, runsOf } from '../../training/runs';
@@ -7,9 +6,6 @@ import { isReadyForPuzzles } from '../learn/standing';
 import { lessonFor } from '../learn/taught';
 import { drawExercises } from './beginnersDay';
 import { drawPuzzles } from './puzzleDay';
-
-/** A date, not a moment, so that the plan is found again in another time zone. */
-const dateOf = (day: Day): string => lightFormat(day, 'yyyy-MM-dd');
 
 /** Each date has its own, whatever the clock has done since. Undefined until the day's training is begun. */
 export function runOfTheDay({ runs }: Player, day: Day): Run<'today'> | undefined {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useSkin } from '../../../theme/skin';
-import { type Activity, type Day, dayOf, RESULTS_FOR_A_DAY, weekOf } from '../../../training/days';
+import { type Activity, dayOf, RESULTS_FOR_A_DAY, weekOf } from '../../../training/days';
 
 const CELL = { roughPitch: 17, gap: 3, corner: 4 };
 
@@ -23,19 +23,19 @@ function roundedSquare(left: number, top: number, side: number): string {
 
 interface Props {
   readonly activity: Activity;
-  readonly today: Day;
   readonly width: number;
 }
 
 /** A column for each week that fits, with Monday on top. All days of one shade are one path. */
-export function ActivityCalendar({ activity, today, width }: Props): ReactNode {
+export function ActivityCalendar({ activity, width }: Props): ReactNode {
   const { t } = useTranslation('progress');
   const skin = useSkin();
+  const { today } = activity;
   const weeks = Math.floor(width / CELL.roughPitch);
   const pitch = width / weeks;
   const past = 7 * (weeks - 1) + weekOf(today).indexOf(today);
   const cells = Array.from({ length: past + 1 }, (_, index) => {
-    const played = activity.get(dayOf(today, index - past)) ?? 0;
+    const played = activity.played.get(dayOf(today, index - past)) ?? 0;
     const [left, top] = [Math.floor(index / 7), index % 7].map((place) => place * pitch + CELL.gap / 2);
     return {
       shade: SHADES.find(({ results }) => played >= results),

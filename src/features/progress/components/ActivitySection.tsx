@@ -9,20 +9,21 @@ import { Section } from '../../../components/Section';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useToday } from '../../../navigation/useToday';
 import { size, space } from '../../../theme/tokens';
-import { type Attempt, tallyOf } from '../../../training/attempt';
+import { tallyOf } from '../../../training/attempt';
 import { activityOf, daysInARow } from '../../../training/days';
+import type { Player } from '../../../training/player';
 import { percentOf, resultsOfWeek } from '../../../training/statistics';
 import { ActivityCalendar } from './ActivityCalendar';
 
-export function ActivitySection({ results }: { readonly results: readonly Attempt[] }): ReactNode {
+export function ActivitySection({ player }: { readonly player: Player }): ReactNode {
   const { t } = useTranslation(['progress', 'results', 'today', 'common']);
   const formats = useFormats();
   const today = useToday();
   const width = useWideRoom().columnWidth - 2 * (space.base + size.border);
-  const activity = useMemo(() => activityOf(results), [results]);
-  const week = useMemo(() => resultsOfWeek(results, today), [results, today]);
+  const activity = useMemo(() => activityOf(player, today), [player, today]);
+  const week = useMemo(() => resultsOfWeek(player.results, today), [player, today]);
   const { solved, ratingDelta, activeMs } = tallyOf(week);
-  const count = daysInARow(activity, today);
+  const count = daysInARow(activity);
   const figures = [
     [t('activity.played'), t('common:number', { value: week.length })],
     [
@@ -35,7 +36,7 @@ export function ActivitySection({ results }: { readonly results: readonly Attemp
   return (
     <Section label={t('activity.label')} note={count > 1 ? t('today:daysInARow', { count }) : undefined}>
       <Card style={layout.stack}>
-        <ActivityCalendar activity={activity} today={today} width={width} />
+        <ActivityCalendar activity={activity} width={width} />
         <AppText variant="label" tone="inkQuiet" style={styles.week}>
           {t('activity.thisWeek')}
         </AppText>

@@ -48,7 +48,7 @@ export function ProgressScreen(): ReactNode {
           <>
             <RatingCard player={player} />
             <View style={layout.stack}>
-              <ActivitySection results={player.results} />
+              <ActivitySection player={player} />
               <ListLinks player={player} />
             </View>
           </>

@@ -25,8 +25,8 @@ export function TodayPanel({ player, today }: OnHome): ReactNode {
   const styles = useSheet();
   const accent = useSkin().status.failedThenSolved.ink;
   const openToday = useOpenToday();
-  const activity = useMemo(() => activityOf(player.results), [player.results]);
-  const inARow = daysInARow(activity, today);
+  const activity = useMemo(() => activityOf(player, today), [player, today]);
+  const inARow = daysInARow(activity);
   const run = runOfTheDay(player, today);
   const isDone = run !== undefined && isFinished(run);
   const count = run?.plan.puzzleIds.length ?? player.settings.todaySize;
@@ -65,7 +65,7 @@ export function TodayPanel({ player, today }: OnHome): ReactNode {
         <Icon name="chevron-forward" size={18} tone="inkSoft" />
       </View>
       <View style={[layout.spread, styles.week]}>
-        <Week activity={activity} today={today} size={22} />
+        <Week activity={activity} size={22} />
         {inARow > 0 && <Pill icon="flame" label={t('days', { count: inARow })} accent={accent} />}
       </View>
     </TouchableCard>

@@ -6,19 +6,19 @@ import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius, size as sizes } from '../../../theme/tokens';
-import { type Activity, type Day, dayCounts, weekOf } from '../../../training/days';
+import { type Activity, dayCounts, weekOf } from '../../../training/days';
 
 interface Props {
   readonly activity: Activity;
-  readonly today: Day;
   /** Of each day's disc. */
   readonly size: number;
 }
 
 /** Monday to Sunday, with a tick on each day that counts. */
-export function Week({ activity, today, size }: Props): ReactNode {
+export function Week({ activity, size }: Props): ReactNode {
   const { t } = useTranslation('today');
   const styles = useSheet();
+  const { today } = activity;
   const week = weekOf(today);
   const counted = week.filter((day) => dayCounts(activity, day));
   return (

@@ -29,8 +29,8 @@ export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySumm
   const player = useShownPlayer();
   const today = useToday();
   const { plan, answers } = useRun(route.params.runId);
-  const activity = useMemo(() => activityOf(player.results), [player.results]);
-  const count = daysInARow(activity, today);
+  const activity = useMemo(() => activityOf(player, today), [player, today]);
+  const count = daysInARow(activity);
   const best = mostDaysInARow(activity);
   const keepTraining = (): void => {
     if (!isReadyForPuzzles(player)) return navigation.replace('FirstSteps');
@@ -57,7 +57,7 @@ export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySumm
         caption={best > Math.max(count, 1) ? t('best', { best }) : t(count > 1 ? 'bestYet' : 'comeBack')}
       />
       <View style={layout.centre}>
-        <Week activity={activity} today={today} size={34} />
+        <Week activity={activity} size={34} />
       </View>
       <ScoreTiles attempts={answers} />
       <ResultList
