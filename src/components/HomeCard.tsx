@@ -40,7 +40,11 @@ export function HomeCard(props: Props): ReactNode {
   return (
     <TouchableCard testID={`home-${name}`} onPress={onPress} style={[styles.card, isOneOfTwo && styles.wide]}>
       <View
-        style={[styles.picture, { height: 54 * scale, backgroundColor: withOpacity(accent, 0.08) }]}
+        style={[
+          styles.picture,
+          isSplit && styles.growing,
+          { height: 54 * scale, backgroundColor: withOpacity(accent, 0.08) },
+        ]}
         aria-hidden
       >
         <Glow color={accent} />
@@ -80,7 +84,9 @@ const useSheet = skinnedSheet((skin) => ({
     backgroundColor: skin.raised,
   },
   wide: { flexBasis: '40%' },
-  picture: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  // Not on a phone, where a neighbour's second line of caption would push this card's title down.
+  growing: { flexGrow: 1 },
   toppled: { transform: [{ rotate: '-70deg' }] },
   badge: {
     position: 'absolute',

@@ -12,6 +12,8 @@ export interface OnHome {
 /** A slim row that Home shows only while it applies. */
 export interface HomeRow {
   applies(onHome: OnHome): boolean;
+  /** As the first row, it stands above Continue. */
+  readonly isWayIn?: boolean;
   readonly Row: ComponentType<OnHome>;
 }
 

@@ -31,6 +31,6 @@ export const learn: Feature = {
     Lesson: () => require('./screens/LessonScreen').LessonScreen,
     Tour: () => require('./screens/TourScreen').TourScreen,
   },
-  homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, Row: WayInRow }],
+  homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, isWayIn: true, Row: WayInRow }],
   homeCard: LearnCard,
 };

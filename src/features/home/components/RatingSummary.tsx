@@ -16,10 +16,13 @@ import type { Player } from '../../../training/player';
 import { ratingSeries } from '../../../training/statistics';
 
 const SPARKLINE_POINTS = 24;
+/** The Spanish label, which is the longer, on one line. */
+const LABEL_AND_GUTTERS = 216;
 
 function Sparkline({ player }: { readonly player: Player }): ReactNode {
   const skin = useSkin();
-  const width = Math.min(220, useWindowDimensions().width * 0.37);
+  const room = useWindowDimensions().width;
+  const width = Math.min(220, room * 0.37, room - LABEL_AND_GUTTERS);
   const ratings = ratingSeries(player, SPARKLINE_POINTS).map(({ rating }) => rating);
   if (ratings.length < 2) return null;
   const plot = {

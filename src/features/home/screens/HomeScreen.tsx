@@ -33,7 +33,7 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
   // Only one row goes above the cards, so that they all stay in view.
   const [firstRow, ...otherRows] = features
     .flatMap(({ homeRows = [] }) => homeRows)
-    .flatMap((row, index) => (row.applies(onHome) ? [draw(row.Row, index)] : []));
+    .flatMap((row, index) => (row.applies(onHome) ? [{ ...row, drawn: draw(row.Row, index) }] : []));
   return (
     <Screen
       isWide
@@ -63,15 +63,16 @@ export function HomeScreen({ features }: { readonly features: readonly Feature[]
         first={
           <View style={layout.stack}>
             <RatingSummary player={player} />
+            {firstRow?.isWayIn && firstRow.drawn}
             {next ? <ContinueCard {...next} /> : <LevelComplete progress={player.progress} />}
             {features.map(({ homePanel }) => homePanel).map(draw)}
-            {firstRow}
+            {!firstRow?.isWayIn && firstRow?.drawn}
           </View>
         }
         second={
           <Section label={t('train')} style={styles.train}>
             <View style={styles.cards}>{features.map(({ homeCard }) => homeCard).map(draw)}</View>
-            {otherRows}
+            {otherRows.map(({ drawn }) => drawn)}
           </Section>
         }
       />

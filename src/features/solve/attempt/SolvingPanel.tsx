@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isPuzzle } from '../../../catalogue/puzzle';
+import { isPuzzle, mateLength } from '../../../catalogue/puzzle';
 import { ask } from '../../../components/Dialog';
 import { layout } from '../../../components/layout';
 import { useFormats } from '../../../i18n/formats';
@@ -32,6 +32,12 @@ export const SolvingPanel = memo(function SolvingPanel({ attempt, note, onFlip }
   const isRoomy = useArrangement().panelHeight >= ROOMY_PANEL && !hasLargeText;
   const { stake, hintsAllowed, problem } = attempt.open;
 
+  // An exercise has no stake to show, so it says what is asked.
+  const task = isPuzzle(problem)
+    ? undefined
+    : { label: t('result.costsNothing'), text: t('briefing', { count: mateLength(problem) }) };
+  const shownNote = note ?? task;
+
   const giveUp = { label: t('giveUp.action'), icon: 'eye-outline' } as const;
   const askToGiveUp = (): void =>
     ask({
@@ -55,8 +61,8 @@ export const SolvingPanel = memo(function SolvingPanel({ attempt, note, onFlip }
 
   return (
     <>
-      {(isPuzzle(problem) || !note) && <StakeCard open={attempt.open} isBrief={note !== undefined} />}
-      {note && <NoteCard note={note} />}
+      {isPuzzle(problem) && <StakeCard open={attempt.open} isBrief={note !== undefined} />}
+      {shownNote && <NoteCard note={shownNote} />}
       {isRoomy ? (
         <View style={[layout.row, layout.centre]}>
           {actions.map((action) => (

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { isPuzzle } from '../../../catalogue/puzzle';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
@@ -45,8 +44,7 @@ export const StakeCard = memo(function StakeCard({ open, isBrief }: Props): Reac
   const isQuiet = usePlayer((player) => player.settings.hideFigures);
   const { stake, rating, bestMs, problem } = open;
   const rated = isQuiet ? 'quiet' : 'rated';
-  const unrated = isPuzzle(problem) ? 'repeat' : 'exercise';
-  const kind = stake ? rated : unrated;
+  const kind = stake ? rated : 'repeat';
 
   const label = (text: string): ReactNode => (
     <AppText variant="label" tone="inkQuiet">

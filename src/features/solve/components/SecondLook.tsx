@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Problem } from '../../../catalogue/puzzle';
+import { isPuzzle, type Problem } from '../../../catalogue/puzzle';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useApp } from '../../../state/useApp';
 import type { Attempt } from '../../../training/attempt';
@@ -51,7 +51,10 @@ export function SecondLook({ attempts, problemOf, index: firstIndex, context, ex
     testID: 'solve-next',
     onPress: () => setIndex(index + 1),
   };
-  const title = t('placeInList', { number: index + 1, size: attempts.length });
+  const title = t(`placeInList.${isPuzzle(problem) ? 'puzzle' : 'exercise'}`, {
+    number: index + 1,
+    size: attempts.length,
+  });
   return (
     <StudyView
       study={study}

@@ -30,8 +30,8 @@ export function NoteCard({ note, action, onPattern, testID = 'note' }: Props): R
   }, [note.text]);
   const hasPatterns = Boolean(note.patterns?.length);
   const hasHead = !isTight && (hasPatterns || Boolean(note.pill ?? note.label ?? action));
-  // In a tight card the pills follow the text. If they do not fit, they wait wholly out of view.
-  const hasFoot = isTight && hasPatterns;
+  // A tight card keeps only pills that lead somewhere, after the text, and wholly out of view if they do not fit.
+  const hasFoot = isTight && hasPatterns && onPattern !== undefined;
   const isFootHidden = hasFoot && textHeight + PILLS_HEIGHT + 12 > cardHeight;
   return (
     <Card
