@@ -33,6 +33,8 @@ test('At my rating says what it serves, at the chosen pace, and Continue goes on
   await expect(app.get('at-my-rating')).toContainText('near 1800');
   await app.tap('at-my-rating');
   expect((await app.fail()).difficulty).toBeCloseTo(1800, -1);
-  await app.tap('back', 'back', 'home-continue');
+  await app.tap('back', 'back');
+  await expect(app.text('At my rating')).toBeVisible();
+  await app.tap('home-continue');
   await expect(app.page.getByRole('heading', { name: 'At my rating' })).toBeVisible();
 });

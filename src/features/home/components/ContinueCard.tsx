@@ -13,6 +13,7 @@ import { skinnedSheet } from '../../../theme/skin';
 import { radius, space, tinted } from '../../../theme/tokens';
 import { useLargeText } from '../../../theme/useLargeText';
 import type { Continuation } from '../../../training/continue';
+import { useSource } from '../../practice/useSource';
 
 /** What the column needs beside a board that spans it, and what the card needs beside a smaller one. */
 const HEIGHT_OF_THE_REST = 560;
@@ -22,6 +23,7 @@ export function ContinueCard({ puzzle, source }: Continuation): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const styles = useSheet();
   const navigation = useNavigation();
+  const { name } = useSource(source);
   const { isSplit, columnWidth } = useWideRoom();
   const roomForBoard = Math.min(
     columnWidth - 2 * space.base,
@@ -38,7 +40,7 @@ export function ContinueCard({ puzzle, source }: Continuation): ReactNode {
       <View style={[styles.details, sideBySide && layout.fill]}>
         <View style={styles.words}>
           <AppText variant="label" tone="inkQuiet">
-            {t('common:puzzleNumber', { number: puzzle.indexInGroup })}
+            {source.kind === 'map' ? t('common:puzzleNumber', { number: puzzle.indexInGroup }) : name}
           </AppText>
           <AppText variant="headline">{t('common:mateIn', { length: mateLength(puzzle) })}</AppText>
           <AppText variant="caption" tone="inkSoft">

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Puzzle } from '../../../catalogue/puzzle';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useActions, useApp } from '../../../state/useApp';
+import { useActions, useApp, usePlayer } from '../../../state/useApp';
 import { nextPuzzle } from '../../../training/next';
+import { dueReviews } from '../../../training/progress';
 import { Trainer } from '../../solve/components/Trainer';
 import type { Way } from '../../solve/way';
 import { useSource } from '../useSource';
@@ -15,6 +16,9 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
   const { rememberPuzzle } = useActions();
   const clock = useApp((state) => state.clock);
   const first = useApp((state) => state.catalogue.find(puzzleId));
+  const reviewsLeft = usePlayer(({ progress }) =>
+    source.kind === 'review' ? dueReviews(progress, clock.now()).length : 0,
+  );
   const way: Way<Puzzle> = {
     rules: { rated: true, hints: true },
     allowsRetry: true,
@@ -24,7 +28,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>): 
       // A short phone shows only the title, so that is where a drill is named.
       return source.kind === 'map'
         ? { context: t(`common:levels.${level}`), title: number }
-        : { context: number, title: name };
+        : { context: reviewsLeft > 0 ? t('left', { count: reviewsLeft }) : number, title: name };
     },
     onOpen: (puzzle) => rememberPuzzle(puzzle, source),
     exit: { label: returnLabel, icon: 'grid-outline', onPress: returnThere },

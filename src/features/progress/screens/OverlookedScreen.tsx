@@ -36,7 +36,12 @@ export function OverlookedScreen({ navigation, route }: ScreenProps<'Overlooked'
         <IconTile icon="bulb-outline" accent={skin.star} />
         <AppText style={layout.fill}>{t(`overlook.kinds.${oversight}.advice`)}</AppText>
       </Card>
-      <ResultList label={t('overlook.positions')} attempts={attempts} context={t('title')} />
+      <ResultList
+        label={t('overlook.positions')}
+        attempts={attempts}
+        context={t('title')}
+        namesOversight={false}
+      />
     </Screen>
   );
 }

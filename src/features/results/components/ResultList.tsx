@@ -14,11 +14,12 @@ interface Props {
   readonly attempts: readonly Attempt[];
   /** Heads the second look at each. */
   readonly context: string;
+  readonly namesOversight?: boolean;
   readonly testID?: string;
 }
 
 /** A summary's results, each leading to a second look with the coach. */
-export function ResultList({ label, attempts, context, testID }: Props): ReactNode {
+export function ResultList({ label, attempts, context, ...eachRow }: Props): ReactNode {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const [shown, setShown] = useState(PAGE);
@@ -29,7 +30,7 @@ export function ResultList({ label, attempts, context, testID }: Props): ReactNo
         <ResultRow
           key={attempt.id}
           attempt={attempt}
-          testID={testID}
+          {...eachRow}
           onPress={() => navigation.navigate('SecondLook', { attempts, index, context })}
         />
       ))}

@@ -17,17 +17,19 @@ import { RowBoard } from './RowBoard';
 
 interface Props {
   readonly attempt: Attempt;
+  /** False where the screen's title has said it for every row. */
+  readonly namesOversight?: boolean;
   readonly testID?: string;
   readonly onPress: () => void;
 }
 
 /** One result in a list. Its board, and what a wrong move overlooked, follow the first frame. */
-export function ResultRow({ attempt, testID = 'result', onPress }: Props): ReactNode {
+export function ResultRow({ attempt, namesOversight = true, testID = 'result', onPress }: Props): ReactNode {
   const { t } = useTranslation(['results', 'common']);
   const skin = useSkin();
   const formats = useFormats();
   const problem = useApp((state) => findProblem(state.catalogue, attempt.puzzleId));
-  const { wrongMove } = attempt;
+  const wrongMove = namesOversight && attempt.wrongMove;
   const isPainted = useIsPainted();
   const oversight = useMemo(
     () => isPainted && problem && wrongMove && overlookedBy(problem, wrongMove.step, wrongMove.uci),

@@ -14,7 +14,9 @@ interface Props {
   readonly run: Run;
   /** Without help there is neither Retry nor Hint. */
   readonly allowsHelp: boolean;
-  readonly contextOf: (problem: Problem) => string;
+  readonly context: string;
+  /** For a problem that has a name, in place of its number. */
+  readonly titleOf?: (problem: Problem) => string | undefined;
   /** The screen that offers to resume it, where "Finish later" leads. */
   readonly resumedFrom?: keyof Routes;
   /** It must leave the screen. */
@@ -25,7 +27,8 @@ interface Props {
 export function RunTrainer({
   run,
   allowsHelp,
-  contextOf,
+  context,
+  titleOf,
   resumedFrom = 'Home',
   showSummary,
 }: Props): ReactNode {
@@ -41,11 +44,13 @@ export function RunTrainer({
     allowsRetry: allowsHelp,
     next: () => awaited,
     heading: (problem) => ({
-      context: contextOf(problem),
-      title: t(run.plan.ofExercises ? 'exerciseInRun' : 'puzzleInRun', {
-        number: puzzleIds.indexOf(problem.id) + 1,
-        size: puzzleIds.length,
-      }),
+      context,
+      title:
+        titleOf?.(problem) ??
+        t(run.plan.ofExercises ? 'exerciseInRun' : 'puzzleInRun', {
+          number: puzzleIds.indexOf(problem.id) + 1,
+          size: puzzleIds.length,
+        }),
       strip: <RunStrip run={run} />,
     }),
     exit: awaited && {

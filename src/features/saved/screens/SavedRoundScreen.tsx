@@ -10,7 +10,7 @@ export function SavedRoundScreen({ navigation, route: { params } }: ScreenProps<
     <RunTrainer
       run={useRun(params.runId)}
       allowsHelp={false}
-      contextOf={() => t('title')}
+      context={t('title')}
       resumedFrom="Saved"
       showSummary={() => navigation.replace('SavedSummary', params)}
     />

@@ -10,7 +10,7 @@ export function TestRunnerScreen({ navigation, route: { params } }: ScreenProps<
     <RunTrainer
       run={useRun(params.runId)}
       allowsHelp={false}
-      contextOf={() => t('test')}
+      context={t('test')}
       showSummary={() => navigation.replace('TestSummary', params)}
     />
   );

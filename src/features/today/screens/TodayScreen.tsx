@@ -12,7 +12,8 @@ export function TodayScreen({ navigation, route: { params } }: ScreenProps<'Toda
     <RunTrainer
       run={run}
       allowsHelp
-      contextOf={({ id }) => t(id === lastPuzzleId ? 'puzzleOfTheDay' : 'title')}
+      context={t('title')}
+      titleOf={({ id }) => (id === lastPuzzleId ? t('puzzleOfTheDay') : undefined)}
       showSummary={() => navigation.replace('TodaySummary', params)}
     />
   );
