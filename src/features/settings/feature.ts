@@ -12,7 +12,7 @@ declare module '../../navigation/routes' {
 export const settings: Feature = {
   locales: settingsLocales,
   screens: {
-    Settings: () => require('./screens/SettingsScreen').SettingsScreen,
+    Settings: () => require('./screens/PreferencesScreen').PreferencesScreen,
     About: () => require('./screens/AboutScreen').AboutScreen,
     Licences: () => require('./screens/LicencesScreen').LicencesScreen,
   },

@@ -29,7 +29,7 @@ const SWITCHES = {
   ],
 } as const;
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation('settings');
   const skin = useSkin();
   const { changeSettings, setAppearance } = useActions();
