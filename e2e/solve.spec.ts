@@ -98,3 +98,31 @@ test('beside a large board every move has its note, and another defence is answe
   await app.tap('solve-solution');
   await app.expectBoard(line[1].after);
 });
+
+test('the next board never comes with the last result, and neither it nor the back button shifts', async ({
+  ana,
+  page,
+}) => {
+  await ana.tap('home-themes', 'theme-M1', 'map-continue');
+  for (const height of [844, 640]) {
+    await page.setViewportSize({ width: 360, height });
+    await ana.solve();
+    const [before, ...after] = await ana.get('solve-next').evaluate(async (next: HTMLElement) => {
+      const look = () =>
+        ['solve-change', 'why-mate', 'back', 'board'].map((testId) =>
+          [...document.querySelectorAll(`[data-testid=${testId}]`)]
+            .find((element) => element.checkVisibility())
+            ?.getBoundingClientRect()
+            .toJSON(),
+        );
+      const looks = [look()];
+      new MutationObserver(() => looks.push(look())).observe(document, { subtree: true, childList: true });
+      next.click();
+      while (next.isConnected) await new Promise(requestAnimationFrame);
+      return looks;
+    });
+    expect(before).not.toContain(undefined);
+    expect(after.length).toBeGreaterThan(0);
+    for (const boxes of after) expect(boxes).toEqual([undefined, undefined, ...before.slice(2)]);
+  }
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Color, COLOR_NAMES, makePiece, Role, ROLE_NAMES } from '../chess/piece';
@@ -63,7 +63,10 @@ interface Props {
 }
 
 /** The 64 labelled squares that take every touch. Tab stops only on those where something can be done. */
-export function SquareButtons({ pieces, selected, movable, targets, bottom, gesture }: Props): ReactNode {
+export function SquareButtons({ selected, movable, targets, gesture, ...drawn }: Props): ReactNode {
+  // While nothing can be moved, the labels wait until the position is painted.
+  const lagging = { pieces: useDeferredValue(drawn.pieces), bottom: useDeferredValue(drawn.bottom) };
+  const { pieces, bottom } = movable.size > 0 ? drawn : lagging;
   const { t } = useTranslation('board');
   const pieceNames = usePieceNames();
   const [selectedNote, targetNote] = useMemo(() => [`, ${t('selected')}`, `, ${t('target')}`], [t]);

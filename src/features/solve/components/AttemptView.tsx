@@ -37,28 +37,29 @@ interface Props {
 }
 
 /** An attempt and then its study, over one board that stays as it is. */
-export function AttemptView({ attempt, heading, briefing, isLesson, buttons, onGoOn }: Props): ReactNode {
+export function AttemptView(props: Props): ReactNode {
+  const { isLesson, onGoOn } = props;
   const skin = useSkin();
   const voices = useVoices();
   const openLesson = useOpenLesson();
   const { autoNext, hideFigures } = usePlayer((player) => player.settings);
-  const { problem } = attempt.open;
+  const { problem } = props.attempt.open;
   const [isFlipped, flip] = useFlip(problem);
   const [promotingOn, setPromotingOn] = useState(NO_SQUARE);
 
-  const live = useStore(attempt.state);
+  const live = useStore(props.attempt.state);
   const first = useMemo(() => live.outcome && beginStudy(problem, live.play), [problem, live]);
   const [liveStudy, actions] = useStudy(first);
   const now = useMemo(() => {
-    const board = liveStudy ? boardOfStudy(liveStudy, actions) : boardOfAttempt(attempt, live.play);
-    return { ...live, attempt, study: liveStudy, board };
-  }, [attempt, live, liveStudy, actions]);
+    const board = liveStudy ? boardOfStudy(liveStudy, actions) : boardOfAttempt(props.attempt, live.play);
+    return { ...props, ...live, study: liveStudy, board, actions, flip };
+  }, [props, live, liveStudy, actions, flip]);
   // A player who starts to study the mate wants to stay.
   useAutoNext(autoNext && !isLesson && live.play.stage === 'solved' && liveStudy === first, onGoOn);
 
-  // The board paints a move first, and the words about it follow. They never lag into another attempt.
-  const lagging = useDeferredValue(now);
-  const { play, outcome, study, board } = lagging.attempt === attempt ? lagging : now;
+  // The board paints first, and the words about it follow. Those of the last attempt are hidden meanwhile.
+  const told = useDeferredValue(now);
+  const { attempt, heading, briefing, buttons, play, outcome, study, board } = told;
   const note = useMemo(
     () => (study ? studyNote(voices, study) : solvingNote(voices, play, briefing)),
     [voices, study, play, briefing],
@@ -74,10 +75,17 @@ export function AttemptView({ attempt, heading, briefing, isLesson, buttons, onG
 
   return (
     <BoardScreen
+      showsOnlyBoard={attempt !== now.attempt}
       light={status && skin.status[status].ink}
       header={
         study && outcome ? (
-          <ResultHeader heading={heading} study={study} outcome={outcome} isTimed={!isLesson} onFlip={flip} />
+          <ResultHeader
+            heading={heading}
+            study={study}
+            outcome={outcome}
+            isTimed={!isLesson}
+            onFlip={told.flip}
+          />
         ) : (
           <TaskHeader heading={heading} play={play} promotingOn={promotingOn} barEnd={timer} />
         )
@@ -96,11 +104,11 @@ export function AttemptView({ attempt, heading, briefing, isLesson, buttons, onG
         <StudyPanel
           study={study}
           note={note}
-          actions={actions}
+          actions={told.actions}
           onPattern={isLesson ? undefined : openLesson}
         />
       ) : (
-        <SolvingPanel attempt={attempt} note={note} onFlip={flip} />
+        <SolvingPanel attempt={attempt} note={note} onFlip={told.flip} />
       )}
       {buttonRow}
     </BoardScreen>
