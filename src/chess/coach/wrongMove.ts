@@ -52,7 +52,7 @@ function tradeAfter({ before }: Ply, defence: Ply, verdict: Verdict | undefined)
   const isRepaidElsewhere = best.points > plain.points && best.points >= -1;
   if (isRepaidElsewhere && best.lost.length > 0) return undefined;
   const trade = isRepaidElsewhere ? best : plain;
-  if (trade.points > 0) return verdict === 'loses' || verdict === 'mated' ? undefined : trade;
+  if (trade.points > 0) return verdict === 'wins' || verdict === 'mates' ? trade : undefined;
   const isExplained = !verdict || materialLead(bestEnd, solver) >= LEAD_BEHIND[verdict];
   return isExplained || trade.points >= -1 ? trade : undefined;
 }

@@ -43,6 +43,7 @@ test.each([
     'Bd5+',
     'Bd5+ is not mate: the king can step to h3. The mate is gone, and you would be losing.',
   ],
+  ['z1swvb2u', 1, 'Kd8', 'After Kd8 White takes the bishop with Rxe3. The mate in 2 is gone.'],
   [
     'z1swvb2u',
     3,
