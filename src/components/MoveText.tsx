@@ -12,10 +12,11 @@ interface Props {
   readonly san: string;
   readonly notation: Notation;
   readonly color?: string;
+  readonly largestScale?: number;
 }
 
 /** A move as the player likes to read it. Whatever holds it gives screen readers the move in words. */
-export function MoveText({ san, notation, color }: Props): ReactNode {
+export function MoveText({ san, notation, color, largestScale = 1.5 }: Props): ReactNode {
   const { t } = useTranslation();
   const parts = sanParts(san);
   const shown =
@@ -26,7 +27,7 @@ export function MoveText({ san, notation, color }: Props): ReactNode {
     <View style={styles.move} aria-hidden>
       {shown.map((part, index) =>
         typeof part === 'string' ? (
-          <AppText key={index} variant="figure" color={color} maxFontSizeMultiplier={1.5}>
+          <AppText key={index} variant="figure" color={color} maxFontSizeMultiplier={largestScale}>
             {part}
           </AppText>
         ) : (

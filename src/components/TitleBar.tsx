@@ -42,7 +42,13 @@ export function TitleBar({ overline, title, leading, children }: Props): ReactNo
       {leading ?? <BackButton />}
       <View style={layout.fill}>
         <UnsavedSlot>
-          <AppText variant="label" tone="inkQuiet" {...BAR_TEXT} numberOfLines={2}>
+          <AppText
+            variant="label"
+            tone="inkQuiet"
+            {...BAR_TEXT}
+            numberOfLines={2}
+            style={styles.roomForAccents}
+          >
             {overline}
           </AppText>
         </UnsavedSlot>
@@ -57,4 +63,5 @@ export function TitleBar({ overline, title, leading, children }: Props): ReactNo
 
 const styles = StyleSheet.create({
   bar: { minHeight: TITLE_BAR_HEIGHT },
+  roomForAccents: { paddingTop: 2, marginTop: -2 },
 });

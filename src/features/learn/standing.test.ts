@@ -2,7 +2,15 @@ import { fakePlayer } from '../../../test/fakes/fakePlayer';
 import { indexCatalogue } from '../../catalogue/catalogue';
 import type { Player } from '../../training/player';
 import { lessonIds } from './course/course';
-import { isReadyForPuzzles, nextFirstStep, starsFor, suggestedLesson, wayInFor, withStars } from './standing';
+import {
+  declinedAfter,
+  isReadyForPuzzles,
+  nextFirstStep,
+  starsFor,
+  suggestedLesson,
+  wayInFor,
+  withStars,
+} from './standing';
 
 function learner(elo: number, changes: Partial<Player> = {}, rating = elo): Player {
   const player = fakePlayer(indexCatalogue([]), elo);
@@ -31,6 +39,12 @@ test('Home offers the tour, then First steps until they are done or turned down'
   expect(wayInFor(learner(1500, { declined }))).toBeUndefined();
   expect(wayInFor(learner(600, { declined, lessons: { readyForPuzzles: 1 } }))).toBeUndefined();
   expect(wayInFor(learner(600, { declined: ['tour', 'firstSteps'] }))).toBeUndefined();
+});
+
+test('First steps, once turned down, come back only by finishing the next of them', () => {
+  const player = learner(600, { declined: ['tour', 'firstSteps'], lessons: { giveCheck: 1 } });
+  expect(declinedAfter(player, 'safeCheck')).toEqual(['tour']);
+  expect(declinedAfter(player, 'closeTheDoor')).toBe(player.declined);
 });
 
 test('the next lesson is the one in hand, else a new one, else one with stars to win', () => {

@@ -51,6 +51,16 @@ export function suggestedLesson(player: Learner & Pick<Player, 'lessonInHand'>):
   );
 }
 
+/** Finishing the next of the First steps takes the course up again: a child may turn it down by a stray tap. */
+export function declinedAfter(
+  player: Learner & Pick<Player, 'declined'>,
+  finished: LessonId,
+): Player['declined'] {
+  const { declined } = player;
+  const takesItUp = declined.includes('firstSteps') && finished === nextFirstStep(player);
+  return takesItUp ? declined.filter((offer) => offer !== 'firstSteps') : declined;
+}
+
 /** The one offer that Home makes: the tour until anything has been played, and then First steps to a beginner. */
 export function wayInFor(
   player: Learner & Pick<Player, 'results' | 'declined'>,

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useActions, usePlayer } from '../../state/useApp';
 import { type LessonId, stepsOf } from './course/course';
 import { isTask, type Step } from './course/lesson';
-import { starsFor, withStars } from './standing';
+import { declinedAfter, starsFor, withStars } from './standing';
 
 interface Headway {
   /** One past the last step, it is the summary. */
@@ -35,7 +35,10 @@ export function useLesson(id: LessonId): OpenLesson {
     const reached = isRight ? at + 1 : at;
     const isOver = reached === steps.length;
     goTo({ at, missed: nowMissed, isPassed: isRight });
-    if (isOver) savePart('lessons', (lessons) => withStars(lessons, id, starsFor(missed.length)));
+    if (isOver) {
+      savePart('declined', (_, player) => declinedAfter(player, id));
+      savePart('lessons', (lessons) => withStars(lessons, id, starsFor(missed.length)));
+    }
     savePart('lessonInHand', () => (isOver ? null : { id, at: reached, missed: nowMissed }));
   };
   const goOn = (): void => {

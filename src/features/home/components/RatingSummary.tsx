@@ -12,6 +12,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../i18n/formats';
 import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, size } from '../../../theme/tokens';
+import { useLargeText } from '../../../theme/useLargeText';
 import type { Player } from '../../../training/player';
 import { ratingSeries } from '../../../training/statistics';
 
@@ -44,6 +45,7 @@ export function RatingSummary({ player }: { readonly player: Player }): ReactNod
   const { t } = useTranslation(['home', 'common']);
   const styles = useSheet();
   const navigation = useNavigation();
+  const hasLargeText = useLargeText();
   const rating = useFormats().rating(player.progress.rating);
   const { level, referenceElo } = player.profile;
   const levelName = t(`common:levels.${level}`);
@@ -61,7 +63,7 @@ export function RatingSummary({ player }: { readonly player: Player }): ReactNod
             </AppText>
           </AppText>
         </View>
-        <Sparkline player={player} />
+        {!hasLargeText && <Sparkline player={player} />}
       </View>
       <View style={layout.wrap}>
         <View style={styles.chip}>

@@ -5,6 +5,7 @@ import { parseFen } from '../../../chess/fen';
 import { parseLine } from '../../../chess/line';
 import { Color } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
+import { isCheckmate } from '../../../chess/rules';
 import { usePlayer } from '../../../state/useApp';
 import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading } from '../../solve/way';
@@ -56,13 +57,14 @@ export function PictureView({ step, heading, onward, resume, marksIn }: Props): 
     testID: 'lesson-replay',
     onPress: () => setPlayed(0),
   };
+  const shows = played > 0 && isCheckmate(board.position) ? 'mate' : step.shows;
   const other = played > 0 ? replay : resume;
   return (
     <LessonFrame
       heading={heading}
       icon="eye-outline"
       headline={step.title ? say(step.title) : t('picture.title')}
-      caption={t(`picture.${step.title ? (step.shows ?? 'look') : 'bare'}`)}
+      caption={t(`picture.${step.title ? (shows ?? 'look') : 'bare'}`)}
       // The words say which side is at the bottom, whatever the setting.
       board={{ ...board, isFlipped: board.side === Color.Black && !autoFlip }}
       note={{ text: say(step.words), label: step.title ? undefined : t('picture.label') }}

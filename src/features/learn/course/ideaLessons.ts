@@ -97,7 +97,7 @@ export const IDEA_LESSONS: readonly PatternLesson[] = [
     line: ['d5g8', 'e8g8', 'h6f7'],
     words: {
       en: 'After a knight’s check on f7, the king would step to g8. So the queen goes there first: the rook has to take her, and *fills the only way out*.',
-      es: 'Tras un jaque de caballo en f7, el rey escaparía por g8. Por eso la dama va antes allí: la torre tiene que capturarla y *tapa la única salida*.',
+      es: 'Tras un jaque de caballo en f7, el rey escaparía por g8. Por eso la dama va antes allí: la torre tiene que capturarla y *cierra la única salida*.',
     },
     example: 'vuxw6hdg',
     exercises: ['1xm70qfb', 'wdnrn63x', '3bqvgb8g', 'kk7hkcgk', '43qj7ute', 'z6993fdr', 'wfreunc3'],

@@ -61,7 +61,7 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
       <View style={styles.oneRow}>
         <View style={[layout.row, layout.fill]}>
           {leading ?? <BackButton />}
-          <View style={layout.fill} onLayout={measure}>
+          <View style={[layout.fill, styles.clearOfStrip]} onLayout={measure}>
             <UnsavedSlot>
               <FittedLine text={briefTitle} room={room} variant="micro" tone="inkQuiet" role="heading" />
             </UnsavedSlot>
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   twoRows: { height: HEADER_HEIGHT.twoRows },
   bar: { height: 54, justifyContent: 'center' },
   strip: { height: STRIP_HEIGHT },
+  clearOfStrip: { top: -2 },
   closeSet: { marginVertical: -2 },
   underTitle: { marginLeft: 4 },
 });

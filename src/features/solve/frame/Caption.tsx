@@ -34,7 +34,7 @@ export function Caption({ text, time, room, variant }: Props): ReactNode {
         {dot}
         <Text testID="solve-caption">{words}</Text>
       </FittedLine>
-      {san && <MoveText san={san} notation={notation} />}
+      {san && <MoveText san={san} notation={notation} largestScale={1} />}
     </View>
   );
 }

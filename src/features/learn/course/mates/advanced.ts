@@ -7,7 +7,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '8/4N1pk/8/7R/8/8/8/6K1 b - -',
     words: {
       en: 'The *knight on e7* takes g8 and g6 from the king, whose own pawn fills g7. A check down the edge file is then mate, so it can be worth a queen to open it.',
-      es: 'El *caballo de e7* le quita g8 y g6 al rey; g7 la tapa su propio peón. Así, un jaque por la columna h es mate, y abrirla bien puede valer una dama.',
+      es: 'El *caballo de e7* le quita g8 y g6 al rey; g7 la ocupa su propio peón. Así, un jaque por la columna h es mate, y abrirla bien puede valer una dama.',
     },
     example: '1t1465c9',
     exercises: ['7sdzmkwd', '77kxa3zs', 'ljgodkoe', 's8v9k4z1', 'bvb47prv', '4ylg1p9k', 'dx8ael0n'],
@@ -18,7 +18,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '7k/6n1/4B2Q/8/8/8/8/6K1 b - -',
     words: {
       en: 'From far away, the *bishop on c4* takes g8 from the king, whose own pawn fills g7. All that is left is to open the edge file, often with a knight’s check on g6.',
-      es: 'Desde lejos, el *alfil de c4* le quita g8 al rey; g7 la tapa su propio peón. Basta con abrir la columna h, a menudo con un jaque de caballo en g6.',
+      es: 'Desde lejos, el *alfil de c4* le quita g8 al rey; g7 la ocupa su propio peón. Basta con abrir la columna h, a menudo con un jaque de caballo en g6.',
     },
     example: 'dq6yfioe',
     exercises: ['hkc756b7', 'szvdkefi', 'wtx4wq5j', 'retpcfg9', 'rc4jjff0', 'a2r9uwmj', 'd9rvppxe'],
@@ -29,7 +29,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '5Rk1/6pN/6P1/8/8/8/8/6K1 b - -',
     words: {
       en: 'The pawn protects the knight and the knight protects the rook, so the king can take no link of the *chain*. The rook covers g8 and h6, and a black pawn fills g7.',
-      es: 'El peón defiende al caballo y el caballo a la torre: el rey no puede romper la *cadena*. La torre controla g8 y h6, y un peón negro tapa g7.',
+      es: 'El peón defiende al caballo y el caballo a la torre: el rey no puede romper la *cadena*. La torre controla g8 y h6, y un peón negro ocupa g7.',
     },
     example: 'vm94bx7z',
     exercises: ['kyxsxero', 'yruqlafq', '6ys9r02u', 'uceeq93x', 'qrc2yzp6', '0i8uwein'],
@@ -40,7 +40,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '7k/5N1p/6R1/8/8/8/8/6K1 b - -',
     words: {
       en: 'The rook *shuts off the g-file*, and the king’s own pawn fills h7. A king that cannot move needs only one check, and the knight gives it from f7.',
-      es: 'La torre *corta la columna g*, y al rey su propio peón le tapa h7. A un rey que no puede moverse le basta un jaque, y el caballo lo da desde f7.',
+      es: 'La torre *corta la columna g*, y al rey su propio peón le quita h7. A un rey que no puede moverse le basta un jaque, y el caballo lo da desde f7.',
     },
     example: 's38qllbo',
     exercises: ['hpape81i', '4phe6uqt', 'fls77ywj', 'jh1rypvq', '2crcl0ux', 'ub2lpx3s'],
@@ -62,7 +62,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '7k/7p/5BR1/8/8/8/8/6K1 b - -',
     words: {
       en: 'The rook shuts off the g-file, and the king’s own pawn fills h7. The bishop mates on the *long diagonal*. Often a rook’s check drives the king into the corner first.',
-      es: 'La torre corta la columna g, y al rey su propio peón le tapa h7. El alfil da mate por la *gran diagonal*. A menudo, un jaque de torre lo arrincona primero.',
+      es: 'La torre corta la columna g, y al rey su propio peón le quita h7. El alfil da mate por la *gran diagonal*. A menudo, un jaque de torre lo arrincona primero.',
     },
     example: 'fz9ajyuz',
     exercises: ['fy6tqo86', '0o8ffaxf', 'fakdbsb7', 'wmn5d3lg', 'uxc7no9h', 'lweej0pi', '5iah1773'],
@@ -73,7 +73,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '2kr4/3p4/B2B4/8/8/8/8/6K1 b - -',
     words: {
       en: 'The bishops’ *diagonals cross*: one checks from a6, and the other covers c7 and b8. Look for it after long castling, when the king’s own pieces fill d8 and d7.',
-      es: 'Las *diagonales se cruzan*: un alfil da jaque desde a6 y el otro controla c7 y b8. Búscalo tras el enroque largo, cuando sus propias piezas le tapen d8 y d7 al rey.',
+      es: 'Las *diagonales se cruzan*: un alfil da jaque desde a6 y el otro controla c7 y b8. Búscalo tras el enroque largo, cuando sus propias piezas le quiten d8 y d7 al rey.',
     },
     example: 'z8u5yyju',
     exercises: ['cw1t4dp9', 'pp44cpm8', 'd8tsswkj', 'i7evwbjw', 'b7xk6xly', '18zhmlzn', 'gqp6o3u5'],
@@ -84,7 +84,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     card: '7k/7p/4BB2/8/8/8/8/6K1 b - -',
     words: {
       en: 'The bishops work on *neighbouring diagonals*: the one on d5 covers g8, and the one on e5 mates. The king’s own pawn fills h7.',
-      es: 'Los alfiles actúan por *diagonales contiguas*: el de d5 controla g8 y el de e5 da mate. Al rey su propio peón le tapa h7.',
+      es: 'Los alfiles actúan por *diagonales contiguas*: el de d5 controla g8 y el de e5 da mate. Al rey su propio peón le quita h7.',
     },
     example: 'rma437ds',
     exercises: ['xy7adyvo', 'a9cblfvx', 'pk3f2kgz', 'p7e2zush', 'gc8p81f7', 'prr10ywq', 'ni0tlq85'],
@@ -94,7 +94,7 @@ export const ADVANCED_MATES: readonly PatternLesson[] = [
     picture: { fen: '8/4p3/4k3/3R1Q2/8/8/8/6K1 b - -' },
     words: {
       en: 'Queen and rook protect each other, with *one square between them*. They cover every square round the king but e7, where a black pawn stands. The board’s edge would do as well.',
-      es: 'Dama y torre se defienden entre sí, con *una casilla en medio*. Controlan todas las salidas del rey menos e7, que tapa su peón. El borde del tablero serviría igual.',
+      es: 'Dama y torre se defienden entre sí, con *una casilla en medio*. Controlan todas las salidas del rey menos e7, que ocupa su peón. El borde del tablero serviría igual.',
     },
     example: 'mfjs61bw',
     exercises: ['9x2mdprq', '6wmdeopk', 'hz5hwuy3', '7nh1xzsg', '4648es8r', 'kng7ydbf', 'twszbu1p'],

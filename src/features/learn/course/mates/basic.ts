@@ -6,7 +6,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     picture: { fen: '4R1k1/5ppp/8/8/8/8/8/6K1 b - -' },
     words: {
       en: 'The king’s own pawns fill f7, g7 and h7, so one check along the *back rank* is mate. Whenever a king has no air, count the pieces that guard that rank.',
-      es: 'Sus propios peones le tapan al rey f7, g7 y h7, así que un jaque por la *última fila* es mate. Si un rey no tiene aire, cuenta cuántas piezas defienden esa fila.',
+      es: 'Sus propios peones le quitan al rey f7, g7 y h7, así que un jaque por la *última fila* es mate. Si un rey no tiene aire, cuenta cuántas piezas defienden esa fila.',
     },
     example: 'znjc7ju9',
     exercises: ['0orp3m3w', '112op73m', 'qcb0xqkd', 'g0i2z9ri', 'n1cb76dg', 'y470348o'],
@@ -77,7 +77,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     picture: { fen: '5rk1/6RR/8/8/8/8/8/6K1 b - -' },
     words: {
       en: 'Two rooks on the *seventh rank* eat the pawns with check, and end on g7 and h7. It is mate only because the king’s own rook fills f8.',
-      es: 'Dos torres *en séptima* se comen los peones con jaque y acaban en g7 y h7. Solo es mate porque su propia torre le tapa f8 al rey.',
+      es: 'Dos torres *en séptima* se comen los peones con jaque y acaban en g7 y h7. Solo es mate porque su propia torre le quita f8 al rey.',
     },
     example: 'bjv04lvk',
     exercises: ['z0e7ro77', 'tvq0z9dd', 'ltmzp63r', 'c4apwqj9', 'cwlex0w9', 'c0b4gsbd'],
@@ -98,7 +98,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     card: '3Rk3/5p2/5B2/8/8/8/8/6K1 b - -',
     words: {
       en: 'The bishop on g5 protects the rook on d8 and takes e7 from the king, whose own pawn fills f7. Look for the square beside the king where *file and diagonal meet*.',
-      es: 'El alfil de g5 defiende la torre de d8 y le quita e7 al rey; f7 la tapa su propio peón. Busca junto al rey la casilla donde *se cruzan columna y diagonal*.',
+      es: 'El alfil de g5 defiende la torre de d8 y le quita e7 al rey; f7 la ocupa su propio peón. Busca junto al rey la casilla donde *se cruzan columna y diagonal*.',
     },
     example: 'xxn0smej',
     exercises: ['20mq0su4', 'ye31eao2', 'k9bn8npu', '3zjlur2g', 'mqg5ycg8', 'ax7yfs15', 'cc5h4mid'],
@@ -120,7 +120,7 @@ export const BASIC_MATES: readonly PatternLesson[] = [
     card: '5r2/4pk2/6QR/8/8/8/8/6K1 b - -',
     words: {
       en: 'A protected queen *corner to corner* with the king leaves just two ways out, each a knight’s jump from her. Here the king’s own pawn and rook fill them: e7 and f8.',
-      es: 'Una dama defendida, pegada al rey *en diagonal*, solo le deja dos salidas, ambas a salto de caballo de ella. Aquí son e7 y f8, tapadas por su peón y su torre.',
+      es: 'Una dama defendida, pegada al rey *en diagonal*, solo le deja dos salidas, ambas a salto de caballo de ella. Aquí son e7 y f8, ocupadas por su peón y su torre.',
     },
     example: '742ch970',
     exercises: ['ry8i5bar', 'fi4109ck', 'swrz9dw6', 'ok262uma', '08s7in9m', 'iaxmz6dk', 'd4hc05ro'],
