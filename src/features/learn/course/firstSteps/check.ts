@@ -26,6 +26,17 @@ export const CHECK: Record<FirstStep<'check'>, readonly Step[]> = {
       en: 'A *rook* attacks in straight lines. Move it so that it points at the black king.',
       es: 'La *torre* ataca en línea recta. Muévela para que apunte al rey negro.',
     }),
+    show({
+      fen: '8/R3k3/8/8/8/8/8/6K1 b - -',
+      squares: ['a7'],
+      arrows: ['a7e7'],
+      shows: 'check',
+      title: { en: 'Writing a move', es: 'Así se anota' },
+      words: {
+        en: 'We write this move <plain>Ra7+</plain>: the *piece*, then its new *square*. The + means check.',
+        es: 'Esta jugada se escribe <plain>Ra7+</plain>: la *pieza* y la *casilla* a la que va. El signo + quiere decir jaque.',
+      },
+    }),
     ask('check', '4k3/8/8/8/8/8/8/5BK1 w - -', {
       en: 'A *bishop* attacks along diagonals. Find the diagonal that leads to the king.',
       es: 'El *alfil* ataca en diagonal. Busca la diagonal que lleva hasta el rey.',

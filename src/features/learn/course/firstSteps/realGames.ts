@@ -16,10 +16,10 @@ export const REAL_GAMES: Record<FirstStep<'realGames'>, readonly Step[]> = {
     show({
       fen: 'r1bqkb1r/pppp1Qpp/2n2n2/4p3/2B1P3/8/PPPP1PPP/RNB1K1NR b KQkq -',
       shows: 'mate',
-      title: { en: 'Writing a move', es: 'Así se anota' },
+      title: { en: 'Two more signs', es: 'Dos signos más' },
       words: {
-        en: 'We write this move <plain>Qxf7#</plain>: the piece, then its new square. An *x* means takes, *+* means check and *#* means mate.',
-        es: 'Esta jugada se escribe <plain>Qxf7#</plain>: la pieza y la casilla a la que va. La *x* es captura, *+* es jaque y *#* es mate.',
+        en: 'We write this move <plain>Qxf7#</plain>. The *x* means that the queen takes, and the *#* means mate.',
+        es: 'Esta jugada se escribe <plain>Qxf7#</plain>. La *x* indica que la dama captura, y el signo *#*, que da mate.',
       },
     }),
     ...solve(['ddskpofb', 'tmv3pd9w', 'qb6tjrd2', 'q14gx1lx', '6ve84d8w', 'hq2qqpd5'], {
