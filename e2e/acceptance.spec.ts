@@ -134,6 +134,7 @@ test.describe(() => {
     const english = Object.values(stringsIn('en')).filter(
       (text) => text.length > 1 && !spanish.includes(text),
     );
+    expect(english).toContain('Continue');
     await expect(app.text('Crea tu primer perfil')).toBeVisible();
     await visitEveryScreen(app, async (screen) => {
       const lines = (await page.locator('body').innerText()).toLowerCase().split('\n');
@@ -141,8 +142,13 @@ test.describe(() => {
         english.filter((text) => lines.includes(text.toLowerCase())),
         screen,
       ).toEqual([]);
+      expect(
+        spanish.some((text) => lines.includes(text.toLowerCase())),
+        screen,
+      ).toBe(true);
     });
-    await expect(app.get('solve-rating')).toHaveText(/^Elo \d+,\d$/);
+    await app.tap('summary-done');
+    await expect(app.get('home-rating')).toHaveText(/^\d+,\d$/);
     await page.addInitScript(() => Object.defineProperty(navigator, 'languages', { value: ['de-DE'] }));
     await page.reload();
     await expect(app.get('home-continue')).toHaveAccessibleName('Continue');

@@ -2,12 +2,17 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { parseLine } from '../src/chess/line';
 import { visitEveryScreen } from './everyScreen';
 import { expect, test } from './fixtures';
+import { expectTrueBoard, expectTrueRating } from './walk/invariants';
 
 for (const colorScheme of ['dark', 'light'] as const) {
-  test(`axe finds nothing serious on any ${colorScheme} screen`, async ({ app, page }) => {
+  test(`axe finds nothing serious on any ${colorScheme} screen, and board and rating are true`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     await visitEveryScreen(app, async (screen) => {
-      const { violations } = await new AxeBuilder({ page })
+      const { violations, passes } = await new AxeBuilder({ page })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })
         .analyze();
@@ -18,7 +23,15 @@ for (const colorScheme of ['dark', 'light'] as const) {
           screen,
         )
         .toEqual([]);
+      expect(
+        passes.map(({ id }) => id),
+        screen,
+      ).toContain('button-name');
+      await expect(() => expectTrueBoard(app), screen).toPass({ timeout: 15_000 });
     });
+    await app.tap('summary-done');
+    await app.get('home-rating').waitFor();
+    await expectTrueRating(app);
   });
 }
 
@@ -35,15 +48,15 @@ test.describe('on a small phone in Spanish', () => {
           .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
           .map((control) => control.outerHTML),
       );
-      const cut = await page
-        .locator('[dir=auto]:not([aria-live]):visible')
-        .evaluateAll((all) =>
-          all
-            .filter(
-              (text) => text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8,
-            )
-            .map((text) => text.textContent),
-        );
+      const texts = page.locator('[dir=auto]:not([aria-live]):visible');
+      expect(Math.min(await controls.count(), await texts.count()), screen).toBeGreaterThan(0);
+      const cut = await texts.evaluateAll((all) =>
+        all
+          .filter(
+            (text) => text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8,
+          )
+          .map((text) => text.textContent),
+      );
       expect.soft([...small, ...cut], screen).toEqual([]);
     });
   });

@@ -7,23 +7,41 @@ import { mateByBestPlay } from './loneKing';
 export async function visitEveryScreen(app: Driver, look: (screen: string) => Promise<void>) {
   const visit = async (screen: string, ...taps: string[]) => {
     await app.tap(...taps);
+    // Some words follow a screen's first frame.
+    await app.page.evaluate(() => new Promise((done) => requestIdleCallback(done)));
     await look(screen);
   };
   await app.get('profile-add').waitFor();
   await visit('first run');
   await visit('editor', 'profile-add', 'profile-save');
-  await app.launchWith({ ...DEMO_PROFILES.livedIn, name: DEMO_PROFILES.veteran.name, openTest: true });
-  await app.get('home-rating').waitFor();
-  await visit('home');
+  const { livedIn, veteran } = DEMO_PROFILES;
+  await app.launchWith({ ...livedIn, name: veteran.name, openTest: true, mistakes: 1, saved: 1 });
+  await app.page.evaluate(() => {
+    localStorage[Object.keys(localStorage).find((key) => key.endsWith(':lessons'))] = '{';
+  });
+  await app.page.reload();
+  await app.get('repair').waitFor();
+  await visit('repair');
+  await app.tap('repair');
+  await app.get('repair-continue').waitFor();
+  await visit('repair report');
+  await visit('home', 'repair-continue');
   await visit('picker', 'home-profiles');
   await visit('level', 'back', 'home-level');
   await visit('mistakes', 'back', 'home-mistakes');
-  await visit('progress', 'back', 'home-progress', 'patterns-all');
+  await app.tap('mistake');
+  await app.fail();
+  await visit('drill summary', 'solve-next');
+  await visit('progress', 'summary-done', 'back', 'home-progress', 'patterns-all');
   await visit('overlooked', 'overlooked-escape');
   await visit('recent', 'back', 'progress-recent');
   await visit('saved', 'back', 'progress-saved');
-  await visit('learn', 'back', 'back', 'home-learn');
-  await visit('method', 'open-ending-twoRooks');
+  await visit('saved round', 'saved-train');
+  await app.fail();
+  await visit('saved summary', 'solve-next');
+  await visit('learn', 'summary-done', 'back', 'back', 'home-learn');
+  await visit('worked example', 'open-backRankMate', 'lesson-next-0', 'example-step');
+  await visit('method', 'back', 'open-ending-twoRooks');
   await visit('lone king', 'ending-play', 'ending-hint');
   await mateByBestPlay(app);
   await visit('lone king summary', 'ending-finish');

@@ -105,12 +105,12 @@ export class Driver {
   }
 
   /** Tells the puzzle from the drawn board, before the first move. */
-  async puzzleOnBoard(): Promise<Puzzle> {
-    return problemWith(await this.piecesToMove(), catalogue.puzzles);
+  puzzleOnBoard(): Promise<Puzzle> {
+    return this.problemOnBoard(catalogue.puzzles);
   }
 
-  async exerciseOnBoard(): Promise<Problem> {
-    return problemWith(await this.piecesToMove(), loadExercises().all);
+  exerciseOnBoard(): Promise<Problem> {
+    return this.problemOnBoard(loadExercises().all);
   }
 
   async middleOf(testId: string): Promise<Point> {
@@ -183,10 +183,13 @@ export class Driver {
     return puzzle;
   }
 
-  private async piecesToMove(): Promise<string[]> {
+  private async problemOnBoard<Found extends Problem>(among: readonly Found[]): Promise<Found> {
     await this.myTurn();
     await this.page.waitForFunction(() => !document.querySelector('[data-testid=sliding-piece]'));
-    return this.drawnBoard();
+    const pieces = await this.drawnBoard();
+    const found = problemWith(pieces, among);
+    if (!found) throw new Error(`None starts with ${pieces.join(', ')}`);
+    return found;
   }
 
   private devTools(): Promise<CDPSession> {

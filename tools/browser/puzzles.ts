@@ -26,12 +26,10 @@ export function wrongMoveIn({ fen, moves }: Problem): string {
 export function problemWith<Found extends Problem>(
   pieces: readonly string[],
   among: readonly Found[],
-): Found {
-  const found = among.find(
+): Found | undefined {
+  return among.find(
     ({ fen, moves }) =>
       [0, 1].includes(menIn({ fen }) - pieces.length) &&
       piecesIn(parseLine(fen, moves.slice(0, 1))[0].after).join() === pieces.join(),
   );
-  if (!found) throw new Error(`None starts with ${pieces.join(', ')}`);
-  return found;
 }
