@@ -53,7 +53,11 @@ export function touchHandlers(gesture: BoardGesture, place: number): ViewProps {
     ...Platform.select<object>({
       ios: { onAccessibilityTap: activate },
       android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate },
-      web: { onClick: (event: GestureResponderEvent) => spotOf(event) ?? activate() },
+      web: {
+        onClick: (event: GestureResponderEvent) => spotOf(event) ?? activate(),
+        // A browser would first act a tap out as a mouse click, and only then paint the move.
+        onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
+      },
     }),
   };
 }
