@@ -134,18 +134,15 @@ test.describe(() => {
     const english = Object.values(stringsIn('en')).filter(
       (text) => text.length > 1 && !spanish.includes(text),
     );
+    const shownAmong = async (texts: string[]) => {
+      const lines = (await page.locator('body').innerText()).toLowerCase().split('\n');
+      return texts.filter((text) => lines.includes(text.toLowerCase()));
+    };
     expect(english).toContain('Continue');
     await expect(app.text('Crea tu primer perfil')).toBeVisible();
     await visitEveryScreen(app, async (screen) => {
-      const lines = (await page.locator('body').innerText()).toLowerCase().split('\n');
-      expect(
-        english.filter((text) => lines.includes(text.toLowerCase())),
-        screen,
-      ).toEqual([]);
-      expect(
-        spanish.some((text) => lines.includes(text.toLowerCase())),
-        screen,
-      ).toBe(true);
+      await expect.poll(() => shownAmong(spanish), screen).not.toEqual([]);
+      expect(await shownAmong(english), screen).toEqual([]);
     });
     await app.tap('summary-done');
     await expect(app.get('home-rating')).toHaveText(/^\d+,\d$/);

@@ -1,14 +1,14 @@
 import { DEMO_PROFILES } from '../dev/demoProfiles';
 import type { Driver } from '../tools/browser/driver';
 import { wrongMoveIn } from '../tools/browser/puzzles';
+import { secondFrame } from './fixtures';
 import { mateByBestPlay } from './loneKing';
 
 /** Walks a lived-in profile with the longest name through every screen, stopping at each. */
 export async function visitEveryScreen(app: Driver, look: (screen: string) => Promise<void>) {
   const visit = async (screen: string, ...taps: string[]) => {
     await app.tap(...taps);
-    // Some words follow a screen's first frame.
-    await app.page.evaluate(() => new Promise((done) => requestIdleCallback(done)));
+    await secondFrame(app);
     await look(screen);
   };
   await app.get('profile-add').waitFor();

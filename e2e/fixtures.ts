@@ -28,6 +28,13 @@ export async function setVisibility(app: Driver, value: 'hidden' | 'visible') {
   }, value);
 }
 
+/** Some words follow the frame that shows a screen or a move. */
+export function secondFrame(app: Driver) {
+  return app.page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
+}
+
 export function storedEntries(app: Driver) {
   return app.page.evaluate(() => Object.entries(localStorage).sort() as [string, string][]);
 }

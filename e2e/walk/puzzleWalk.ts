@@ -3,7 +3,7 @@ import type { Puzzle } from '../../src/catalogue/puzzle';
 import { parseFen } from '../../src/chess/fen';
 import { piecesIn } from '../../tools/browser/drawnBoard';
 import type { Driver } from '../../tools/browser/driver';
-import { expect } from '../fixtures';
+import { expect, secondFrame } from '../fixtures';
 import type { Chance } from './chance';
 
 function gameAfter({ fen }: Puzzle, moves: readonly string[]) {
@@ -87,9 +87,7 @@ export class PuzzleWalk {
   private async expectListedPosition(puzzle: Puzzle) {
     const { app } = this;
     let game: Chess;
-    await app.page.evaluate(
-      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
-    );
+    await secondFrame(app);
     await expect(async () => {
       const listed = await app
         .get(/^move-[1-9]/)
