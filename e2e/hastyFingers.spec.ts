@@ -38,7 +38,11 @@ test('no spot of Delete profile lies under the button that confirms it, on any s
         const confirm = await app.get('delete-confirm').boundingBox();
         expect(Math.max(confirm.x - spot.x, spot.x - confirm.x - confirm.width)).toBeGreaterThan(20);
         if (width === 390) await page.waitForTimeout(apartMs).then(() => app.touchAt(spot));
-        await page.keyboard.press('Escape');
+        // In a browser a dialog is drawn a moment before it heeds Escape.
+        await expect(async () => {
+          await page.keyboard.press('Escape');
+          await expect(app.get('delete-confirm')).toHaveCount(0, { timeout: 200 });
+        }).toPass({ intervals: [50], timeout: 15_000 });
         if (isInEditor) await app.tap('back');
       }
     }
