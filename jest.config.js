@@ -13,6 +13,8 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      // Looking up a global is slow in Jest's sandbox.
+      sandboxInjectedGlobals: ['Math', 'parseInt'],
       roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/tools'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },

@@ -8,8 +8,9 @@ const {
   numFailedTests = 0,
   numRuntimeErrorTestSuites = 0,
 } = reportOf('jest-results.json');
-const { stats: { expected = 0, unexpected = 0 } = {}, errors = [] } = reportOf('playwright-results.json');
+const { stats: { expected = 0, flaky = 0, unexpected = 0 } = {}, errors = [] } =
+  reportOf('playwright-results.json');
 
 console.log(
-  `${numPassedTests + expected} passed, ${numFailedTests + numRuntimeErrorTestSuites + unexpected + errors.length} failed`,
+  `${numPassedTests + expected + flaky} passed, ${numFailedTests + numRuntimeErrorTestSuites + unexpected + errors.length} failed`,
 );

@@ -38,3 +38,14 @@ export function secondFrame(app: Driver) {
 export function storedEntries(app: Driver) {
   return app.page.evaluate(() => Object.entries(localStorage).sort() as [string, string][]);
 }
+
+/** Takes all of the browser's quota, as another page of the same origin could. */
+export function fillStorage() {
+  for (let length = 2 ** 22; length >= 1;) {
+    try {
+      localStorage.setItem(String.fromCharCode(0x4e00 + localStorage.length), 'x'.repeat(length));
+    } catch {
+      length >>= 1;
+    }
+  }
+}

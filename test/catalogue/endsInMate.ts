@@ -1,8 +1,13 @@
-import { Chess } from 'chess.js';
+import { Chess } from 'chessops/chess';
+import { parseFen } from 'chessops/fen';
+import { parseUci } from 'chessops/util';
 
-/** By chess.js, which shares no code with ours. */
+/** By chessops, which shares no code with ours and is quick enough for the whole catalogue. */
 export function endsInMate({ fen, moves }: { fen: string; moves: readonly string[] }): boolean {
-  const chess = new Chess(fen);
-  for (const move of moves) chess.move({ from: move.slice(0, 2), to: move.slice(2, 4), promotion: move[4] });
+  const chess = Chess.fromSetup(parseFen(fen).unwrap()).unwrap();
+  for (const move of moves.map(parseUci)) {
+    if (!move || !chess.isLegal(move)) return false;
+    chess.play(move);
+  }
   return chess.isCheckmate();
 }

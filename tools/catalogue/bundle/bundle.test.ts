@@ -18,7 +18,7 @@ const random = seededRandom(1);
 const sampled = GROUPS.flatMap(({ level, theme }) => sample([...catalogue.group(level, theme)], 5, random));
 
 describe('the bundle', () => {
-  test('has 12,017 puzzles that chess.js replays to mate', () => {
+  test('has 12,017 puzzles that chessops replays to mate', () => {
     expect(puzzles).toHaveLength(12_017);
     expect(puzzles.filter((puzzle) => !endsInMate(puzzle))).toEqual([]);
   });

@@ -36,10 +36,8 @@ describe('the exercises', () => {
     expect(exercises.filter((exercise) => find(contentId(exercise)) !== exercise)).toEqual([]);
   });
 
-  test('are replayed to mate by chess.js in a sample', () => {
-    expect(sample([...exercises], 400, seededRandom(2)).filter((exercise) => !endsInMate(exercise))).toEqual(
-      [],
-    );
+  test('are replayed to mate by chessops', () => {
+    expect(exercises.filter((exercise) => !endsInMate(exercise))).toEqual([]);
   });
 
   test('could arise in a game, the composed and thinned ones too', () => {
