@@ -1,10 +1,9 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import type { Sliced } from '../../src/chess/coach/slices';
 import { makePly, parseLine, type Ply } from '../../src/chess/line';
 import { isCheckmate, legalMoves } from '../../src/chess/rules';
+import { seededRandom } from '../fakes/seeded';
 
 /** A move that leaves a puzzle's solution. */
 export interface Deviation {
@@ -18,8 +17,8 @@ export interface Deviation {
 type Pick = <Item>(items: readonly Item[]) => Item;
 
 export function seededPick(seed: number): Pick {
-  const random = xoroshiro128plus(seed);
-  return (items) => items[uniformInt(random, 0, items.length - 1)];
+  const random = seededRandom(seed);
+  return (items) => items[Math.floor(random() * items.length)];
 }
 
 export function puzzlesWhere(isWanted: (puzzle: Puzzle) => boolean): Puzzle[] {

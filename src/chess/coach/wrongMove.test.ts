@@ -11,7 +11,7 @@ import { searchWrongMove } from './wrongMove';
 
 /** chess.js is slow, so it judges only the first few of each kind. */
 const JUDGED_PER_KIND = 25;
-const refutations = refutationsOf(120, 1);
+const refutations = refutationsOf(120, 6);
 
 const isCheck = (move) => /[+#]/.test(move.san);
 
