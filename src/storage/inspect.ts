@@ -5,7 +5,7 @@ import { compareProfiles, MAX_PROFILES, type Profile } from '../training/profile
 import { recordOf } from '../training/recordOf';
 import { type Appearance, DEFAULT_APPEARANCE } from '../training/settings';
 import { isAbsent, readDetails, soundCopies } from './details';
-import { deviceWrite, readAppearance } from './device';
+import { deviceWrite, readAppearance } from './deviceRecord';
 import { DEVICE_KEY, keysByOwner, nameIn, ownerOf } from './keys';
 import type { Contents, Write } from './keyValueStorage';
 import { countIn, readLedgers, recountWrites } from './ledger';

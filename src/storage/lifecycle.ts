@@ -3,7 +3,7 @@ import type { SavedPlayer } from '../training/player';
 import { recordOf } from '../training/recordOf';
 import { DEFAULT_APPEARANCE } from '../training/settings';
 import { ABSENT, detailsWrites, recordKey, spareKey } from './details';
-import { deviceWrite } from './device';
+import { deviceWrite } from './deviceRecord';
 import { DEVICE_KEY, ownerOf, ownKeys } from './keys';
 import { type WritableStorage, type Write, writeInOrder } from './keyValueStorage';
 import { ledgerKeys, ledgerWrites } from './ledger';

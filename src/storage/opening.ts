@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import { isNewerFormat } from './device';
+import { isNewerFormat } from './deviceRecord';
 import { inspect, type SavedData } from './inspect';
 import { REPORT_KEY } from './keys';
 import { afterWrites, type Contents, type Write } from './keyValueStorage';

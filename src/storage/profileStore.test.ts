@@ -4,7 +4,7 @@ import { MemoryStorage } from '../../test/fakes/memoryStorage';
 import { keyEnding, launch, relaunch, repaired } from '../../test/storage/launch';
 import { PART_NAMES, PARTS } from '../training/parts';
 import { DEFAULT_SETTINGS } from '../training/settings';
-import { FORMAT } from './device';
+import { FORMAT } from './deviceRecord';
 import { DEVICE_KEY, nameIn, ownerOf, profileKey } from './keys';
 
 const catalogue = fakeCatalogue(30);

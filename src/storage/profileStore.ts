@@ -4,7 +4,7 @@ import type { SavedPlayer } from '../training/player';
 import type { Profile } from '../training/profile';
 import type { Appearance } from '../training/settings';
 import { detailsWrites } from './details';
-import { deviceWrite } from './device';
+import { deviceWrite } from './deviceRecord';
 import type { SavedData } from './inspect';
 import { withIosSafeguards } from './iosSafeguards';
 import { DEVICE_KEY, ownerOf, REPORT_KEY } from './keys';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { FORMAT } from '../../src/storage/device';
+import { FORMAT } from '../../src/storage/deviceRecord';
 import { RESERVE_KEY } from '../../src/storage/keys';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
 import { PRACTICE } from '../fakes/fakePlayer';

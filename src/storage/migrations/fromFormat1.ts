@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { PARTS } from '../../training/parts';
 import { isAbsent, soundCopies } from '../details';
-import { deviceWrite, readAppearance } from '../device';
+import { deviceWrite, readAppearance } from '../deviceRecord';
 import { keysByOwner, MAX_PAGES, pageKey, pageNumbers, profileKey } from '../keys';
 import type { Contents, Write } from '../keyValueStorage';
 import { countIn, ledgerKeys, ledgerWrites } from '../ledger';
