@@ -40,5 +40,5 @@ export async function expectTrueRating(app: Driver) {
   expect(decided.size).toBeGreaterThan(0);
   expect(attempts.filter(({ ratingDelta }, index) => ratingDelta !== owed[index])).toEqual([]);
   for (const shown of await app.get(/^(home|progress|solve)-rating$/).allTextContents())
-    expect(shown).toContain((tenths / 10).toFixed(1));
+    expect(shown.replace(',', '.')).toContain((tenths / 10).toFixed(1));
 }
