@@ -8,3 +8,7 @@ export function deal<Card>(piles: readonly Card[][], size: number, random: () =>
   }
   return dealt;
 }
+
+export function inNewOrder<Card>(cards: readonly Card[], random: () => number): Card[] {
+  return deal([[...cards]], cards.length, random);
+}

@@ -1,13 +1,11 @@
 import type { Puzzle } from '../catalogue/puzzle';
-import { deal } from './deal';
+import { inNewOrder } from './deal';
 import type { Player } from './player';
 import type { RunRequest } from './runPlan';
-import { awaitedIn, isFinished, type Run, type Runs, runsOf } from './runs';
+import { isFinished, openRunOf, type Run, type Runs, runsOf } from './runs';
 import { finishedTests, type Test } from './tests';
 
-/** Each round has an order of its own, so that the player learns the positions and not their sequence. */
-const inNewOrder = (ids: readonly string[], random: () => number): string[] =>
-  deal([[...ids]], ids.length, random);
+// Each round has an order of its own, so that the player learns the positions and not their sequence.
 
 const firstRoundOf = ({ plan }: Test): string => plan.repeats ?? plan.id;
 
@@ -38,7 +36,6 @@ export function savedRounds(runs: Runs): Run[] {
   return runsOf(runs, 'saved').filter(isFinished).reverse();
 }
 
-/** Only the newest can be open. */
 export function openSavedRound(runs: Runs): Run | undefined {
-  return runsOf(runs, 'saved').slice(0, 1).find(awaitedIn);
+  return openRunOf(runs, 'saved');
 }

@@ -35,6 +35,11 @@ export function runsOf<Kind extends RunKind>(runs: Runs, kind: Kind): Run<Kind>[
   return runs.filter((run): run is Run<Kind> => run.plan.kind === kind);
 }
 
+/** Only the newest of a kind can be open. */
+export function openRunOf<Kind extends RunKind>(runs: Runs, kind: Kind): Run<Kind> | undefined {
+  return runsOf(runs, kind).slice(0, 1).find(awaitedIn);
+}
+
 export function findRun(runs: Runs, runId: string | undefined): Run | undefined {
   return runId === undefined ? undefined : runs.find((run) => run.plan.id === runId);
 }

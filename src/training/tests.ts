@@ -1,10 +1,9 @@
-import { awaitedIn, isFinished, type Run, type Runs, runsOf } from './runs';
+import { isFinished, openRunOf, type Run, type Runs, runsOf } from './runs';
 
 export type Test = Run<'test'>;
 
-/** Only the newest test can be open. */
 export function openTest(runs: Runs): Test | undefined {
-  return runsOf(runs, 'test').slice(0, 1).find(awaitedIn);
+  return openRunOf(runs, 'test');
 }
 
 /** Newest first. */

@@ -2,7 +2,8 @@ import type { Ply } from '../line';
 import { toOf } from '../move';
 import { Role, roleOf } from '../piece';
 import { capturedBy, isCheckmate } from '../rules';
-import { isKingMove, threatensMate } from './threat';
+import { isKingMove } from '../ideas/plies';
+import { threatensMate } from './threat';
 
 /** What a wrong move overlooked. */
 export type Oversight =

@@ -1,3 +1,4 @@
+import { isKingMove } from '../ideas/plies';
 import { squaresBetween } from '../geometry';
 import { matesInOne } from '../ideas/lookahead';
 import { makePly, type Ply } from '../line';
@@ -17,10 +18,6 @@ export type Parry =
   | { readonly how: 'pins' | 'cutsOff'; readonly role: Role }
   | { readonly how: 'guards' | 'makesRoom'; readonly square: Square }
   | { readonly how: 'kingLeaves' | 'preparesBlock' | 'checksFirst' | 'other' };
-
-export function isKingMove({ before, move }: Ply): boolean {
-  return fromOf(move) === before.kingOf(before.turn);
-}
 
 /** Whether a quiet move is seen to threaten mate by checks in the moves left. False proves nothing. */
 export function threatensMate({ after }: Ply, movesLeft: number): boolean {

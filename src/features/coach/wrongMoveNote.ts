@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Mark } from '../../board/types';
-import { isKingMove, type Parry } from '../../chess/coach/threat';
+import { isKingMove } from '../../chess/ideas/plies';
+import { type Parry } from '../../chess/coach/threat';
 import type { Refutation } from '../../chess/coach/wrongMove';
 import type { Ply } from '../../chess/line';
 import { promotionOf, toOf } from '../../chess/move';

@@ -1,6 +1,6 @@
 import { type Puzzle, themesAt } from '../../catalogue/puzzle';
 import type { Day } from '../../training/days';
-import { deal } from '../../training/deal';
+import { deal, inNewOrder } from '../../training/deal';
 import { nearest, nearestFew, withStatus } from '../../training/nearest';
 import type { Player } from '../../training/player';
 import { countsOf, dueReviews } from '../../training/progress';
@@ -66,7 +66,7 @@ export function drawPuzzles(player: Player, day: Day, random: () => number): Puz
     if (room() === 0) break;
     const near = nearestFew(progress, left(wanted), CHOICE * todaySize);
     const piles = themesAt(level).map((theme) => near.filter((puzzle) => puzzle.theme === theme));
-    drawn.push(...deal([deal(piles, room(), random)], room(), random));
+    drawn.push(...inNewOrder(deal(piles, room(), random), random));
   }
   return last ? [...drawn, last] : drawn;
 }
