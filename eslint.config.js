@@ -90,7 +90,11 @@ module.exports = [
   },
   {
     files: ['src/features/*/feature.ts'],
-    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\./screens/\\w+$'] }] },
+    // A screen is required when it is first opened, and `typeof import` gives it its type back.
+    rules: {
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\./screens/\\w+$'] }],
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+    },
   },
   ...LAYERS.map((layer) => ({
     files: [`src/${layer}/**`],

@@ -15,9 +15,10 @@ declare module '../../navigation/routes' {
 export const browse: Feature = {
   locales: browseLocales,
   screens: {
-    Level: () => require('./screens/LevelScreen').LevelScreen,
-    Themes: () => require('./screens/ThemesScreen').ThemesScreen,
-    PuzzleMap: () => require('./screens/PuzzleMapScreen').PuzzleMapScreen,
+    Level: () => (require('./screens/LevelScreen') as typeof import('./screens/LevelScreen')).LevelScreen,
+    Themes: () => (require('./screens/ThemesScreen') as typeof import('./screens/ThemesScreen')).ThemesScreen,
+    PuzzleMap: () =>
+      (require('./screens/PuzzleMapScreen') as typeof import('./screens/PuzzleMapScreen')).PuzzleMapScreen,
   },
   homeRows: [levelOffer],
   homeCard: ThemesCard,

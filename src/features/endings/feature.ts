@@ -10,5 +10,7 @@ declare module '../../navigation/routes' {
 
 export const endings: Feature = {
   locales: endingsLocales,
-  boardScreens: { Ending: () => require('./screens/EndingScreen').EndingScreen },
+  boardScreens: {
+    Ending: () => (require('./screens/EndingScreen') as typeof import('./screens/EndingScreen')).EndingScreen,
+  },
 };

@@ -24,12 +24,13 @@ declare module '../../navigation/routes' {
 export const learn: Feature = {
   locales: learnLocales,
   screens: {
-    Learn: () => require('./screens/LearnScreen').LearnScreen,
-    FirstSteps: () => require('./screens/FirstStepsScreen').FirstStepsScreen,
+    Learn: () => (require('./screens/LearnScreen') as typeof import('./screens/LearnScreen')).LearnScreen,
+    FirstSteps: () =>
+      (require('./screens/FirstStepsScreen') as typeof import('./screens/FirstStepsScreen')).FirstStepsScreen,
   },
   boardScreens: {
-    Lesson: () => require('./screens/LessonScreen').LessonScreen,
-    Tour: () => require('./screens/TourScreen').TourScreen,
+    Lesson: () => (require('./screens/LessonScreen') as typeof import('./screens/LessonScreen')).LessonScreen,
+    Tour: () => (require('./screens/TourScreen') as typeof import('./screens/TourScreen')).TourScreen,
   },
   homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, isWayIn: true, Row: WayInRow }],
   homeCard: LearnCard,

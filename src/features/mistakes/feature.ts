@@ -10,6 +10,9 @@ declare module '../../navigation/routes' {
 
 export const mistakes: Feature = {
   locales: mistakesLocales,
-  screens: { Mistakes: () => require('./screens/MistakesScreen').MistakesScreen },
+  screens: {
+    Mistakes: () =>
+      (require('./screens/MistakesScreen') as typeof import('./screens/MistakesScreen')).MistakesScreen,
+  },
   homeCard: MistakesCard,
 };

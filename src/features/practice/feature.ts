@@ -12,6 +12,13 @@ declare module '../../navigation/routes' {
 
 export const practice: Feature = {
   locales: practiceLocales,
-  boardScreens: { Practice: () => require('./screens/PracticeScreen').PracticeScreen },
-  screens: { PracticeSummary: () => require('./screens/PracticeSummaryScreen').PracticeSummaryScreen },
+  boardScreens: {
+    Practice: () =>
+      (require('./screens/PracticeScreen') as typeof import('./screens/PracticeScreen')).PracticeScreen,
+  },
+  screens: {
+    PracticeSummary: () =>
+      (require('./screens/PracticeSummaryScreen') as typeof import('./screens/PracticeSummaryScreen'))
+        .PracticeSummaryScreen,
+  },
 };

@@ -11,7 +11,10 @@ declare module '../../navigation/routes' {
 export const profiles: Feature = {
   locales: profilesLocales,
   screens: {
-    Profiles: () => require('./screens/ProfilesScreen').ProfilesScreen,
-    ProfileEditor: () => require('./screens/ProfileEditorScreen').ProfileEditorScreen,
+    Profiles: () =>
+      (require('./screens/ProfilesScreen') as typeof import('./screens/ProfilesScreen')).ProfilesScreen,
+    ProfileEditor: () =>
+      (require('./screens/ProfileEditorScreen') as typeof import('./screens/ProfileEditorScreen'))
+        .ProfileEditorScreen,
   },
 };

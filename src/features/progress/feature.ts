@@ -13,8 +13,10 @@ declare module '../../navigation/routes' {
 export const progress: Feature = {
   locales: progressLocales,
   screens: {
-    Progress: () => require('./screens/ProgressScreen').ProgressScreen,
-    Overlooked: () => require('./screens/OverlookedScreen').OverlookedScreen,
+    Progress: () =>
+      (require('./screens/ProgressScreen') as typeof import('./screens/ProgressScreen')).ProgressScreen,
+    Overlooked: () =>
+      (require('./screens/OverlookedScreen') as typeof import('./screens/OverlookedScreen')).OverlookedScreen,
   },
   homeCard: ProgressCard,
 };

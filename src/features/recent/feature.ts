@@ -9,5 +9,7 @@ declare module '../../navigation/routes' {
 
 export const recent: Feature = {
   locales: recentLocales,
-  screens: { Recent: () => require('./screens/RecentScreen').RecentScreen },
+  screens: {
+    Recent: () => (require('./screens/RecentScreen') as typeof import('./screens/RecentScreen')).RecentScreen,
+  },
 };

@@ -11,5 +11,8 @@ declare module '../../navigation/routes' {
 
 export const results: Feature = {
   locales: resultsLocales,
-  boardScreens: { SecondLook: () => require('./screens/SecondLookScreen').SecondLookScreen },
+  boardScreens: {
+    SecondLook: () =>
+      (require('./screens/SecondLookScreen') as typeof import('./screens/SecondLookScreen')).SecondLookScreen,
+  },
 };

@@ -12,8 +12,13 @@ declare module '../../navigation/routes' {
 export const saved: Feature = {
   locales: savedLocales,
   screens: {
-    Saved: () => require('./screens/SavedScreen').SavedScreen,
-    SavedSummary: () => require('./screens/SavedSummaryScreen').SavedSummaryScreen,
+    Saved: () => (require('./screens/SavedScreen') as typeof import('./screens/SavedScreen')).SavedScreen,
+    SavedSummary: () =>
+      (require('./screens/SavedSummaryScreen') as typeof import('./screens/SavedSummaryScreen'))
+        .SavedSummaryScreen,
   },
-  boardScreens: { SavedRound: () => require('./screens/SavedRoundScreen').SavedRoundScreen },
+  boardScreens: {
+    SavedRound: () =>
+      (require('./screens/SavedRoundScreen') as typeof import('./screens/SavedRoundScreen')).SavedRoundScreen,
+  },
 };

@@ -12,8 +12,11 @@ declare module '../../navigation/routes' {
 export const settings: Feature = {
   locales: settingsLocales,
   screens: {
-    Settings: () => require('./screens/PreferencesScreen').PreferencesScreen,
-    About: () => require('./screens/AboutScreen').AboutScreen,
-    Licences: () => require('./screens/LicencesScreen').LicencesScreen,
+    Settings: () =>
+      (require('./screens/PreferencesScreen') as typeof import('./screens/PreferencesScreen'))
+        .PreferencesScreen,
+    About: () => (require('./screens/AboutScreen') as typeof import('./screens/AboutScreen')).AboutScreen,
+    Licences: () =>
+      (require('./screens/LicencesScreen') as typeof import('./screens/LicencesScreen')).LicencesScreen,
   },
 };

@@ -14,9 +14,15 @@ declare module '../../navigation/routes' {
 export const sprint: Feature = {
   locales: sprintLocales,
   screens: {
-    SprintStart: () => require('./screens/SprintStartScreen').SprintStartScreen,
-    SprintSummary: () => require('./screens/SprintSummaryScreen').SprintSummaryScreen,
+    SprintStart: () =>
+      (require('./screens/SprintStartScreen') as typeof import('./screens/SprintStartScreen'))
+        .SprintStartScreen,
+    SprintSummary: () =>
+      (require('./screens/SprintSummaryScreen') as typeof import('./screens/SprintSummaryScreen'))
+        .SprintSummaryScreen,
   },
-  boardScreens: { Sprint: () => require('./screens/SprintScreen').SprintScreen },
+  boardScreens: {
+    Sprint: () => (require('./screens/SprintScreen') as typeof import('./screens/SprintScreen')).SprintScreen,
+  },
   homeCard: SprintCard,
 };

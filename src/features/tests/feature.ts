@@ -17,11 +17,20 @@ declare module '../../navigation/routes' {
 export const tests: Feature = {
   locales: testsLocales,
   screens: {
-    TestBuilder: () => require('./screens/TestBuilderScreen').TestBuilderScreen,
-    TestSummary: () => require('./screens/TestSummaryScreen').TestSummaryScreen,
-    TestHistory: () => require('./screens/TestHistoryScreen').TestHistoryScreen,
+    TestBuilder: () =>
+      (require('./screens/TestBuilderScreen') as typeof import('./screens/TestBuilderScreen'))
+        .TestBuilderScreen,
+    TestSummary: () =>
+      (require('./screens/TestSummaryScreen') as typeof import('./screens/TestSummaryScreen'))
+        .TestSummaryScreen,
+    TestHistory: () =>
+      (require('./screens/TestHistoryScreen') as typeof import('./screens/TestHistoryScreen'))
+        .TestHistoryScreen,
   },
-  boardScreens: { TestRunner: () => require('./screens/TestRunnerScreen').TestRunnerScreen },
+  boardScreens: {
+    TestRunner: () =>
+      (require('./screens/TestRunnerScreen') as typeof import('./screens/TestRunnerScreen')).TestRunnerScreen,
+  },
   homeRows: [{ applies: ({ player }) => openTest(player.runs) !== undefined, Row: ResumeTestRow }],
   homeCard: TestsCard,
 };

@@ -12,8 +12,14 @@ declare module '../../navigation/routes' {
 
 export const today: Feature = {
   locales: todayLocales,
-  screens: { TodaySummary: () => require('./screens/TodaySummaryScreen').TodaySummaryScreen },
-  boardScreens: { Today: () => require('./screens/TodayScreen').TodayScreen },
+  screens: {
+    TodaySummary: () =>
+      (require('./screens/TodaySummaryScreen') as typeof import('./screens/TodaySummaryScreen'))
+        .TodaySummaryScreen,
+  },
+  boardScreens: {
+    Today: () => (require('./screens/TodayScreen') as typeof import('./screens/TodayScreen')).TodayScreen,
+  },
   homePanel: TodayPanel,
   homeRows: [reviewRow],
 };
