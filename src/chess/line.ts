@@ -28,3 +28,8 @@ export function parseLine(fen: string, moves: readonly string[]): Ply[] {
 export function solverTurns<Turn>(line: readonly Turn[]): Turn[] {
   return line.filter((_, index) => index % 2 === 1);
 }
+
+/** The number of the attacker's moves in a line that starts with one and ends in mate. */
+export function movesIn(line: readonly Ply[]): number {
+  return (line.length + 1) / 2;
+}

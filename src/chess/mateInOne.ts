@@ -3,6 +3,7 @@ import { type Move, MoveFlag } from './move';
 import * as moveGeneration from './moveGeneration';
 import { type Piece, Role } from './piece';
 import type { Position } from './position';
+import { checkingMoves } from './rules';
 import { type Square, SQUARES } from './square';
 
 const { hasMove } = moveGeneration;
@@ -62,6 +63,10 @@ export function checkMates(position: Position, check: Move): boolean {
   const mates = !hasMove(position);
   position.undo();
   return mates;
+}
+
+export function matesInOne(position: Position): Move[] {
+  return checkingMoves(position).filter((check) => checkMates(position, check));
 }
 
 /** Includes every square to which a piece could move with check on an empty board. */

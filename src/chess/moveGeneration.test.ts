@@ -1,4 +1,6 @@
-import { Chess } from 'chess.js';
+import { Chess } from 'chessops/chess';
+import { makeFen, parseFen as parseSetup } from 'chessops/fen';
+import { makeSan, parseSan } from 'chessops/san';
 import * as fc from 'fast-check';
 import { PERFT_POSITIONS } from '../../test/perftPositions';
 import { formatFen, parseFen } from './fen';
@@ -16,26 +18,36 @@ test.each(PERFT_POSITIONS)('perft matches the published counts: $name', ({ fen, 
   expect(legalMoves(position)).toEqual(order);
 });
 
-test('random games agree with chess.js on moves, checks, notation, FEN and the result', () => {
+function sansOf(chess) {
+  return [...chess.allDests()].flatMap(([from, targets]) =>
+    [...targets].flatMap((to) => {
+      const promotes = chess.board.pawn.has(from) && (to < 8 || to >= 56);
+      const promotions = promotes ? ['queen', 'rook', 'bishop', 'knight'] : [undefined];
+      return promotions.map((promotion) => makeSan(chess, { from, to, promotion }));
+    }),
+  );
+}
+
+test('random games agree with chessops on moves, checks, notation, FEN and the result', () => {
   const choices = fc.array(fc.noBias(fc.nat(9999)), { minLength: 160, maxLength: 160 });
   const game = fc.property(fc.constantFrom(...PERFT_POSITIONS), choices, ({ fen }, picks) => {
     const ours = parseFen(fen);
-    const theirs = new Chess(fen);
+    const theirs = Chess.fromSetup(parseSetup(fen).unwrap()).unwrap();
     const named = (moves) => moves.map((move) => formatSan(ours, move)).sort();
     for (const pick of picks) {
       const moves = legalMoves(ours);
-      const expected = theirs.moves().sort();
+      const expected = sansOf(theirs).sort();
       const checks = expected.filter((san) => /[+#]/.test(san));
       expect(named(moves)).toEqual(expected);
       expect(named(checkingMoves(ours))).toEqual(checks);
       expect(named(moves.filter((move) => givesCheck(ours, move)))).toEqual(checks);
       expect([isCheckmate(ours), isStalemate(ours)]).toEqual([theirs.isCheckmate(), theirs.isStalemate()]);
-      expect(formatFen(ours)).toBe(theirs.fen());
-      expect(ours.hashLow).toBe(parseFen(theirs.fen()).hashLow);
+      expect(formatFen(ours)).toBe(makeFen(theirs.toSetup()));
+      expect(ours.hashLow).toBe(parseFen(formatFen(ours)).hashLow);
       if (moves.length === 0) return;
       const move = moves[pick % moves.length];
       expect(parseUci(ours, formatUci(move))).toBe(move);
-      theirs.move(formatSan(ours, move));
+      theirs.play(parseSan(theirs, formatSan(ours, move)));
       ours.play(move);
     }
   });

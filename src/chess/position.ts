@@ -180,6 +180,18 @@ export class Position {
     return next;
   }
 
+  /** With other pieces, or 0 for none, on some squares. The kings must stay; castling and en passant are lost. */
+  withPieces(pieces: Readonly<Record<Square, Piece | undefined>>): Position {
+    const copy = new Position();
+    copy.turn = this.turn;
+    copy.fullmoves = this.fullmoves;
+    for (let square = 0; square < 64; square++) {
+      const piece = pieces[square] ?? this.board[square];
+      if (piece !== 0) copy.place(piece, square);
+    }
+    return copy;
+  }
+
   private assignSlot(slot: number, square: Square): void {
     this.squares[slot] = square;
     this.slots[square] = slot;

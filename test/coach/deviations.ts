@@ -1,6 +1,7 @@
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import type { Sliced } from '../../src/chess/coach/slices';
+import { type Chooser, chooserWith } from '../../src/chess/endings/setUp';
 import { makePly, parseLine, type Ply } from '../../src/chess/line';
 import { isCheckmate, legalMoves } from '../../src/chess/rules';
 import { seededRandom } from '../fakes/seeded';
@@ -14,11 +15,8 @@ export interface Deviation {
   readonly solution: readonly Ply[];
 }
 
-type Pick = <Item>(items: readonly Item[]) => Item;
-
-export function seededPick(seed: number): Pick {
-  const random = seededRandom(seed);
-  return (items) => items[Math.floor(random() * items.length)];
+export function seededPick(seed: number): Chooser {
+  return chooserWith(seededRandom(seed));
 }
 
 export function puzzlesWhere(isWanted: (puzzle: Puzzle) => boolean): Puzzle[] {

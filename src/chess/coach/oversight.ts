@@ -1,8 +1,8 @@
 import type { Ply } from '../line';
 import { toOf } from '../move';
 import { Role, roleOf } from '../piece';
+import { isKingMove } from '../plies';
 import { capturedBy, isCheckmate } from '../rules';
-import { isKingMove } from '../ideas/plies';
 import { threatensMate } from './threat';
 
 /** What a wrong move overlooked. */

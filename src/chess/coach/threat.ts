@@ -1,13 +1,13 @@
-import { isKingMove } from '../ideas/plies';
 import { squaresBetween } from '../geometry';
-import { matesInOne } from '../ideas/lookahead';
 import { makePly, type Ply } from '../line';
+import { matesInOne } from '../mateInOne';
 import { MateSearch } from '../mateSearch';
 import { fromOf, toOf } from '../move';
 import { type Role, roleOf } from '../piece';
+import { pinnerOf } from '../pins';
+import { isKingMove } from '../plies';
 import { attackersOf, capturedBy, legalMoves } from '../rules';
 import type { Square } from '../square';
-import { pinnerOf } from './pins';
 
 /** About 3 ms on an interpreter. A threat that takes longer to see is not what the player had in mind. */
 const THREAT_NODES = 150;

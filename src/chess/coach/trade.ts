@@ -1,4 +1,4 @@
-import { matesInOne } from '../ideas/lookahead';
+import { matesInOne } from '../mateInOne';
 import { type Move, toOf } from '../move';
 import { type Color, makePiece, opposite, Role } from '../piece';
 import type { Position } from '../position';

@@ -1,6 +1,6 @@
 import { decisivePins, disarmed, type Pin } from '../ideas/guards';
 import { fromOf } from '../move';
-import { type Flight, type MateNet, mateNetOf } from '../patterns/mateNet';
+import { type MateNet, mateNetOf } from '../patterns/mateNet';
 import type { Position } from '../position';
 import { legalMoves } from '../rules';
 
@@ -10,17 +10,13 @@ interface MateExplanation extends MateNet {
   readonly needsDoubleCheck: boolean;
 }
 
-function withOneReason(flight: Flight): Flight {
-  return flight.blocker ? { ...flight, coveredBy: [] } : flight;
-}
-
-/** Why a checkmate is one. Each flight has either a blocker or the pieces that cover it, never both. */
+/** Why a checkmate is one. */
 export function explainMate(position: Position): MateExplanation {
   const { king, checkers, flights } = mateNetOf(position);
   return {
     king,
     checkers,
-    flights: flights.map(withOneReason),
+    flights,
     pins: decisivePins(position),
     needsDoubleCheck:
       checkers.length > 1 &&

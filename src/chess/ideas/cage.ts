@@ -1,4 +1,4 @@
-import { type Flight, mateNetOf, pieceOn, type PlacedPiece } from '../patterns/mateNet';
+import { type FlightSquare, mateNetOf, pieceOn, type PlacedPiece } from '../patterns/mateNet';
 import type { Position } from '../position';
 import { fileOf, type Square } from '../square';
 
@@ -27,16 +27,16 @@ export type Fence =
   | { readonly kind: 'protects'; readonly piece: PlacedPiece; readonly ward: PlacedPiece }
   | { readonly kind: 'blocked'; readonly blockers: readonly PlacedPiece[] };
 
-function inReadingOrder(first: Flight, second: Flight): number {
+function inReadingOrder(first: FlightSquare, second: FlightSquare): number {
   return fileOf(first.square) - fileOf(second.square) || first.square - second.square;
 }
 
-function heldBy(piece: PlacedPiece, flights: readonly Flight[]): Flight[] {
+function heldBy(piece: PlacedPiece, flights: readonly FlightSquare[]): FlightSquare[] {
   return flights.filter(({ coveredBy }) => coveredBy.some(({ square }) => square === piece.square));
 }
 
 /** A piece that alone holds some square is needed in any case, so those come first. */
-function mostNeeded(flights: readonly Flight[]): PlacedPiece {
+function mostNeeded(flights: readonly FlightSquare[]): PlacedPiece {
   const heldOnce = flights.filter(({ coveredBy }) => coveredBy.length === 1);
   return (heldOnce.length > 0 ? heldOnce : flights)
     .flatMap(({ coveredBy }) => coveredBy)
@@ -60,7 +60,7 @@ export function cageOf(position: Position): Cage {
   const checkers = net.checkers.map(assign);
   const helpers: Duty[] = [];
   while (open.length > 0) helpers.push(assign(mostNeeded(open)));
-  const blockersOn = (some: readonly Flight[]): PlacedPiece[] =>
+  const blockersOn = (some: readonly FlightSquare[]): PlacedPiece[] =>
     some.filter(({ blocker }) => blocker).map(({ square }) => pieceOn(position, square));
   const crowding = blockersOn(flights.filter(({ coveredBy }) => coveredBy.length === 0));
   return { checkers, helpers, blockers: blockersOn(flights), crowding };

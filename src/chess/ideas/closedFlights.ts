@@ -2,11 +2,11 @@ import { distanceBetween, squaresBetween } from '../geometry';
 import { fromOf, toOf } from '../move';
 import { mateNetOf, pieceOn, type PlacedPiece } from '../patterns/mateNet';
 import { Role } from '../piece';
+import { isKingMove } from '../plies';
 import type { Square } from '../square';
 import { movesFrom } from './guards';
 import type { Idea } from './idea';
-import { altered, isUntouched, matesBut, type Plan, spoils } from './plan';
-import { isKingMove } from './plies';
+import { isUntouched, matesBut, type Plan, spoils } from './plan';
 
 /** Whether the goal, played instead of the move, would fail to the king's steps to just these squares. */
 function areOnlyWaysOut(plan: Plan, squares: readonly Square[]): boolean {
@@ -36,7 +36,7 @@ export function selfBlock(plan: Plan): Idea | undefined {
     !ply.before.attacks(fromOf(ply.move), blocker.square);
   if (!flight?.coveredBy.every(isForcing)) return undefined;
   const lifted = [blocker, ...flight.coveredBy].map(({ square }) => [square, 0]);
-  const position = altered(after, Object.fromEntries(lifted));
+  const position = after.withPieces(Object.fromEntries(lifted));
   const escape = movesFrom(position, king).find((move) => toOf(move) === blocker.square);
   if (escape === undefined || !spoils(plan, position, escape)) return undefined;
   return { ...aim, kind: 'selfBlock', blocker, wouldMate: areOnlyWaysOut(plan, [blocker.square]) };

@@ -1,7 +1,7 @@
-import { pinnerOf } from '../coach/pins';
 import { fromOf, type Move, MoveFlag, toOf } from '../move';
 import { pieceOn, type PlacedPiece } from '../patterns/mateNet';
 import { colorOf, makePiece, Role, roleOf } from '../piece';
+import { pinnerOf } from '../pins';
 import type { Position } from '../position';
 import { capturedBy, legalMoves, squaresOf } from '../rules';
 import type { Square } from '../square';

@@ -1,13 +1,13 @@
-import type { Ply } from '../line';
+import { movesIn, type Ply } from '../line';
 import { toOf } from '../move';
+import { givesUpMaterial, isTakenBy } from '../plies';
 import { fenceOf } from './cage';
 import { newHold, selfBlock } from './closedFlights';
 import type { Aim, Idea, Pressure } from './idea';
-import { Lookahead, movesIn } from './lookahead';
+import { Lookahead } from './lookahead';
 import { capturedGuard, cutOffGuard, deflectedGuard, deflectedKing, pinnedGuard } from './lostGuards';
 import { clearance, openedLine } from './openedLines';
 import { type Plan, plansOf } from './plan';
-import { givesUpMaterial, isTakenBy } from './plies';
 import {
   approach,
   attraction,

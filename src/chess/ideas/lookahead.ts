@@ -1,23 +1,13 @@
-import { makePly, type Ply } from '../line';
-import { checkMates } from '../mateInOne';
+import { makePly, movesIn, type Ply } from '../line';
+import { matesInOne } from '../mateInOne';
 import { MateSearch } from '../mateSearch';
-import type { Move } from '../move';
 import type { Position } from '../position';
-import { checkingMoves, legalMoves } from '../rules';
+import { legalMoves } from '../rules';
 import type { Variation } from './idea';
 
 /** Positions for one note, and for one question within it. Counting them keeps every device's notes the same. */
 const NODES = { note: 450, question: 300 };
 const TABLE_BITS = 8;
-
-/** The number of the attacker's moves in a line that starts with one and ends in mate. */
-export function movesIn(line: readonly Ply[]): number {
-  return (line.length + 1) / 2;
-}
-
-export function matesInOne(position: Position): Move[] {
-  return checkingMoves(position).filter((check) => checkMates(position, check));
-}
 
 function lineOfLength(search: MateSearch, position: Position, length: number): Ply[] {
   const attack = makePly(position, search.matingMoves(position, length, 1)[0]);
@@ -35,13 +25,13 @@ export class Lookahead {
   private nodesLeft = NODES.note;
   private readonly searches: { checks?: MateSearch; all?: MateSearch } = {};
 
-  /** Whether the side to move mates within `moves`, by checks alone or by any moves. */
-  canMate(position: Position, moves: number, by: 'checks' | 'all'): boolean | undefined {
+  /** Whether the side to move mates within `moves`, giving check with each. */
+  matesByChecks(position: Position, moves: number): boolean | undefined {
     if (moves <= 1) return moves === 1 && matesInOne(position).length > 0;
-    return this.ask(position, by, (search) => search.canMate(position, moves));
+    return this.ask(position, 'checks', (search) => search.canMate(position, moves));
   }
 
-  /** The shortest such mate, against the longest defence. Empty if there is none. */
+  /** The shortest mate within `moves`, against the longest defence. Empty if there is none. */
   matingLine(position: Position, moves: number, by: 'checks' | 'all'): Ply[] | undefined {
     const [mate] = matesInOne(position);
     if (mate !== undefined) return [makePly(position, mate)];

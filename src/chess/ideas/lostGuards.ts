@@ -1,15 +1,15 @@
-import { pinnerOf } from '../coach/pins';
 import { distanceBetween, squaresBetween } from '../geometry';
 import { fromOf, type Move, toOf } from '../move';
 import { pieceOn } from '../patterns/mateNet';
 import { type Piece, Role, roleOf } from '../piece';
+import { pinnerOf } from '../pins';
+import { isKingMove } from '../plies';
 import type { Position } from '../position';
 import { capturedBy, legalMoves, squaresOf } from '../rules';
 import type { Square } from '../square';
 import { decisivePins, type Guard, guardPlaying, movesFrom } from './guards';
 import type { Idea } from './idea';
-import { altered, isUntouched, matesBut, type Plan, spoils } from './plan';
-import { isKingMove } from './plies';
+import { isUntouched, matesBut, type Plan, spoils } from './plan';
 
 /** One more block among many is no reason for a move, unless it stops the mate itself. */
 function isWorthNaming({ aim }: Plan, { answer }: Guard): boolean {
@@ -33,7 +33,7 @@ function guardAtHome(plan: Plan, home: Square, others: Record<Square, Piece> = {
   const { move, after } = plan.aim.goal;
   const isInTheWay = home === toOf(move) || squaresBetween(fromOf(move), toOf(move)).includes(home);
   if (isInTheWay || roleOf(after.board[home]) === Role.King) return undefined;
-  const position = altered(after, { ...others, [home]: plan.ply.before.board[home] });
+  const position = after.withPieces({ ...others, [home]: plan.ply.before.board[home] });
   return savingGuard(plan, position, movesFrom(position, home));
 }
 
@@ -97,7 +97,7 @@ export function cutOffGuard(plan: Plan): Idea | undefined {
     const square = toOf(move);
     if (ply.before.board[square] !== 0 || !isUntouched(square, sequel)) continue;
     if (roleOf(aim.goal.after.board[square]) === Role.King) continue;
-    const position = altered(aim.goal.after, { [square]: 0 });
+    const position = aim.goal.after.withPieces({ [square]: 0 });
     const crossing = legalMoves(position).filter(
       (answer) =>
         squaresBetween(fromOf(answer), toOf(answer)).includes(square) &&

@@ -5,7 +5,7 @@ import { mateNetOf, pieceOn } from '../patterns/mateNet';
 import { Role } from '../piece';
 import type { Square } from '../square';
 import type { Idea, Path } from './idea';
-import { altered, isUntouched, matesBut, type Plan } from './plan';
+import { isUntouched, matesBut, type Plan } from './plan';
 
 function travelOf({ before, move }: Ply): Path {
   return { user: pieceOn(before, fromOf(move)), to: toOf(move) };
@@ -27,7 +27,7 @@ function pathThrough(square: Square, paths: readonly Path[]): Path | undefined {
 }
 
 function matesWithout(plan: Plan, obstacle: Square): boolean {
-  return plan.aim.length === 1 && matesBut(plan, altered(plan.ply.before, { [obstacle]: 0 }), () => false);
+  return plan.aim.length === 1 && matesBut(plan, plan.ply.before.withPieces({ [obstacle]: 0 }), () => false);
 }
 
 /** The solver's piece leaves a square or a line that another of them needs. */

@@ -1,11 +1,10 @@
-import type { Ply } from '../line';
+import { movesIn, type Ply } from '../line';
 import { fromOf, type Move, promotionOf, toOf } from '../move';
-import type { Piece } from '../piece';
-import { Position } from '../position';
+import type { Position } from '../position';
 import { capturedBy, checkingMoves, legalMoves } from '../rules';
-import { type Square, SQUARES } from '../square';
+import type { Square } from '../square';
 import type { Aim } from './idea';
-import { type Lookahead, movesIn } from './lookahead';
+import type { Lookahead } from './lookahead';
 
 /** A move, and a later check that it may be preparing. */
 export interface Plan {
@@ -39,20 +38,9 @@ export function isUntouched(square: Square, plies: readonly (Ply | undefined)[])
   return plies.every((ply) => !ply || (fromOf(ply.move) !== square && toOf(ply.move) !== square));
 }
 
-/** The position with other pieces, or 0 for none, on some squares. The kings must stay. */
-export function altered(position: Position, pieces: Readonly<Record<Square, Piece | undefined>>): Position {
-  const copy = new Position();
-  copy.turn = position.turn;
-  for (const square of SQUARES) {
-    const piece = pieces[square] ?? position.board[square];
-    if (piece !== 0) copy.place(piece, square);
-  }
-  return copy;
-}
-
 /** Whether an answer to the goal, which only an altered position allows, would have spoilt the attack. */
 export function spoils({ aim, lookahead }: Plan, position: Position, answer: Move): boolean {
-  return lookahead.canMate(position.after(answer), aim.length - 1, 'checks') !== true;
+  return lookahead.matesByChecks(position.after(answer), aim.length - 1) !== true;
 }
 
 /** Whether the goal is mate, and played in `position` would be a check with no answers but those excused. */

@@ -1,15 +1,15 @@
 import { distanceBetween, squaresBetween } from '../geometry';
-import { makePly, type Ply } from '../line';
+import { makePly, movesIn, type Ply } from '../line';
 import { fromOf, type Move, toOf } from '../move';
 import { ROLE_POINTS, roleOf } from '../piece';
+import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../plies';
 import { checkingMoves, legalMoves } from '../rules';
 import type { Square } from '../square';
 import { fenceOf } from './cage';
 import { decisivePins, exitsOf, movesFrom } from './guards';
 import type { Idea, Pressure } from './idea';
-import { type Lookahead, movesIn } from './lookahead';
+import type { Lookahead } from './lookahead';
 import { isUntouched, type Plan } from './plan';
-import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from './plies';
 
 /** A check and its reply. */
 interface Round {

@@ -1,4 +1,4 @@
-import { makePly, type Ply } from '../line';
+import { makePly, movesIn, type Ply } from '../line';
 import { checkMates } from '../mateInOne';
 import { fromOf, type Move, promotionOf, toOf } from '../move';
 import { Role } from '../piece';
@@ -6,7 +6,7 @@ import { capturedBy, checkingMoves, legalMoves } from '../rules';
 import { cageOf, type Fence, fenceOf } from './cage';
 import type { Idea, Variation } from './idea';
 import { bestIdea, CONCESSIONS } from './ideaOf';
-import { Lookahead, movesIn } from './lookahead';
+import { Lookahead } from './lookahead';
 import { plansOf } from './plan';
 import { threatOf } from './threat';
 

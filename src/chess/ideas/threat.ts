@@ -1,5 +1,6 @@
-import { makePly, type Ply } from '../line';
-import { type Lookahead, matesInOne, movesIn } from './lookahead';
+import { makePly, movesIn, type Ply } from '../line';
+import { matesInOne } from '../mateInOne';
+import type { Lookahead } from './lookahead';
 
 /**
  * What a move without check threatens: the mate that would follow a pass, in no more moves than `rest`, the

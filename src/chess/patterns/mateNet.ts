@@ -10,7 +10,7 @@ export interface PlacedPiece {
 }
 
 /** A square next to the king. */
-export interface Flight {
+export interface FlightSquare {
   readonly square: Square;
   /** The king's own piece that stands there. */
   readonly blocker: Role | undefined;
@@ -22,7 +22,7 @@ export interface Flight {
 export interface MateNet {
   readonly king: Square;
   readonly checkers: readonly PlacedPiece[];
-  readonly flights: readonly Flight[];
+  readonly flights: readonly FlightSquare[];
 }
 
 export function pieceOn(position: Position, square: Square): PlacedPiece {

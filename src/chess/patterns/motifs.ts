@@ -2,32 +2,14 @@ import { distanceBetween } from '../geometry';
 import { decisivePins } from '../ideas/guards';
 import type { Idea } from '../ideas/idea';
 import { ideaOf } from '../ideas/ideaOf';
-import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../ideas/plies';
 import { type Ply, solverTurns } from '../line';
 import { fromOf, promotionOf } from '../move';
 import { Role } from '../piece';
+import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../plies';
 import { capturedBy, isCheckmate } from '../rules';
+import { type Motif, MOTIFS } from './tags';
 
-/** Keys follow Lichess's wherever Lichess has one. */
-export const MOTIFS = [
-  'sacrifice',
-  'quietMove',
-  'discoveredCheck',
-  'doubleCheck',
-  'promotion',
-  'deflection',
-  'attraction',
-  'clearance',
-  'interference',
-  'capturingDefender',
-  'selfBlock',
-  'pin',
-  'xRayAttack',
-  'zugzwang',
-  'kingHunt',
-] as const;
-
-export type Motif = (typeof MOTIFS)[number];
+export { MOTIFS };
 
 /** In king moves, from where the king stands to where it is mated. */
 const HUNT_DISTANCE = 3;

@@ -1,6 +1,5 @@
-import { type Motif, MOTIFS } from './motifs';
+// The keys are Lichess's wherever it has one. A launch reads them, so this file imports no chess code.
 
-/** Names follow Lichess's keys wherever Lichess has one. */
 export const NAMED_MATES = [
   'backRankMate',
   'smotheredMate',
@@ -29,7 +28,26 @@ export const NAMED_MATES = [
   'blackburneMate',
 ] as const;
 
+export const MOTIFS = [
+  'sacrifice',
+  'quietMove',
+  'discoveredCheck',
+  'doubleCheck',
+  'promotion',
+  'deflection',
+  'attraction',
+  'clearance',
+  'interference',
+  'capturingDefender',
+  'selfBlock',
+  'pin',
+  'xRayAttack',
+  'zugzwang',
+  'kingHunt',
+] as const;
+
 export const TAGS = [...NAMED_MATES, ...MOTIFS] as const;
 
 export type NamedMate = (typeof NAMED_MATES)[number];
+export type Motif = (typeof MOTIFS)[number];
 export type Tag = NamedMate | Motif;

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Mark } from '../../board/types';
-import { isKingMove } from '../../chess/ideas/plies';
-import { type Parry } from '../../chess/coach/threat';
+import type { Parry } from '../../chess/coach/threat';
 import type { Refutation } from '../../chess/coach/wrongMove';
 import type { Ply } from '../../chess/line';
 import { promotionOf, toOf } from '../../chess/move';
 import { COLOR_NAMES, Role, ROLE_NAMES, roleOf } from '../../chess/piece';
+import { isKingMove } from '../../chess/plies';
 import { capturedBy, isCheckmate } from '../../chess/rules';
 import { squareName } from '../../chess/square';
 import { pieceWords } from './naming';

@@ -1,6 +1,6 @@
 import { Role } from '../../piece';
 import { fileOf, rankOf } from '../../square';
-import type { Flight, PlacedPiece } from '../mateNet';
+import type { FlightSquare, PlacedPiece } from '../mateNet';
 import { gap, isCorner, isDiagonalAt, isStraightAt } from './axes';
 import { checkedEdge, isBlocked, isHeavy, isOnHomeRank, type Mate, withRole } from './mate';
 
@@ -22,7 +22,7 @@ export function anderssenMate(mate: Mate): boolean {
 
 export function anastasiaMate(mate: Mate): boolean {
   const { king, flights, keepers } = mate;
-  const isLevel = ({ square }: Flight | PlacedPiece): boolean => rankOf(square) === rankOf(king);
+  const isLevel = ({ square }: FlightSquare | PlacedPiece): boolean => rankOf(square) === rankOf(king);
   return (
     checkedEdge(mate) === fileOf &&
     !isCorner(king) &&
@@ -44,7 +44,8 @@ export function grecoMate(mate: Mate): boolean {
 export function ladderMate(mate: Mate): boolean {
   const edge = checkedEdge(mate);
   if (edge === undefined) return false;
-  const isOnNextLine = ({ square }: Flight | PlacedPiece): boolean => gap(edge, square, mate.king) === 1;
+  const isOnNextLine = ({ square }: FlightSquare | PlacedPiece): boolean =>
+    gap(edge, square, mate.king) === 1;
   const isRung = (piece: PlacedPiece): boolean => isHeavy(piece) && isOnNextLine(piece);
   return (
     mate.keepers.some(isRung) &&

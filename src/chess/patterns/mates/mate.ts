@@ -1,7 +1,7 @@
 import { Color, Role } from '../../piece';
 import type { Position } from '../../position';
 import { rankOf, type Square } from '../../square';
-import { type Flight, type MateNet, mateNetOf, type PlacedPiece } from '../mateNet';
+import { type FlightSquare, type MateNet, mateNetOf, type PlacedPiece } from '../mateNet';
 import { AXES, type Axis, gap, isOnEdge } from './axes';
 
 /** A piece without which the king would step to `escape`. */
@@ -19,7 +19,7 @@ export interface Mate extends MateNet {
   readonly keepers: readonly Keeper[];
 }
 
-export function isBlocked({ blocker }: Flight): boolean {
+export function isBlocked({ blocker }: FlightSquare): boolean {
   return blocker !== undefined;
 }
 

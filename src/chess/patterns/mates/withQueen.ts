@@ -1,6 +1,6 @@
 import { Role } from '../../piece';
 import { fileOf, rankOf, type Square } from '../../square';
-import type { Flight } from '../mateNet';
+import type { FlightSquare } from '../mateNet';
 import { AXES, gap, isDiagonalAt, isKnightsJump, isOnEdge, isStraightAt } from './axes';
 import { isBlocked, isHeavy, isOnHomeRank, type Mate, withRole } from './mate';
 
@@ -13,7 +13,7 @@ function hasBlockedTail({ checker, flights }: Mate): boolean {
 export function dovetailMate(mate: Mate): boolean {
   const { checker, king, flights } = mate;
   const behindKing = 2 * king - checker.square;
-  const isQueensAlone = ({ square, blocker, coveredBy }: Flight): boolean =>
+  const isQueensAlone = ({ square, blocker, coveredBy }: FlightSquare): boolean =>
     square === checker.square ||
     coveredBy.every((piece) => piece.square === checker.square && (!blocker || square === behindKing));
   return isDiagonalAt(1, checker.square, king) && hasBlockedTail(mate) && flights.every(isQueensAlone);

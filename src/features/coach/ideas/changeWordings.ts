@@ -1,7 +1,7 @@
 import type { Aim, Change } from '../../../chess/ideas/idea';
-import { isKingMove, roleMoved } from '../../../chess/ideas/plies';
 import { fromOf, toOf } from '../../../chess/move';
 import { Role } from '../../../chess/piece';
+import { isKingMove, roleMoved } from '../../../chess/plies';
 import { legalMoves } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { lineName } from '../naming';

@@ -1,9 +1,8 @@
-import { movesIn } from '../../../chess/ideas/lookahead';
-import { checkKindOf, isKingMove, isTakenBy, roleMoved } from '../../../chess/ideas/plies';
 import type { Resistance } from '../../../chess/ideas/resistance';
-import type { Ply } from '../../../chess/line';
+import { movesIn, type Ply } from '../../../chess/line';
 import { toOf } from '../../../chess/move';
 import { roleOf } from '../../../chess/piece';
+import { checkKindOf, isKingMove, isTakenBy, roleMoved } from '../../../chess/plies';
 import { capturedBy } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { lineName } from '../naming';

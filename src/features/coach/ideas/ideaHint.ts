@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { decisivePins, exitsOf } from '../../../chess/ideas/guards';
 import { ideaOf } from '../../../chess/ideas/ideaOf';
-import { checkKindOf, isKingMove } from '../../../chess/ideas/plies';
 import type { Ply } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
-import { pinnerOf } from '../../../chess/coach/pins';
+import { pinnerOf } from '../../../chess/pins';
+import { checkKindOf, isKingMove } from '../../../chess/plies';
 import { type Square, squareName } from '../../../chess/square';
 import type { Note } from '../note';
 import { fitting, Voice } from './voice';

@@ -1,9 +1,9 @@
 import type { Fence } from '../../../chess/ideas/cage';
 import type { Aim, Idea } from '../../../chess/ideas/idea';
-import { checkersAfter, checkKindOf, isKingMove, roleMoved } from '../../../chess/ideas/plies';
 import { fromOf, promotionOf, toOf } from '../../../chess/move';
 import { enemiesAttacking } from '../../../chess/patterns/mateNet';
 import { Role, roleOf } from '../../../chess/piece';
+import { checkersAfter, checkKindOf, isKingMove, roleMoved } from '../../../chess/plies';
 import { capturedBy } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { lineName } from '../naming';

@@ -1,8 +1,8 @@
-import { checkKindOf } from '../../../chess/ideas/plies';
 import type { Idea } from '../../../chess/ideas/idea';
 import type { Ply } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
 import { roleOf } from '../../../chess/piece';
+import { checkKindOf } from '../../../chess/plies';
 import { capturedBy } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { taggedMove } from '../note';

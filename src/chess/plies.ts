@@ -1,8 +1,8 @@
-import type { Ply } from '../line';
-import { fromOf, MoveFlag, toOf } from '../move';
-import { Role, roleOf } from '../piece';
-import { attackersOf, materialLead } from '../rules';
-import type { Square } from '../square';
+import type { Ply } from './line';
+import { fromOf, MoveFlag, toOf } from './move';
+import { Role, roleOf } from './piece';
+import { attackersOf, materialLead } from './rules';
+import type { Square } from './square';
 
 const SACRIFICE_POINTS = 2;
 

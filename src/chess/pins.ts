@@ -1,8 +1,8 @@
-import { Geometry, squaresBetween } from '../geometry';
-import { colorOf, opposite } from '../piece';
-import type { Position } from '../position';
-import { squaresOf } from '../rules';
-import type { Square } from '../square';
+import { Geometry, squaresBetween } from './geometry';
+import { colorOf, opposite } from './piece';
+import type { Position } from './position';
+import { squaresOf } from './rules';
+import type { Square } from './square';
 
 /** The enemy piece that pins the piece on a square to its king. */
 export function pinnerOf(position: Position, square: Square): Square | undefined {
