@@ -7,12 +7,12 @@ import type { PuzzleLine } from './puzzleLine';
 
 export type Rate = (line: PuzzleLine) => number;
 
-export interface Candidate extends PoolEntry {
+export interface CandidatePuzzle extends PoolEntry {
   readonly difficulty: number;
   readonly tags: readonly Tag[];
 }
 
-export function appraise(entry: PoolEntry, rate: Rate): Candidate {
+export function appraise(entry: PoolEntry, rate: Rate): CandidatePuzzle {
   const difficulty = entry.lichess?.rating ?? rate(entry);
   return { ...entry, difficulty, tags: tagsOf(entry.fen, entry.moves) };
 }

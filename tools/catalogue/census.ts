@@ -1,5 +1,5 @@
 import type { Level } from '../../src/catalogue/puzzle';
-import { type Candidate, isStriking, traitsOf } from './candidate';
+import { type CandidatePuzzle, isStriking, traitsOf } from './candidate';
 import { type Group, groupOf } from './groups';
 
 /** How many puzzles there are of each group, each step and kind within a group, and each trait. */
@@ -22,7 +22,7 @@ export interface Standing {
   readonly striking: boolean;
 }
 
-export function standingOf(candidate: Candidate): Standing | undefined {
+export function standingOf(candidate: CandidatePuzzle): Standing | undefined {
   const group = groupOf(candidate);
   if (!group) return undefined;
   const step = `${group.name} ${Math.floor(candidate.difficulty / STEP_WIDTH)}`;

@@ -33,7 +33,7 @@ function keysOf({ fen, moves }: PuzzleLine): string[] {
   return solverTurns(parseLine(fen, moves)).map(({ before }) => positionKey(before));
 }
 
-/** Rule 4: no position comes twice, at any of the solver's turns. */
+/** Keeps a position from coming twice, at any of the solver's turns. */
 export class SeenPositions {
   private readonly keys = new Set<string>();
 

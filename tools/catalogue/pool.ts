@@ -1,8 +1,10 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { parseLine } from '../../src/chess/line';
-import { messageOf } from './errors';
+import { csvField } from './csvField';
+import { errorAt } from './errors';
 import type { PuzzleLine } from './puzzleLine';
+import { replaceFile } from './replaceFile';
 
 /** A proved puzzle. It is rated when the bundle is built, so that a better model only regroups the pool. */
 export interface PoolEntry extends PuzzleLine {
@@ -31,7 +33,7 @@ export function readPool(path: string): PoolEntry[] {
         entries.push(parseEntry(fields));
         return null;
       } catch (error) {
-        throw new Error(`${path}, line ${lines}: ${messageOf(error)}`);
+        throw errorAt(path, lines, error);
       }
     },
   });
@@ -39,12 +41,26 @@ export function readPool(path: string): PoolEntry[] {
 }
 
 function formatEntry({ fen, moves, lichess }: PoolEntry): string {
-  const origin = lichess ? `,"${lichess.id.replaceAll('"', '""')}",${lichess.rating}` : '';
+  const origin = lichess ? `,${csvField(lichess.id)},${lichess.rating}` : '';
   return `${fen},${moves.join(' ')}${origin}\n`;
+}
+
+function textOf(path: string): string {
+  return existsSync(path) ? readFileSync(path, 'utf8') : '';
+}
+
+/** An editor may have left the last row without its line break. */
+function rowsAfter(text: string, entries: readonly PoolEntry[]): string {
+  return (text.slice(-1).trim() ? '\n' : '') + entries.map(formatEntry).join('');
 }
 
 /** Makes the file if need be. One write, so that a miner that is killed leaves whole rows. */
 export function appendToPool(path: string, entries: readonly PoolEntry[]): void {
-  const lastCharacter = existsSync(path) ? readFileSync(path).subarray(-1).toString() : '';
-  appendFileSync(path, (lastCharacter.trim() ? '\n' : '') + entries.map(formatEntry).join(''));
+  appendFileSync(path, rowsAfter(textOf(path), entries));
+}
+
+/** For thousands of rows, which are too many to trust to one append. */
+export function appendAllOrNone(path: string, entries: readonly PoolEntry[]): void {
+  const text = textOf(path);
+  replaceFile(path, text + rowsAfter(text, entries));
 }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
-import { readJson } from '../release/bundles';
+import { parseJsonFile } from '../release/bundles';
 import type { Package } from './packages';
 
 export interface Notice {
@@ -34,7 +34,7 @@ export function noticeOf({ name, folder }: Package): Notice {
   }
   const texts = files.sort().map((file) => readFileSync(path.join(folder, file), 'utf8'));
   return {
-    licence: readJson(Manifest, folder, 'package.json').license,
+    licence: parseJsonFile(Manifest, folder, 'package.json').license,
     text: texts.join('\n\n'),
     packages: [name],
   };

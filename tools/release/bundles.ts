@@ -14,7 +14,7 @@ const Metadata = v.object({
   }),
 });
 
-export function readJson<Schema extends v.GenericSchema>(
+export function parseJsonFile<Schema extends v.GenericSchema>(
   schema: Schema,
   ...file: string[]
 ): v.InferOutput<Schema> {
@@ -38,13 +38,13 @@ export function sourcesOf(folder: string, platform: Platform): string[] {
   const scripts = path.join(folder, '_expo/static/js', platform);
   const sources = readdirSync(scripts)
     .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => readJson(SourceMap, scripts, name).sources);
+    .flatMap((name) => parseJsonFile(SourceMap, scripts, name).sources);
   if (!sources.includes('/index.ts')) throw new Error(`No source map in ${scripts} lists /index.ts.`);
   return sources;
 }
 
 export function androidSizeOf(folder: string): { codeBytes: number; assetBytes: number } {
-  const { bundle, assets } = readJson(Metadata, folder, 'metadata.json').fileMetadata.android;
+  const { bundle, assets } = parseJsonFile(Metadata, folder, 'metadata.json').fileMetadata.android;
   const bytesOf = (file: string): number => statSync(path.join(folder, file)).size;
   return { codeBytes: bytesOf(bundle), assetBytes: sum(assets.map((asset) => bytesOf(asset.path))) };
 }

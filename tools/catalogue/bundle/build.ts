@@ -1,16 +1,16 @@
 import { existsSync } from 'node:fs';
 import type { Puzzle } from '../../../src/catalogue/puzzle';
-import { appraise, type Candidate } from '../candidate';
+import { appraise, type CandidatePuzzle } from '../candidate';
 import { loadRater } from '../difficulty/rater';
 import { BUNDLE_SIZE, cappedLength, groupOf, GROUPS } from '../groups';
 import { contentId, SeenPositions } from '../identity';
 import { readPool } from '../pool';
-import { readRecords, writeBundle } from './file';
+import { readBundle, writeBundle } from './file';
 import { select } from './select';
 import { shapeFaults } from './shape';
 
 /** Group by group, each numbered from easiest to hardest. */
-export function numbered(candidates: readonly Candidate[]): Puzzle[] {
+export function numbered(candidates: readonly CandidatePuzzle[]): Puzzle[] {
   return GROUPS.flatMap((group) =>
     candidates
       .filter((candidate) => groupOf(candidate) === group)
@@ -31,13 +31,11 @@ export function numbered(candidates: readonly Candidate[]): Puzzle[] {
 
 /** Writes nothing unless the pool fills a bundle of the right shape. */
 export function rebuildBundle(poolPath: string, bundlePath: string): Puzzle[] {
+  const shipped = new Set(existsSync(bundlePath) ? readBundle(bundlePath).map(({ id }) => id) : []);
   const seen = new SeenPositions();
   const entries = readPool(poolPath).filter((entry) => seen.claim(entry));
   const rate = loadRater();
   const candidates = entries.map((entry) => appraise(entry, rate));
-  const shipped = new Set(
-    existsSync(bundlePath) ? readRecords(bundlePath).records.map(({ puzzle }) => puzzle.id) : [],
-  );
   const chosen = new Set(
     select(candidates, BUNDLE_SIZE, (entry) => entry.lichess !== undefined || shipped.has(contentId(entry))),
   );

@@ -1,7 +1,9 @@
-import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { printParseErrorCode, visit } from 'jsonc-parser';
 import * as v from 'valibot';
 import { LEVELS, type Puzzle, THEMES } from '../../../src/catalogue/puzzle';
+import { errorAt } from '../errors';
+import { replaceFile } from '../replaceFile';
 
 const WholeNumber = v.pipe(v.number(), v.integer());
 
@@ -45,7 +47,7 @@ function elementLines(text: string, path: string): number[] {
       onArrayBegin: onValue,
       onLiteralValue: (_value, ...where) => onValue(...where),
       onError: (code, _offset, _length, line) => {
-        throw new Error(`${path}, line ${line + 1}: not valid JSON (${printParseErrorCode(code)})`);
+        throw errorAt(path, line + 1, `not valid JSON (${printParseErrorCode(code)})`);
       },
     },
     { disallowComments: true },
@@ -57,7 +59,7 @@ export function readRecords(path: string): Records {
   const text = new TextDecoder().decode(readFileSync(path));
   const lines = elementLines(text, path);
   const elements: unknown = JSON.parse(text);
-  if (!Array.isArray(elements)) throw new Error(`${path}, line 1: expected an array of puzzles`);
+  if (!Array.isArray(elements)) throw errorAt(path, 1, 'expected an array of puzzles');
   const read: Records = { records: [], faults: [] };
   elements.forEach((element, index) => {
     const line = lines[index];
@@ -71,9 +73,14 @@ export function readRecords(path: string): Records {
   return read;
 }
 
-/** One record a line. The rename means that an interrupted build leaves the old bundle whole. */
+/** For a file that is about to be built on, where a record that was skipped would be lost. */
+export function readBundle(path: string): PuzzleRecord[] {
+  const { records, faults } = readRecords(path);
+  if (faults.length > 0) throw new Error(faults.map((fault) => `${path}: ${fault}`).join('\n'));
+  return records.map(({ puzzle }) => puzzle);
+}
+
+/** One record a line. */
 export function writeBundle(path: string, puzzles: readonly PuzzleRecord[]): void {
-  const draft = `${path}.draft`;
-  writeFileSync(draft, `[\n${puzzles.map((puzzle) => JSON.stringify(puzzle)).join(',\n')}\n]\n`);
-  renameSync(draft, path);
+  replaceFile(path, `[\n${puzzles.map((puzzle) => JSON.stringify(puzzle)).join(',\n')}\n]\n`);
 }

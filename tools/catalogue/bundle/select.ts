@@ -1,4 +1,4 @@
-import type { Candidate } from '../candidate';
+import type { CandidatePuzzle } from '../candidate';
 import { appealOf, type Census, countOf, enrol, rarityOf, type Standing, standingOf } from '../census';
 import { GROUPS, LARGEST_GROUP } from '../groups';
 import { EVEN_DIFFICULTY } from './shape';
@@ -8,7 +8,7 @@ const RARITY_MERIT = 3;
 const HUMAN_RATING_MERIT = 10;
 
 interface Entrant extends Standing {
-  readonly candidate: Candidate;
+  readonly candidate: CandidatePuzzle;
 }
 
 function takeBest(entrants: Entrant[], meritOf: (entrant: Entrant) => number): Entrant {
@@ -22,10 +22,10 @@ function takeBest(entrants: Entrant[], meritOf: (entrant: Entrant) => number): E
  * `goesFirst` names are used up before any other is taken.
  */
 export function select(
-  candidates: readonly Candidate[],
+  candidates: readonly CandidatePuzzle[],
   size: number,
-  goesFirst: (candidate: Candidate) => boolean = () => false,
-): Candidate[] {
+  goesFirst: (candidate: CandidatePuzzle) => boolean = () => false,
+): CandidatePuzzle[] {
   const entrants = candidates.flatMap((candidate) => {
     const standing = standingOf(candidate);
     return standing ? [{ ...standing, candidate }] : [];
@@ -39,7 +39,7 @@ export function select(
         RARITY_MERIT * rarityOf(census, entrant.traits) +
         (entrant.candidate.lichess ? HUMAN_RATING_MERIT : 0);
 
-  const chosen: Candidate[] = [];
+  const chosen: CandidatePuzzle[] = [];
   for (const isFirstPass of [true, false]) {
     const queues = GROUPS.map((group) =>
       entrants.filter((entrant) => entrant.group === group && goesFirst(entrant.candidate) === isFirstPass),

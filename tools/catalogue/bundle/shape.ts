@@ -5,7 +5,7 @@ import { SeenPositions } from '../identity';
 import type { PuzzleRecord } from './file';
 import { varietyOf } from './summary';
 
-/** An even stake for a new profile of this Elo, which the acceptance checks rely on. */
+/** The browser tests need a puzzle with an even stake for a new profile of this Elo. */
 export const EVEN_DIFFICULTY = 1500;
 const SMALLEST_SHARE = 0.45;
 const FEWEST_LONG_MATES = 100;

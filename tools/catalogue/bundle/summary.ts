@@ -1,5 +1,5 @@
 import { median } from 'simple-statistics';
-import { mateLength, type Puzzle } from '../../../src/catalogue/puzzle';
+import { mateLength, type Puzzle, solverOf } from '../../../src/catalogue/puzzle';
 import { isStriking, traitsOf } from '../candidate';
 import { groupOf, GROUPS } from '../groups';
 import type { PuzzleRecord } from './file';
@@ -20,7 +20,7 @@ export function varietyOf(puzzles: readonly PuzzleRecord[]): Variety {
   const combinations = puzzles.filter((puzzle) => mateLength(puzzle) > 1);
   return {
     strikingShare: shareOf(combinations, ({ tags = [] }) => isStriking(tags)),
-    whiteShare: shareOf(puzzles, ({ fen }) => fen.split(' ')[1] === 'b'),
+    whiteShare: shareOf(puzzles, (puzzle) => solverOf(puzzle) === 'white'),
     longMates: puzzles.filter((puzzle) => mateLength(puzzle) >= 6).length,
   };
 }

@@ -1,8 +1,7 @@
 import { Command } from 'commander';
-import { LEVEL_BANDS, mateLength, type Problem, solverOf } from '../../../src/catalogue/puzzle';
+import { LEVEL_BANDS, mateLength, menIn, type Problem, solverOf } from '../../../src/catalogue/puzzle';
 import { type ExercisePaths, rebuildExercises } from '../exercises/build';
 import { SPARSE_MEN } from '../exercises/forms';
-import { menOf } from '../exercises/thin';
 import { BUNDLE_PATH, exercisesOption, lessonLinesOption, poolOption } from './options';
 
 function describe(exercises: readonly Problem[]): Record<string, number> {
@@ -13,7 +12,7 @@ function describe(exercises: readonly Problem[]): Record<string, number> {
     easiest: Math.min(...difficulties),
     hardest: Math.max(...difficulties),
     [`under ${from}`]: difficulties.filter((difficulty) => difficulty < from).length,
-    [`${SPARSE_MEN} men or fewer`]: exercises.filter((exercise) => menOf(exercise) <= SPARSE_MEN).length,
+    [`${SPARSE_MEN} men or fewer`]: exercises.filter((exercise) => menIn(exercise) <= SPARSE_MEN).length,
     White: exercises.filter((exercise) => solverOf(exercise) === 'white').length,
   };
 }

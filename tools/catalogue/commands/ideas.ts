@@ -1,6 +1,6 @@
 import { Command, Option } from 'commander';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
-import { loadExercises } from '../../../src/catalogue/exercises';
+import { findProblem } from '../../../src/catalogue/findProblem';
 import { mateLength, type Problem } from '../../../src/catalogue/puzzle';
 import { ideaOf } from '../../../src/chess/ideas/ideaOf';
 import { parseLine, solverTurns } from '../../../src/chess/line';
@@ -31,7 +31,7 @@ function printShares(): void {
 }
 
 function printNotes(id: string, language: string): void {
-  const problem = loadBundledCatalogue().find(id) ?? loadExercises().find(id);
+  const problem = findProblem(loadBundledCatalogue(), id);
   if (!problem) throw new Error(`No puzzle or exercise has the id "${id}"`);
   const t = createTranslator(language, [coachLocales]).getFixedT(null, 'coach');
   const line = parseLine(problem.fen, problem.moves);

@@ -1,20 +1,12 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { rebuildBundle } from '../bundle/build';
 import { printSummary } from '../bundle/summary';
 import { LARGEST_GROUP } from '../groups';
 import { admit } from '../lichess/admit';
 import { readRatedMates } from '../lichess/puzzles';
-import { appendToPool, type PoolEntry, readPool } from '../pool';
+import { appendAllOrNone, readPool } from '../pool';
 import { bundleOption, poolOption } from './options';
-
-/** Thousands of rows are too many to trust to one append: a kill or a full disk would leave half a row. */
-function addAllOrNone(pool: string, entries: readonly PoolEntry[]): void {
-  const draft = `${pool}.draft`;
-  writeFileSync(draft, existsSync(pool) ? readFileSync(pool) : '');
-  appendToPool(draft, entries);
-  renameSync(draft, pool);
-}
 
 async function importFile(file: string, { pool, bundle }: { pool: string; bundle: string }): Promise<void> {
   const mates = await readRatedMates(file);
@@ -26,7 +18,7 @@ async function importFile(file: string, { pool, bundle }: { pool: string; bundle
     `Of ${mates.length} mates, ${admitted.length} join the pool, ${refusals.length} were refused and ` +
       `${passedOver} were passed over (imported before, rated outside every group, or their group is full).`,
   );
-  if (admitted.length > 0) addAllOrNone(pool, admitted);
+  if (admitted.length > 0) appendAllOrNone(pool, admitted);
   // An earlier run may have been stopped between the pool and the bundle.
   if ([...kept, ...admitted].some(({ lichess }) => lichess)) printSummary(rebuildBundle(pool, bundle));
 }

@@ -17,7 +17,7 @@ const SHAPE_CHECKS = [
   },
 ];
 
-async function verify(path = BUNDLE_PATH): Promise<void> {
+async function verify(path: string = BUNDLE_PATH): Promise<void> {
   const { records, faults } = readRecords(path);
   const puzzles = records.map(({ puzzle }) => puzzle);
   const shape = SHAPE_CHECKS.find(
@@ -41,4 +41,4 @@ export const verifyCommand = new Command('verify')
     '[file]',
     'a JSON array of puzzles (default: the bundle); the shape of a shipped file is checked too',
   )
-  .action((path?: string) => verify(path));
+  .action(verify);

@@ -1,6 +1,7 @@
-import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { replaceFile } from '../replaceFile';
 import type { ForestRecord } from './forest';
 
 export const MODEL_PATH = resolve(__dirname, '../data/model.json.gz');
@@ -19,9 +20,6 @@ export function readModel(path: string): Model {
   return JSON.parse(gunzipSync(readFileSync(path)).toString());
 }
 
-/** By renaming, so that a running miner never reads half a model. */
 export function writeModel(path: string, model: Model): void {
-  const draft = `${path}.draft`;
-  writeFileSync(draft, gzipSync(JSON.stringify(model)));
-  renameSync(draft, path);
+  replaceFile(path, gzipSync(JSON.stringify(model)));
 }

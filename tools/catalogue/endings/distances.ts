@@ -4,7 +4,7 @@ import { endingWith, forcesOf, rolesOn } from '../../../src/chess/endings/materi
 import { movesToMate, NEVER } from '../../../src/chess/endings/table';
 import { parseFen } from '../../../src/chess/fen';
 import { opposite, Role, ROLE_NAMES } from '../../../src/chess/piece';
-import { errorAt } from '../lichess/csvRecords';
+import { errorAt } from '../errors';
 
 function distanceOf(fen: string): string {
   const position = parseFen(fen);

@@ -6,7 +6,7 @@ import { type Square, SQUARES } from '../../../src/chess/square';
 const { KING_STEPS, REACHED_BY, STEP } = Geometry;
 
 /** Six bits a man, from the highest: the stronger king, the lone king, then the pieces. */
-type Placement = number;
+type PackedMen = number;
 
 const KING = 0;
 const LONE_KING = 1;
@@ -22,7 +22,7 @@ class Analysis {
   /** By man: the distances once the lone king has taken it. */
   private readonly afterLosing: readonly (Uint8Array | undefined)[];
   /** Placements with the lone king to move, by how many more moves the mate takes. */
-  private readonly lost: Placement[][] = [];
+  private readonly lost: PackedMen[][] = [];
 
   constructor(pieces: readonly Role[]) {
     this.roles = [Role.King, Role.King, ...pieces];
@@ -47,32 +47,32 @@ class Analysis {
     return 6 * (this.roles.length - 1 - man);
   }
 
-  private squareOf(placement: Placement, man: number): Square {
+  private squareOf(placement: PackedMen, man: number): Square {
     return (placement >> this.shiftOf(man)) & 63;
   }
 
-  private moved(placement: Placement, man: number, to: Square): Placement {
+  private moved(placement: PackedMen, man: number, to: Square): PackedMen {
     return placement ^ ((this.squareOf(placement, man) ^ to) << this.shiftOf(man));
   }
 
-  private mirrored(placement: Placement): Placement {
+  private mirrored(placement: PackedMen): PackedMen {
     const oneForEachMan = (this.distances.length - 1) / 63;
     return placement ^ (mirrorFor(this.squareOf(placement, KING)) * oneForEachMan);
   }
 
-  private without(placement: Placement, man: number): Placement {
+  private without(placement: PackedMen, man: number): PackedMen {
     const shift = this.shiftOf(man);
     return ((placement >> (shift + 6)) << shift) | (placement & ((1 << shift) - 1));
   }
 
   /** The first man on a square, or -1. */
-  private manOn(placement: Placement, square: Square): number {
+  private manOn(placement: PackedMen, square: Square): number {
     for (let man = 0; man < this.roles.length; man++)
       if (this.squareOf(placement, man) === square) return man;
     return -1;
   }
 
-  private reaches(placement: Placement, man: number, to: Square): boolean {
+  private reaches(placement: PackedMen, man: number, to: Square): boolean {
     const from = this.squareOf(placement, man);
     if (!(REACHED_BY[(from << 6) | to] & (1 << this.roles[man]))) return false;
     const step = STEP[(from << 6) | to];
@@ -82,12 +82,12 @@ class Analysis {
     return true;
   }
 
-  private isCheck(placement: Placement): boolean {
+  private isCheck(placement: PackedMen): boolean {
     const loneKing = this.squareOf(placement, LONE_KING);
     return this.attackers.some((man) => this.reaches(placement, man, loneKing));
   }
 
-  private isPossible(placement: Placement): boolean {
+  private isPossible(placement: PackedMen): boolean {
     return (
       this.roles.every((_, man) => this.manOn(placement, this.squareOf(placement, man)) === man) &&
       !this.reaches(placement, KING, this.squareOf(placement, LONE_KING))
@@ -95,7 +95,7 @@ class Analysis {
   }
 
   /** `NEVER` for stalemate, and while any of the lone king's moves is not yet known to lose. */
-  private longestDefence(placement: Placement): number {
+  private longestDefence(placement: PackedMen): number {
     let longest = 0;
     for (const to of KING_STEPS[this.squareOf(placement, LONE_KING)]) {
       const next = this.moved(placement, LONE_KING, to);
@@ -110,17 +110,17 @@ class Analysis {
   }
 
   /** Taking one of two rooks still loses, but later, so a placement may be filed many moves ahead. */
-  private fileIfLost(placement: Placement): void {
+  private fileIfLost(placement: PackedMen): void {
     const moves = this.longestDefence(placement);
     if (moves !== NEVER) (this.lost[moves] ??= []).push(placement);
   }
 
   /** None of these men has a one-way move, so each came from a square that it reaches. */
-  private canRetract(placement: Placement, man: number, from: Square): boolean {
+  private canRetract(placement: PackedMen, man: number, from: Square): boolean {
     return this.reaches(placement, man, from) && this.isPossible(this.moved(placement, man, from));
   }
 
-  private retractAttacks(lost: Placement, distance: number): void {
+  private retractAttacks(lost: PackedMen, distance: number): void {
     for (const man of this.attackers) {
       for (const from of this.ranges[man][this.squareOf(lost, man)]) {
         const won = this.mirrored(this.moved(lost, man, from));
@@ -131,7 +131,7 @@ class Analysis {
     }
   }
 
-  private retractDefences(won: Placement): void {
+  private retractDefences(won: PackedMen): void {
     for (const from of KING_STEPS[this.squareOf(won, LONE_KING)]) {
       if (this.canRetract(won, LONE_KING, from)) this.fileIfLost(this.moved(won, LONE_KING, from));
     }

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { shuffle } from 'simple-statistics';
 import type { Problem } from '../../../src/catalogue/puzzle';
 import { seededRandom } from '../../seededRandom';
-import { type PuzzleRecord, readRecords, writeBundle } from '../bundle/file';
-import { appraise, type Candidate } from '../candidate';
+import { readBundle, writeBundle } from '../bundle/file';
+import { appraise, type CandidatePuzzle } from '../candidate';
 import { loadRater } from '../difficulty/rater';
 import { contentId, SeenPositions } from '../identity';
 import { readPool } from '../pool';
@@ -25,13 +25,7 @@ function refuseIfAny(faults: readonly string[]): void {
   if (faults.length > 0) throw new Error(['No exercises were written.', ...faults].join('\n'));
 }
 
-function soundRecords(path: string): PuzzleRecord[] {
-  const { records, faults } = readRecords(path);
-  refuseIfAny(faults.map((fault) => `${path}: ${fault}`));
-  return records.map(({ puzzle }) => puzzle);
-}
-
-function recordOf({ fen, moves, difficulty, tags }: Candidate): Problem {
+function recordOf({ fen, moves, difficulty, tags }: CandidatePuzzle): Problem {
   return { id: contentId({ fen, moves }), fen, moves, difficulty, ...(tags.length > 0 && { tags }) };
 }
 
@@ -44,8 +38,8 @@ export function rebuildExercises(paths: ExercisePaths): Problem[] {
       return flaw ? [`${paths.lessons}: ${line.fen}: ${flaw}`] : [];
     }),
   );
-  const shipped = existsSync(paths.exercises) ? soundRecords(paths.exercises) : [];
-  const puzzles = soundRecords(paths.bundle);
+  const shipped = existsSync(paths.exercises) ? readBundle(paths.exercises) : [];
+  const puzzles = readBundle(paths.bundle);
   const seen = new SeenPositions(puzzles);
   const unused = readPool(paths.pool).filter((entry) => !entry.lichess && !seen.hasAnyOf(entry));
   // The miner filled the easy groups first, so the pool's own order is no fair sample.

@@ -1,4 +1,4 @@
-import { appraise, type Candidate, type Rate } from '../candidate';
+import { appraise, type CandidatePuzzle, type Rate } from '../candidate';
 import type { SeenPositions } from '../identity';
 import type { PuzzleLine } from '../puzzleLine';
 import { formsOf } from './forms';
@@ -6,7 +6,7 @@ import type { Quota } from './quotas';
 
 interface Stock {
   /** The exercises that are settled. */
-  readonly kept: readonly Candidate[];
+  readonly kept: readonly CandidatePuzzle[];
   /** Proved puzzles that are not in the catalogue. */
   readonly spare: readonly PuzzleLine[];
   /** Holds the catalogue and the kept exercises, and gains those that are added. */
@@ -14,9 +14,13 @@ interface Stock {
 }
 
 /** The kept exercises, and what the quotas still lack: from each spare puzzle one form at most, the fullest that fits. */
-export function meetQuotas({ kept, spare, seen }: Stock, quotas: readonly Quota[], rate: Rate): Candidate[] {
+export function meetQuotas(
+  { kept, spare, seen }: Stock,
+  quotas: readonly Quota[],
+  rate: Rate,
+): CandidatePuzzle[] {
   const chosen = [...kept];
-  const forms = new Map<PuzzleLine, Candidate[]>();
+  const forms = new Map<PuzzleLine, CandidatePuzzle[]>();
   for (const { least, fits } of quotas) {
     let lacking = least - chosen.filter(fits).length;
     for (const puzzle of spare) {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
 import { loadExercises } from '../../../src/catalogue/exercises';
+import { menIn } from '../../../src/catalogue/puzzle';
 import { couldArise } from '../../../test/catalogue/couldArise';
 import { endsInMate } from '../../../test/catalogue/endsInMate';
 import { scratchFiles } from '../../../test/difficulty/scratchFiles';
@@ -13,7 +14,7 @@ import { rebuildExercises } from './build';
 import { meetQuotas } from './choose';
 import { formsOf } from './forms';
 import { exerciseFaults } from './shape';
-import { menOf, thinned } from './thin';
+import { thinned } from './thin';
 
 const { all: exercises, find } = loadExercises();
 const save = scratchFiles();
@@ -27,7 +28,7 @@ describe('the exercises', () => {
   test('are 3,000 or more, half of them easy and many sparse', () => {
     expect(exercises.length).toBeGreaterThanOrEqual(3000);
     expect(exercises.filter(({ difficulty }) => difficulty < 1200).length).toBeGreaterThanOrEqual(1500);
-    expect(exercises.filter((exercise) => menOf(exercise) <= 10).length).toBeGreaterThanOrEqual(400);
+    expect(exercises.filter((exercise) => menIn(exercise) <= 10).length).toBeGreaterThanOrEqual(400);
   });
 
   test('come easiest first, and are found by an id from their content', () => {
@@ -78,7 +79,7 @@ describe('the shape check', () => {
 describe('making exercises', () => {
   test('takes bystanders off, and keeps the moves, the proof and the balance', () => {
     const sparse = thinned(BACK_RANK, 10);
-    expect([menOf(sparse), sparse.moves, flawOf(sparse)]).toEqual([10, BACK_RANK.moves, undefined]);
+    expect([menIn(sparse), sparse.moves, flawOf(sparse)]).toEqual([10, BACK_RANK.moves, undefined]);
   });
 
   test("offers a puzzle's last move too, and every form is proved", () => {

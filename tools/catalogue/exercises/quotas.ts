@@ -1,10 +1,9 @@
-import { mateLength, type Problem, solverOf } from '../../../src/catalogue/puzzle';
-import { explainMate } from '../../../src/chess/coach/whyMate';
+import { mateLength, menIn, type Problem, solverOf } from '../../../src/catalogue/puzzle';
+import { decisivePins } from '../../../src/chess/ideas/guards';
 import { parseLine, type Ply } from '../../../src/chess/line';
 import { promotionOf, toOf } from '../../../src/chess/move';
 import { COLOR_NAMES, Role, ROLE_NAMES, roleOf } from '../../../src/chess/piece';
 import { SPARSE_MEN } from './forms';
-import { menOf } from './thin';
 
 export type RatedLine = Pick<Problem, 'fen' | 'moves' | 'difficulty'>;
 
@@ -23,7 +22,7 @@ const COMBINATIONS_IN_STEP = [0, 0, 5, 15, 35, 60, 80, ...Array<number>(12).fill
 const FIRST_STEPS_CEILING = 1200;
 const MATING_ROLES = [Role.Pawn, Role.Knight, Role.Bishop, Role.Rook, Role.Queen];
 
-const isSparse = (exercise: RatedLine): boolean => menOf(exercise) <= SPARSE_MEN;
+const isSparse = (exercise: RatedLine): boolean => menIn(exercise) <= SPARSE_MEN;
 
 function isFirstMate(exercise: RatedLine, length: number): boolean {
   return (
@@ -71,7 +70,7 @@ const SCARCE_STEPS = 3;
 /** The scarcest first, since a puzzle gives one exercise. An exercise counts for every quota that it fits. */
 export const QUOTAS: readonly Quota[] = [
   firstMatesInOne('by promotion', 6, ({ move }) => promotionOf(move) !== undefined),
-  firstMatesInOne('with a pin', 8, ({ after }) => explainMate(after).pins.length > 0),
+  firstMatesInOne('with a pin', 8, ({ after }) => decisivePins(after).length > 0),
   ...MATING_ROLES.map((role) =>
     firstMatesInOne(`by a ${ROLE_NAMES[role]}`, 12, (mate) => isGivenBy(role, mate)),
   ),

@@ -1,12 +1,13 @@
+import { menIn } from '../../../src/catalogue/puzzle';
 import { formatFen, parseFen } from '../../../src/chess/fen';
 import { distanceBetween } from '../../../src/chess/geometry';
 import { parseLine, type Ply } from '../../../src/chess/line';
-import { MateSearch } from '../../../src/chess/mateSearch';
+import { matesInOne } from '../../../src/chess/mateInOne';
 import { enemiesAttacking } from '../../../src/chess/patterns/mateNet';
 import { colorOf, opposite, Role, ROLE_POINTS, roleOf } from '../../../src/chess/piece';
-import { Position } from '../../../src/chess/position';
+import type { Position } from '../../../src/chess/position';
 import { capturedBy, isCheckmate, materialLead, squaresOf } from '../../../src/chess/rules';
-import { type Square, SQUARES } from '../../../src/chess/square';
+import type { Square } from '../../../src/chess/square';
 import { bestGain } from '../mining/sensibleMoves';
 import { LARGEST_LEAD } from '../proof/fairness';
 import { flawOf } from '../proof/prove';
@@ -16,21 +17,8 @@ const PROOF_BUDGET = 50_000;
 /** A pawn this near its own king is a shelter, which makes a thin board look like a game. */
 const SHELTER_DISTANCE = 2;
 
-const search = new MateSearch({ tableBits: 0 });
-
-/** Kings and pawns included, before the set-up move. */
-export function menOf({ fen }: PuzzleLine): number {
-  return fen.split(' ')[0].replace(/[\d/]/g, '').length;
-}
-
 function fenWithout(position: Position, gone: readonly Square[]): string {
-  const thinner = new Position();
-  for (const square of SQUARES) {
-    if (position.board[square] !== 0 && !gone.includes(square)) thinner.place(position.board[square], square);
-  }
-  thinner.turn = position.turn;
-  thinner.fullmoves = position.fullmoves;
-  return formatFen(thinner);
+  return formatFen(position.withPieces(Object.fromEntries(gone.map((square) => [square, 0]))));
 }
 
 /** Even trades and single men, those farthest from the hunted king first. */
@@ -75,8 +63,8 @@ function odditiesOf(plies: readonly Ply[]): number[] {
     Math.max(1, bestGain(before)),
     Math.max(1, bestGain(start)),
     Math.max(LARGEST_LEAD, Math.abs(materialLead(start, start.turn))),
-    search.matingMoves(before, 1).length,
-    search.matingMoves(plies[plies.length - 1].before, 1).length,
+    matesInOne(before).length,
+    matesInOne(plies[plies.length - 1].before).length,
   ];
 }
 
@@ -92,7 +80,7 @@ function matingPlies({ fen, moves }: PuzzleLine): Ply[] | undefined {
 
 /** The same moves with bystanders taken off while the proof holds, until `fewest` men are left or none can go. */
 export function thinned(line: PuzzleLine, fewest: number): PuzzleLine {
-  if (menOf(line) <= fewest) return line;
+  if (menIn(line) <= fewest) return line;
   const original = parseLine(line.fen, line.moves);
   const story = storyOf(original);
   const oddities = odditiesOf(original);

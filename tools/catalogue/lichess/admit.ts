@@ -42,8 +42,7 @@ export async function admit(
   perGroup: number,
 ): Promise<Admission> {
   const ids = new Set(pool.map(({ lichess }) => lichess?.id));
-  const positions = new SeenPositions();
-  for (const entry of pool) positions.claim(entry);
+  const positions = new SeenPositions(pool);
   const whyRepeated = (entry: Imported): string | undefined => {
     if (ids.has(entry.lichess.id)) return 'an earlier row has this id';
     if (!positions.claim(entry)) return 'it repeats or mirrors a position of another puzzle';

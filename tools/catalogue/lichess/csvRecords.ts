@@ -4,7 +4,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { CsvError, type Info, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import { messageOf } from '../errors';
+import { errorAt, messageOf } from '../errors';
 
 const DELIMITERS = [',', ';', '\t'];
 /** An unclosed quote would otherwise swallow the rest of a file of a gigabyte. */
@@ -24,10 +24,6 @@ const DIALECT: Options = {
 interface CsvRecord {
   readonly record: readonly string[];
   readonly info: Info;
-}
-
-export function errorAt(path: string, line: unknown, cause: unknown): Error {
-  return new Error(`${path}, line ${line}: ${messageOf(cause)}`);
 }
 
 /** The one that parts the first row into most fields. csv-parse's `delimiter_auto` throws at a quote or a BOM. */

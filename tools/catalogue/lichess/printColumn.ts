@@ -1,9 +1,6 @@
+import { csvField } from '../csvField';
 import type { PuzzleLine } from '../puzzleLine';
 import { readPuzzles } from './puzzles';
-
-function csvField(text: string): string {
-  return /[",\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
-}
 
 /** Prints `id,value` for each row, with no value where it is not a mate. A malformed file prints no row. */
 export async function printColumn(

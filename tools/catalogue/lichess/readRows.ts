@@ -1,4 +1,5 @@
-import { csvRecords, errorAt } from './csvRecords';
+import { errorAt } from '../errors';
+import { csvRecords } from './csvRecords';
 
 /** The order of the official file, whose older editions have no header. */
 const OFFICIAL_COLUMNS = [
@@ -15,7 +16,7 @@ const OFFICIAL_COLUMNS = [
 /** The two fields of the opening may be left off the rows that have none. */
 const OFFICIAL_WIDTHS = [OFFICIAL_COLUMNS.length, OFFICIAL_COLUMNS.length + 2];
 
-interface Layout {
+interface RowFormat {
   readonly hasHeader: boolean;
   readonly widths: readonly number[];
   readonly indexes: readonly number[];
@@ -33,7 +34,7 @@ function findColumns(header: readonly string[], columns: readonly string[]): num
   });
 }
 
-function layoutOf(firstRow: readonly string[], columns: readonly string[]): Layout {
+function formatOf(firstRow: readonly string[], columns: readonly string[]): RowFormat {
   const width = firstRow.length;
   const hasHeader = firstRow[OFFICIAL_COLUMNS.indexOf('FEN')]?.split('/').length !== 8;
   return {
@@ -43,7 +44,7 @@ function layoutOf(firstRow: readonly string[], columns: readonly string[]): Layo
   };
 }
 
-function fieldsOf(record: readonly string[], { widths, indexes }: Layout): string[] {
+function fieldsOf(record: readonly string[], { widths, indexes }: RowFormat): string[] {
   if (widths.includes(record.length)) return indexes.map((index) => record[index].trim());
   const advice = record.length > widths[0] ? ': quote any field that holds the separator' : '';
   throw new Error(`The row has ${record.length} fields and should have ${widths.join(' or ')}${advice}`);
@@ -58,17 +59,17 @@ export async function* readRows<Row>(
   columns: readonly string[],
   parseRow: (fields: string[]) => Row,
 ): AsyncGenerator<Row> {
-  let layout: Layout | undefined;
+  let format: RowFormat | undefined;
   for await (const { record, info } of csvRecords(path)) {
     try {
-      if (!layout) {
-        layout = layoutOf(record, columns);
-        if (layout.hasHeader) continue;
+      if (!format) {
+        format = formatOf(record, columns);
+        if (format.hasHeader) continue;
       }
-      yield parseRow(fieldsOf(record, layout));
+      yield parseRow(fieldsOf(record, format));
     } catch (error) {
       throw errorAt(path, info.lines, error);
     }
   }
-  if (!layout) throw errorAt(path, 1, 'The file is empty');
+  if (!format) throw errorAt(path, 1, 'The file is empty');
 }

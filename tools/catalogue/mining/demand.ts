@@ -1,6 +1,6 @@
 import { quantile } from 'simple-statistics';
 import { LEVEL_BANDS, mateLength, themeFor } from '../../../src/catalogue/puzzle';
-import { type Candidate, isStriking, traitsOf } from '../candidate';
+import { type CandidatePuzzle, isStriking, traitsOf } from '../candidate';
 import { appealOf, type Census, countOf, rarityOf, standingOf } from '../census';
 import { type Group, GROUPS } from '../groups';
 
@@ -33,7 +33,7 @@ export class Demand {
   }
 
   /** As a puzzle to keep: about 1 for an ordinary one of a group that lags a little. */
-  worthOf(candidate: Candidate): number {
+  worthOf(candidate: CandidatePuzzle): number {
     const { census } = this;
     const standing = standingOf(candidate);
     if (!standing) return 0;
@@ -44,7 +44,7 @@ export class Demand {
   }
 
   /** As a place to search from, where coming close to a thin group counts too. */
-  promiseOf(candidate: Candidate): number {
+  promiseOf(candidate: CandidatePuzzle): number {
     const { difficulty, tags } = candidate;
     const nearness = GROUPS.filter(({ theme }) => theme === themeFor(mateLength(candidate))).map((group) => {
       const { from, to } = LEVEL_BANDS[group.level];

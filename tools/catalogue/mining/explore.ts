@@ -5,7 +5,7 @@ import type { Move } from '../../../src/chess/move';
 import type { Position } from '../../../src/chess/position';
 import { materialLead } from '../../../src/chess/rules';
 import { formatUci } from '../../../src/chess/uci';
-import { appraise, type Candidate, type Rate } from '../candidate';
+import { appraise, type CandidatePuzzle, type Rate } from '../candidate';
 import { LARGEST_LEAD } from '../proof/fairness';
 import type { Demand } from './demand';
 import type { Random } from './random';
@@ -32,7 +32,7 @@ interface Lead {
 
 /** A best-first search that varies the sharpest moments of a game, then the mates that it finds there. */
 class Exploration {
-  readonly finds: { readonly candidate: Candidate; readonly worth: number }[] = [];
+  readonly finds: { readonly candidate: CandidatePuzzle; readonly worth: number }[] = [];
   private readonly leads = new TinyQueue<Lead>([], (first, second) => second.promise - first.promise);
   private readonly positions = new Set<number>();
   private readonly solutions = new Set<string>();
@@ -82,7 +82,7 @@ class Exploration {
     );
   }
 
-  private note(position: Position, moves: readonly Move[]): Candidate {
+  private note(position: Position, moves: readonly Move[]): CandidatePuzzle {
     const candidate = appraise({ fen: formatFen(position), moves: moves.map(formatUci) }, this.rate);
     const worth = this.demand.worthOf(candidate);
     this.effort += RATING_EFFORT;
@@ -93,7 +93,7 @@ class Exploration {
 }
 
 /** The puzzles within a few sensible moves of a game, the worthiest first. None is proved yet. */
-export function explore(game: readonly Ply[], demand: Demand, rate: Rate, random: Random): Candidate[] {
+export function explore(game: readonly Ply[], demand: Demand, rate: Rate, random: Random): CandidatePuzzle[] {
   const exploration = new Exploration(demand, rate, random);
   exploration.run(game);
   return exploration.finds

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { appraise, type Candidate } from '../candidate';
+import { appraise, type CandidatePuzzle } from '../candidate';
 import { type Census, countOf, enrol, standingOf } from '../census';
 import { loadRater } from '../difficulty/rater';
 import { GROUPS } from '../groups';
@@ -19,7 +19,7 @@ export interface MiningOptions {
   readonly minutes?: number;
 }
 
-function count(census: Census, candidate: Candidate): void {
+function count(census: Census, candidate: CandidatePuzzle): void {
   const standing = standingOf(candidate);
   if (standing) enrol(census, standing);
 }
@@ -47,14 +47,18 @@ export async function mine({
   const report = (): void => console.table(progressTable(start.census, census, goal, elapsedMs()));
   const reporting = setInterval(report, REPORT_EVERY_MS).unref();
 
-  await onEveryCore<GameOrder, Candidate | undefined>(require.resolve('./worker'), Infinity, async (play) => {
-    while (!isDone()) {
-      const found = await play({ stockfish, seed: randomInt(2 ** 32), census, goal });
-      if (!found || !seen.claim(found)) continue;
-      appendToPool(pool, [found]);
-      count(census, found);
-    }
-  });
+  await onEveryCore<GameOrder, CandidatePuzzle | undefined>(
+    require.resolve('./worker'),
+    Infinity,
+    async (play) => {
+      while (!isDone()) {
+        const found = await play({ stockfish, seed: randomInt(2 ** 32), census, goal });
+        if (!found || !seen.claim(found)) continue;
+        appendToPool(pool, [found]);
+        count(census, found);
+      }
+    },
+  );
   clearInterval(reporting);
   report();
 }

@@ -1,5 +1,5 @@
 import { seededRandom } from '../../seededRandom';
-import type { Candidate } from '../candidate';
+import type { CandidatePuzzle } from '../candidate';
 import type { Census } from '../census';
 import { loadRater } from '../difficulty/rater';
 import { flawOf } from '../proof/prove';
@@ -28,7 +28,7 @@ export default async function mineGame({
   seed,
   census,
   goal,
-}: GameOrder): Promise<Candidate | undefined> {
+}: GameOrder): Promise<CandidatePuzzle | undefined> {
   player ??= startPlayer(stockfish);
   const random = seededRandom(seed);
   const finds = explore(await playGame(player, random), new Demand(census, goal), rate, random);

@@ -18,7 +18,7 @@ interface Turn extends Ply {
   readonly movesLeft: number;
 }
 
-/** Rule 1. Turns are taken in order, so a shorter mate after the first is the fault of the reply before it. */
+/** Turns are taken in order, so a shorter mate after the first is the fault of the reply before it. */
 function whyUnproved({ before, move, after, number, movesLeft }: Turn): string | undefined {
   const shorter = exact.shortestMate(before, movesLeft - 1);
   if (shorter > 0) {
@@ -33,7 +33,6 @@ function whyUnproved({ before, move, after, number, movesLeft }: Turn): string |
     : undefined;
 }
 
-/** Rule 2. */
 function whyUnfair({ before, move, number, movesLeft }: Turn): string | undefined {
   const rival = rivalCheck(byChecks, before, move, movesLeft);
   return rival

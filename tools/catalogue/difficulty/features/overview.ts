@@ -1,7 +1,6 @@
-import { solverTurns } from '../../../../src/chess/line';
 import { exchangeGain } from '../../../../src/chess/coach/material';
 import { distanceBetween } from '../../../../src/chess/geometry';
-import type { Ply } from '../../../../src/chess/line';
+import { type Ply, solverTurns } from '../../../../src/chess/line';
 import { fromOf, toOf } from '../../../../src/chess/move';
 import { Color, roleOf } from '../../../../src/chess/piece';
 import { attackersOf, checkingMoves } from '../../../../src/chess/rules';
