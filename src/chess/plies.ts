@@ -10,6 +10,11 @@ export function roleMoved({ before, move }: Ply): Role {
   return roleOf(before.board[fromOf(move)]);
 }
 
+/** After a promotion, the new piece. */
+export function roleLanded({ after, move }: Ply): Role {
+  return roleOf(after.board[toOf(move)]);
+}
+
 export function isKingMove(ply: Ply): boolean {
   return roleMoved(ply) === Role.King;
 }

@@ -7,12 +7,11 @@ import { fromOf, toOf } from '../../chess/move';
 import { formatSan } from '../../chess/san';
 import { squareName } from '../../chess/square';
 import { createTranslator } from '../../i18n/translator';
+import { NOTE_ROOM } from './fitting';
 import { coachLocales } from './locales';
 import { plainText } from './note';
 import { wrongMoveNote } from './wrongMoveNote';
 
-/** Three lines on the narrowest phone. */
-const LONGEST_NOTE = 115;
 const [english, spanish] = ['en', 'es'].map((language) =>
   createTranslator(language, [coachLocales]).getFixedT(null, 'coach'),
 );
@@ -67,6 +66,18 @@ test.each([
     1,
     'a8=Q+',
     'After a8=Q+ Black takes the new queen with Rxa8. You could still force mate, but it would take longer.',
+  ],
+  [
+    'zokztskt',
+    3,
+    'Bc8',
+    'After Bc8 and Bxf5 you only trade a knight for a bishop. You would still be winning, but the mate in 2 is gone.',
+  ],
+  [
+    'ibkji9tn',
+    7,
+    'Qxc6',
+    'After Qxc6 and Nxc6 you lose the queen for a knight and a pawn. You would still be winning.',
   ],
 ])('in %s at step %d it explains %s', (id, step, san, sentence) => {
   const [puzzle] = puzzlesWhere((each) => each.id === id);
@@ -127,10 +138,10 @@ describe('the notes on every wrong move of some puzzles', () => {
   const refutations = refutationsOf(40, 2);
 
   test('are complete and fit three lines', () => {
-    const texts = refutations.map((refutation) => written(spanish, refutation));
+    const texts = [english, spanish].flatMap((t) => refutations.map((refutation) => written(t, refutation)));
     expect(texts.length).toBeGreaterThan(3000);
     expect(
-      texts.filter((text) => text.length > LONGEST_NOTE || /undefined|[<{$]|\w\.\w| [ .,]/.test(text)),
+      texts.filter((text) => text.length > NOTE_ROOM || /undefined|[<{$]|\w\.\w| [ .,]/.test(text)),
     ).toEqual([]);
   });
 

@@ -8,6 +8,7 @@ import { COLOR_NAMES, Role, ROLE_NAMES, roleOf } from '../../chess/piece';
 import { isKingMove } from '../../chess/plies';
 import { capturedBy, isCheckmate } from '../../chess/rules';
 import { squareName } from '../../chess/square';
+import { fitting } from './fitting';
 import { pieceWords } from './naming';
 import { arrowOf, type Note, taggedMove } from './note';
 import { tradeWords } from './tradeWords';
@@ -27,12 +28,11 @@ function captureSentence(
   cast: Cast,
 ): string {
   const victim = victimOf(defence);
-  const name = ROLE_NAMES[victim];
   const taking = (how: 'lost' | 'taken', piece = pieceWords(t, victim).the): string =>
     t(`wrongMove.capture.${how}${isKingMove(defence) ? 'ByKing' : ''}`, { ...cast, piece });
-  if (name === 'pawn' || name === 'king') return taking('taken');
+  if (victim === Role.Pawn) return taking('taken');
   if (promotionOf(played.move) && toOf(played.move) === toOf(defence.move))
-    return taking('taken', t(`wrongMove.promoted.${name}`));
+    return taking('taken', pieceWords(t, victim, 'promoted').the);
   if (trade?.lost[0] === victim && trade.won.every((role) => role === Role.Pawn)) return taking('lost');
   const words = trade && tradeWords(t, trade);
   if (!words) return taking('taken');
@@ -80,9 +80,16 @@ function reasonSentence(t: TFunction<'coach'>, refutation: Refutation, defence: 
   }
 }
 
-/** The concrete reason first, then the verdict. */
+/** The concrete reason first, then the verdict, which is brief where the reason leaves little room. */
+function explanation(t: TFunction<'coach'>, refutation: Refutation, defence: Ply, cast: Cast): string {
+  const { verdict = 'open', missedMate: length } = refutation;
+  const reason = reasonSentence(t, refutation, defence, cast);
+  const forms = ['verdict', 'briefVerdict'] as const;
+  return fitting(forms.map((form) => `${reason} ${t(`wrongMove.${form}.${verdict}`, { length })}`));
+}
+
 export function wrongMoveNote(t: TFunction<'coach'>, refutation: Refutation): Note {
-  const { played, defence, verdict, missedMate } = refutation;
+  const { played, defence, verdict } = refutation;
   const names = {
     played: taggedMove(played, 'wrong'),
     defender: t(`sides.${COLOR_NAMES[played.after.turn]}`),
@@ -93,11 +100,10 @@ export function wrongMoveNote(t: TFunction<'coach'>, refutation: Refutation): No
     return { text: t('wrongMove.stalemate', names), pill, marks };
   }
   const cast = { ...names, defence: taggedMove(defence, 'defence') };
-  const outcome = t(`wrongMove.verdict.${verdict ?? 'open'}`, { length: missedMate });
   return {
     text: isCheckmate(defence.after)
       ? t('wrongMove.defenderMates', cast)
-      : `${reasonSentence(t, refutation, defence, cast)} ${outcome}`,
+      : explanation(t, refutation, defence, cast),
     pill: verdict && { text: t(`wrongMove.pill.${verdict}`), mood: MOODS[verdict] },
     marks: [...marks, arrowOf(defence.move, 'defence')],
   };

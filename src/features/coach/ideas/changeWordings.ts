@@ -1,11 +1,12 @@
 import type { Aim, Change } from '../../../chess/ideas/idea';
 import { fromOf, toOf } from '../../../chess/move';
-import { Role } from '../../../chess/piece';
-import { isKingMove, roleMoved } from '../../../chess/plies';
-import { legalMoves } from '../../../chess/rules';
+import { Role, roleOf } from '../../../chess/piece';
+import { isKingMove, roleLanded } from '../../../chess/plies';
+import { capturedBy, legalMoves } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
-import { lineName } from '../naming';
+import { lineName, type PieceWords, pieceWords } from '../naming';
 import type { Scene } from './scene';
+import type { Values } from './voice';
 
 type Of<Kind extends Change['kind']> = Aim & Change & { readonly kind: Kind };
 
@@ -50,7 +51,7 @@ function clearance({ voice, ply, say }: Scene, idea: Of<'squareCleared' | 'lineC
   const staysOnLine =
     idea.obstacle.role !== Role.Knight && line === lineName(voice.t, fromOf(ply.move), toOf(ply.move));
   const values = {
-    mover: voice.role(idea.obstacle.role),
+    mover: voice.ownRole(idea.obstacle.role),
     user: voice.piece(goal.before, isForAnother ? path.user.square : fromOf(goal.move)),
     place: staysOnLine ? say('clearance.way') : (line ?? squareName(idea.obstacle.square)),
   };
@@ -74,28 +75,38 @@ function lineOpened({ voice, ply, say }: Scene, { obstacle, path, goal }: Of<'li
   if (isTravel || path.to === goal.after.kingOf(goal.after.turn))
     return [say('lineOpened.forGoal', values), plain];
   if (path.user.square === toOf(goal.move)) return [plain];
-  const ward = voice.role(roleMoved(goal));
+  const ward = voice.landed(goal);
   return [
     say(path.to === toOf(goal.move) ? 'lineOpened.forSupport' : 'lineOpened.forHold', { ...values, ward }),
     plain,
   ];
 }
 
-function hold({ voice, ply, reply, say }: Scene, idea: Of<'cover' | 'support'>): string[] {
+/** The piece that has just moved goes by its role, unless the note speaks of another like it. */
+function holderOf({ voice, ply }: Scene, { kind, piece, goal }: Of<'cover' | 'support'>): PieceWords {
+  const backsItsLike = kind === 'support' && piece.role === roleLanded(goal);
+  if (piece.square !== toOf(ply.move) || backsItsLike) return voice.piece(ply.after, piece.square);
+  return voice.ownRole(piece.role);
+}
+
+function hold(scene: Scene, idea: Of<'cover' | 'support'>): string[] {
+  const { voice, ply, reply, say } = scene;
   const hasArrived = idea.piece.square === toOf(ply.move);
-  const ward = voice.role(roleMoved(idea.goal));
-  const isAmbiguous =
-    isKingMove(ply) || (idea.kind === 'support' && idea.piece.role === roleMoved(idea.goal));
-  const piece =
-    hasArrived && !isAmbiguous ? voice.role(idea.piece.role) : voice.piece(ply.after, idea.piece.square);
   const squares = idea.kind === 'cover' ? voice.squares(idea.squares) : '';
-  const holds = say(hasArrived ? 'holds.arrived' : 'holds.uncovered', { piece, squares });
-  const values = { piece, ward, squares, holds };
+  const valuesWith = (piece: PieceWords): Values => ({
+    piece,
+    squares,
+    ward: voice.landed(idea.goal),
+    holds: say(hasArrived ? 'holds.arrived' : 'holds.uncovered', { piece, squares }),
+  });
+  const values = valuesWith(holderOf(scene, idea));
   const plain = say(`${idea.kind}.plain`, values);
   if (idea.wouldMate) return [say(`${idea.kind}.alone`, values), plain];
   if (!ply.after.isCheck() || !isKingMove(reply)) return [plain];
   const barsReturn = hasArrived && squares === squareName(fromOf(reply.move));
-  return [say(barsReturn ? 'cover.wayBack' : `${idea.kind}.driving`, values), plain];
+  const losesTwin = hasArrived && roleOf(capturedBy(reply.before, reply.move)) === idea.piece.role;
+  const driving = losesTwin ? valuesWith(pieceWords(voice.t, idea.piece.role, 'other')) : values;
+  return [say(barsReturn ? 'cover.wayBack' : `${idea.kind}.driving`, driving), plain];
 }
 
 /** Ways to say what a move changes, fullest first. */

@@ -75,7 +75,7 @@ function parryCost(
       return voice.say('defence.parry.selfBlock', values);
     default:
       if (isTakenBy(reply, next))
-        return voice.say('defence.parry.loses', { ...values, mover: voice.role(roleMoved(reply)) });
+        return voice.say('defence.parry.loses', { ...values, mover: voice.landed(reply) });
       return voice.say(next.move === threat.move ? 'defence.parry.delay' : 'defence.parry.plain', values);
   }
 }

@@ -6,8 +6,9 @@ import { fromOf, toOf } from '../../../chess/move';
 import { pinnerOf } from '../../../chess/pins';
 import { checkKindOf, isKingMove } from '../../../chess/plies';
 import { type Square, squareName } from '../../../chess/square';
+import { fitting } from '../fitting';
 import type { Note } from '../note';
-import { fitting, Voice } from './voice';
+import { Voice } from './voice';
 
 function givesAway({ move }: Ply, squares: readonly Square[]): boolean {
   return squares.includes(fromOf(move)) || squares.includes(toOf(move));
@@ -38,9 +39,8 @@ function hintOfIdea(voice: Voice, line: readonly Ply[], index: number): string {
   switch (idea.kind) {
     case 'deflection':
     case 'interference': {
-      const isBlocker = idea.kind === 'deflection' && idea.guard.answer === 'block';
       const guard = voice.piece(ply.before, idea.guard.piece.square);
-      return voice.say(`hint.${isBlocker ? 'blockerDeflection' : idea.kind}`, { guard });
+      return voice.say(`hint.${idea.kind}.${idea.guard.answer}`, { guard });
     }
     case 'pinUsed': {
       const { square } = idea.pin.piece;

@@ -1,7 +1,6 @@
 import type { Fence } from '../../../chess/ideas/cage';
 import type { Aim, Idea } from '../../../chess/ideas/idea';
 import { fromOf, promotionOf, toOf } from '../../../chess/move';
-import { enemiesAttacking } from '../../../chess/patterns/mateNet';
 import { Role, roleOf } from '../../../chess/piece';
 import { checkersAfter, checkKindOf, isKingMove, roleMoved } from '../../../chess/plies';
 import { capturedBy } from '../../../chess/rules';
@@ -72,10 +71,12 @@ function threat({ voice, ply, say }: Scene, idea: Of<'threat'>): string[] {
 
 function checkParried({ voice, ply, say }: Scene): string[] {
   const { before, move } = ply;
-  const taken = enemiesAttacking(before, before.kingOf(before.turn)).find(
-    ({ square }) => square === toOf(move),
-  );
-  if (taken) return [say('checkParried.takes', { checker: voice.role(taken.role) })];
+  const taken = capturedBy(before, move);
+  // Only the king can get out of check by taking some other piece.
+  if (taken && (!isKingMove(ply) || before.attacks(toOf(move), fromOf(move))))
+    return [
+      say('checkParried.takes', { mover: voice.ownRole(roleMoved(ply)), checker: voice.role(roleOf(taken)) }),
+    ];
   return [say(isKingMove(ply) ? 'checkParried.steps' : 'checkParried.blocks')];
 }
 

@@ -56,11 +56,8 @@ function dutySentence(
       protects.length > 0 &&
       voice.say('mate.protects', { wards: listOf(voice.t, protects.map(nameOf)) }),
     covers.length > 0 && voice.say('mate.covers', { squares: voice.squares(covers) }),
-  ];
-  return `${nameOf(piece)} ${listOf(
-    voice.t,
-    deeds.filter((deed) => typeof deed === 'string'),
-  )}`;
+  ].filter((deed) => typeof deed === 'string');
+  return `${nameOf(piece)} ${listOf(voice.t, deeds)}`;
 }
 
 function checkSentence(cast: Cast): string {

@@ -2,7 +2,7 @@ import type { Idea } from '../../../chess/ideas/idea';
 import type { Ply } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
 import { roleOf } from '../../../chess/piece';
-import { checkKindOf } from '../../../chess/plies';
+import { checkKindOf, roleLanded } from '../../../chess/plies';
 import { capturedBy } from '../../../chess/rules';
 import { squareName } from '../../../chess/square';
 import { taggedMove } from '../note';
@@ -38,7 +38,7 @@ export function sceneOf(voice: Voice, [ply, reply]: readonly Ply[], idea: Idea):
     then: voice.say(`then.${timing === 'threat' && length > 1 ? 'longThreat' : timing}`, { goal, length }),
     check,
     drives,
-    mover: voice.role(roleOf(ply.after.board[toOf(ply.move)])),
+    mover: voice.ownRole(roleLanded(ply)),
     to: squareName(toOf(ply.move)),
     side: voice.defender(),
     reply: taggedMove(reply, 'defence'),

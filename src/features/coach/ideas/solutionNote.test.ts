@@ -1,22 +1,24 @@
 import { sampleLines } from '../../../../test/coach/ideaReferee';
 import { loadBundledCatalogue } from '../../../catalogue/bundled';
+import { findProblem } from '../../../catalogue/findProblem';
 import { parseFen } from '../../../chess/fen';
 import { parseLine } from '../../../chess/line';
 import { fromOf, toOf } from '../../../chess/move';
 import { squareName } from '../../../chess/square';
 import { createTranslator } from '../../../i18n/translator';
+import { NOTE_ROOM } from '../fitting';
 import { coachLocales } from '../locales';
 import { arrowOf, plainText } from '../note';
 import { ideaHint } from './ideaHint';
 import { mateNote } from './mateNote';
 import { solutionNote } from './solutionNote';
-import { NOTE_ROOM } from './voice';
 
 const LANGUAGES = ['en', 'es'].map((code) => createTranslator(code, [coachLocales]).getFixedT(null, 'coach'));
 const [english] = LANGUAGES;
+const catalogue = loadBundledCatalogue();
 
 function lineOf(id) {
-  const { fen, moves } = loadBundledCatalogue().find(id);
+  const { fen, moves } = findProblem(catalogue, id);
   return parseLine(fen, moves);
 }
 
@@ -124,8 +126,45 @@ test.each([
     'A queen would give no check. From f1 the knight covers h2, where the enemy king would escape. Qf5+ follows.',
     'Una dama no daría jaque. Este jaque lleva al rey a h3, y el caballo le impide volver a h2. Sigue Qf5+.',
   ],
+  [
+    'vk2a2vz1',
+    3,
+    'Your king takes the checking queen, and the threat is Qb7#.',
+    'Tu rey captura la dama que daba jaque, y amenazas Qb7#.',
+  ],
+  [
+    '2g9z4tit',
+    1,
+    'After c1=Q+ at once, the king would take the new queen. Now the bishop backs her up. The threat is c1=Q#.',
+    'Con c1=Q+ directo, el rey capturaba la nueva dama. Ahora el alfil la apoya. Amenazas c1=Q#.',
+  ],
+  [
+    'dle4xr4f',
+    7,
+    'You let the king take the bishop on h6, and the other bishop now backs up the queen on g6. Qg6# follows.',
+    'Dejas que el rey capture el alfil en h6, y el otro alfil defenderá la dama en g6. Sigue Qg6#.',
+  ],
+  [
+    'tfg3gdcu',
+    3,
+    'You let the king take the pawn on h7, on its way to f8. Next comes the double check gxf8=N+.',
+    'Dejas que el rey capture el peón en h7, camino de f8. Sigue el jaque doble gxf8=N+.',
+  ],
 ])('in %s, the note on ply %i', (id, index, ...sentences) => {
   expect(inBoth((t) => solutionNote(t, lineOf(id), index))).toEqual(sentences);
+});
+
+test('taking the checking pawn en passant is told as a capture', () => {
+  const line = parseLine('7k/1p5p/5P1Q/2P5/2K5/8/8/8 b - - 0 1', ['b7b5', 'c5b6', 'h8g8', 'h6g7']);
+  expect(plainText(solutionNote(english, line, 1).text)).toBe(
+    'The pawn takes the checking pawn, and the threat is Qg7#.',
+  );
+});
+
+test('a hint tells a defender that blocks from one that takes', () => {
+  expect(ideaHint(english, lineOf('svg4k53o'), 1).text).toBe(
+    'The f2 pawn is ready to block the check that you want to give. Cut it off.',
+  );
 });
 
 test.each([

@@ -3,13 +3,14 @@ import { ideaOf } from '../../../chess/ideas/ideaOf';
 import { resistanceOf } from '../../../chess/ideas/resistance';
 import type { Ply } from '../../../chess/line';
 import { motifsOfMove } from '../../../chess/patterns/motifs';
+import { fitting } from '../fitting';
 import type { Note } from '../note';
 import { defenceWordings } from './defenceWordings';
 import { marksOfIdea, marksOfResistance } from './ideaMarks';
 import { ideaWordings } from './ideaWordings';
 import { mateNote } from './mateNote';
 import { sceneOf } from './scene';
-import { fitting, Voice } from './voice';
+import { Voice } from './voice';
 
 function attackNote(voice: Voice, line: readonly Ply[], index: number): Note {
   const idea = ideaOf(line, index);

@@ -2,16 +2,16 @@ import type { TFunction } from 'i18next';
 import type { Fence } from '../../../chess/ideas/cage';
 import type { Guard } from '../../../chess/ideas/guards';
 import type { Variation } from '../../../chess/ideas/idea';
+import type { Ply } from '../../../chess/line';
+import { promotionOf } from '../../../chess/move';
 import type { PlacedPiece } from '../../../chess/patterns/mateNet';
-import { type Color, COLOR_NAMES, opposite, type Role } from '../../../chess/piece';
+import { type Color, COLOR_NAMES, opposite, Role } from '../../../chess/piece';
+import { roleLanded } from '../../../chess/plies';
 import type { Position } from '../../../chess/position';
 import { type Square, squareName } from '../../../chess/square';
 import type en from '../locales/ideas/en.json';
 import { type PieceWords, pieceWords, pieceWordsOn, squareList } from '../naming';
-import { plainText, taggedMove } from '../note';
-
-/** Characters in three lines of the narrowest phone. */
-export const NOTE_ROOM = 115;
+import { taggedMove } from '../note';
 
 type Paths<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? Key : `${Key}.${Paths<Tree[Key]>}`;
@@ -19,21 +19,6 @@ type Paths<Tree> = {
 
 export type IdeaKey = Paths<typeof en>;
 export type Values = Readonly<Record<string, string | number | PieceWords | undefined>>;
-
-/** A clause may open a sentence or not, so capitals come last. A square keeps its small letter. */
-function withCapitals(text: string): string {
-  return text.replace(
-    /(^|\. )([a-z])(?![1-8])/g,
-    (_, stop: string, letter: string) => stop + letter.toUpperCase(),
-  );
-}
-
-/** The first of several wordings, fullest first, that a note has room for; failing that, the last. */
-export function fitting(wordings: Iterable<string>): string {
-  let text = '';
-  for (text of wordings) if (plainText(text).length <= NOTE_ROOM) break;
-  return withCapitals(text);
-}
 
 /** The clauses that notes share, addressed to the side that gives mate. */
 export class Voice {
@@ -53,6 +38,16 @@ export class Voice {
   /** For a piece that the sentence has already singled out. */
   role(role: Role): PieceWords {
     return pieceWords(this.t, role);
+  }
+
+  /** Likewise, for a piece of the solver's. "The king" is always the one that is being mated. */
+  ownRole(role: Role): PieceWords {
+    return pieceWords(this.t, role, role === Role.King ? 'yours' : 'plain');
+  }
+
+  /** The piece that a move leaves on its square: "the new queen" after a promotion. */
+  landed(ply: Ply): PieceWords {
+    return pieceWords(this.t, roleLanded(ply), promotionOf(ply.move) ? 'promoted' : 'plain');
   }
 
   piece(position: Position, square: Square): PieceWords {
