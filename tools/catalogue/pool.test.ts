@@ -25,7 +25,8 @@ test.each([
   [`${FEN},g8h8 d1e8`, 'line 3: Illegal move d1e8'],
   [FEN.slice(0, 12), 'line 3: Bad FEN'],
   [`${ROW},abcde,hard`, 'line 3: The rating is not a whole number'],
+  [`"${ROW}`, 'line 3: Quote Not Closed'],
 ])('names the line of the row %s', (row, message) => {
   const path = save('pool.csv', `${ROW}\n\n${row}\n`);
-  expect(() => readPool(path)).toThrow(message);
+  expect(() => readPool(path)).toThrow(`pool.csv, ${message}`);
 });

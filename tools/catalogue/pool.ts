@@ -1,5 +1,5 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { parseLine } from '../../src/chess/line';
 import { csvField } from './csvField';
 import { errorAt } from './errors';
@@ -23,20 +23,23 @@ function parseEntry([fen, moveList = '', id, rating]: string[]): PoolEntry {
 /** The pool is a CSV file with no header: `fen,moves` or `fen,moves,id,rating`. */
 export function readPool(path: string): PoolEntry[] {
   const entries: PoolEntry[] = [];
-  parse(readFileSync(path), {
-    bom: true,
-    recordDelimiter: ['\r\n', '\n'],
-    relaxColumnCount: true,
-    skipEmptyLines: true,
-    onRecord: (fields, { lines }) => {
-      try {
+  const text = readFileSync(path);
+  let line = 0;
+  try {
+    parse(text, {
+      bom: true,
+      recordDelimiter: ['\r\n', '\n'],
+      relaxColumnCount: true,
+      skipEmptyLines: true,
+      onRecord: (fields, { lines }) => {
+        line = lines;
         entries.push(parseEntry(fields));
         return null;
-      } catch (error) {
-        throw errorAt(path, lines, error);
-      }
-    },
-  });
+      },
+    });
+  } catch (error) {
+    throw errorAt(path, error instanceof CsvError ? error.lines : line, error);
+  }
   return entries;
 }
 
