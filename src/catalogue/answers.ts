@@ -1,9 +1,8 @@
 import type { Answer } from '../chess/coach/answer';
 import { type Oversight, oversightOf } from '../chess/coach/oversight';
 import { unpackAnswer } from '../chess/coach/packedAnswers';
-import { lengthOf } from '../chess/coach/prover';
 import { explainWrongMove, type Refutation } from '../chess/coach/wrongMove';
-import { makePly, parseLine, type Ply } from '../chess/line';
+import { makePly, movesIn, parseLine, type Ply } from '../chess/line';
 import { isCheckmate, isStalemate, legalMoves } from '../chess/rules';
 import { formatUci } from '../chess/uci';
 import { loadBundledAnswers } from './bundledAnswers';
@@ -21,7 +20,7 @@ function storedAnswer(id: string, { before, move }: Ply, missedMate: number): An
  */
 export function storedWrongMove(id: string, played: Ply, solution: readonly Ply[]): Refutation | undefined {
   if (isStalemate(played.after)) return explainWrongMove(played, solution);
-  const answer = storedAnswer(id, played, lengthOf(solution));
+  const answer = storedAnswer(id, played, movesIn(solution));
   return answer && explainWrongMove(played, solution, answer);
 }
 

@@ -1,11 +1,10 @@
-import { makePly, type Ply } from '../line';
+import { makePly, movesIn, type Ply } from '../line';
 import { toOf } from '../move';
 import { hasMove } from '../moveGeneration';
 import { isCheckmate, materialLead } from '../rules';
 import type { Square } from '../square';
 import type { Answer, Verdict } from './answer';
 import { type Oversight, oversightOf } from './oversight';
-import { lengthOf } from './prover';
 import { findReply } from './reply';
 import type { Sliced } from './slices';
 import { matesThreatened, type Parry, parryOf } from './threat';
@@ -72,7 +71,7 @@ function threatMet(
 
 /** `solution` runs from the move that should have been played to the mate. Stalemate has no `answer`. */
 export function explainWrongMove(played: Ply, solution: readonly Ply[], answer?: Answer): Refutation {
-  const missedMate = lengthOf(solution);
+  const missedMate = movesIn(solution);
   const defence = answer && makePly(played.after, answer.reply);
   const oversight = oversightOf(played, defence, missedMate - 1);
   const facts = {
@@ -91,7 +90,7 @@ export function explainWrongMove(played: Ply, solution: readonly Ply[], answer?:
 /** For a position with no stored answer. Its only verdicts are mates, which it has proved. */
 export function* searchWrongMove(played: Ply, solution: readonly Ply[]): Sliced<Refutation> {
   if (!hasMove(played.after)) return explainWrongMove(played, solution);
-  const { ply, matesIn, matedIn } = yield* findReply(played.after, lengthOf(solution) - 1);
+  const { ply, matesIn, matedIn } = yield* findReply(played.after, movesIn(solution) - 1);
   const verdict = (matesIn > 0 && 'mated') || (matedIn > 0 && 'mates') || undefined;
   return explainWrongMove(played, solution, { reply: ply.move, verdict });
 }
