@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { loadExercises } from '../../src/catalogue/exercises';
 import { createProfile, launchPhone, press, tapSquares } from './phone';
 
 jest.useFakeTimers();
@@ -9,6 +10,7 @@ test('a wrong answer is explained and tried again, and the lesson and its stars 
   const { storage } = await launchPhone();
   await createProfile();
   await press('home-learn', 'learn-first-steps', 'open-moveKing', 'lesson-next-0');
+  expect(screen.getByTestId('lesson-hint')).toHaveTextContent(/Hint$/);
   await tapSquares('d4 d3');
   expectNote('The king may not go to d3: the rook on d8 would attack him there.');
   await press('lesson-again');
@@ -30,4 +32,21 @@ test('a wrong answer is explained and tried again, and the lesson and its stars 
   expect(screen.getByTestId('home-rating')).toHaveTextContent('1500.0');
   await press('home-learn', 'learn-first-steps');
   expect(screen.getByTestId('open-moveKing')).toContainElement(screen.getByLabelText('2 of 3 stars'));
+});
+
+test("a beginner's Today drops its lesson once First steps are turned down, and promises no puzzle", async () => {
+  const { store, loadCatalogue } = await launchPhone();
+  await createProfile('700');
+  await press('home-settings', 'today-size-5', 'back', 'home-today');
+  expect(screen.getByTestId('lesson-note')).toBeOnTheScreen();
+  await press('back', 'tour-decline', 'home-first-steps-decline', 'home-today');
+  const [plan] = (await store.peek(loadCatalogue())).players[0].runEvents;
+  for (const id of plan.puzzleIds) {
+    const mate = loadExercises().find(id).moves[1];
+    await tapSquares(`${mate.slice(0, 2)} ${mate.slice(2)}`);
+    await press('solve-next');
+  }
+  expect(screen.getByTestId('today-tomorrow')).toHaveTextContent(/more easy mates/);
+  await press('today-more');
+  expect(screen.getByTestId('stake')).toBeOnTheScreen();
 });

@@ -33,10 +33,10 @@ export async function press(...testIds: string[]) {
   }
 }
 
-export async function createProfile() {
+export async function createProfile(elo = '1500') {
   await press('profile-add');
   fireEvent.changeText(screen.getByTestId('profile-name'), 'Ana');
-  fireEvent.changeText(screen.getByTestId('profile-elo'), '1500');
+  fireEvent.changeText(screen.getByTestId('profile-elo'), elo);
   await press('profile-save');
 }
 

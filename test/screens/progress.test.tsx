@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createProfile, launchPhone, press, tapSquares, wait } from './phone';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { createProfile, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
 
@@ -21,4 +22,14 @@ test('Progress and its lists open empty, and then count a lesson’s question th
   expect(screen.getByTestId('calendar')).toHaveAccessibleName(/You played on 1 day/);
   await press('progress-recent');
   expect(screen.getByTestId('recent-tasks')).toHaveTextContent(/1 task in lessons and endings1\/1/);
+});
+
+test("the dates of the rating's chart follow the day", async () => {
+  const { clock } = await openPuzzle();
+  await tapSquares('e2 e8 e1 e8');
+  await press('back', 'home-progress');
+  expect(screen.getAllByText('Today')).toHaveLength(2);
+  clock.advance(millisecondsInDay);
+  await wait(millisecondsInMinute);
+  expect(screen.getAllByText('Yesterday')).toHaveLength(2);
 });

@@ -65,6 +65,12 @@ test.each([
   },
 );
 
+test('a puzzle of the day that has been played is not counted as new', () => {
+  const player = afterPlaying(fresh, 'solved', [puzzleOfTheDay(catalogue, 'INT', MONDAY)!]);
+  const unseen = planned(player).filter((puzzle) => statusOf(player.progress, puzzle) === 'unseen');
+  expect([unseen.length, outlineOf(player, MONDAY).fresh]).toEqual([9, 9]);
+});
+
 test('one of the new puzzles has the weak pattern', () => {
   const even = catalogue.puzzles.filter(({ difficulty }) => Math.abs(difficulty - 1500) < 300);
   const ladders = even.filter(({ tags }) => tags?.includes('ladderMate')).slice(0, 25);

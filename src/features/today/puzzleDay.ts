@@ -3,7 +3,7 @@ import type { Day } from '../../training/days';
 import { deal, inNewOrder } from '../../training/deal';
 import { nearest, nearestFew, withStatus } from '../../training/nearest';
 import type { Player } from '../../training/player';
-import { countsOf, dueReviews } from '../../training/progress';
+import { countsOf, dueReviews, statusOf } from '../../training/progress';
 import { isUnseen, type PuzzleProgress } from '../../training/puzzleProgress';
 import { statisticsOf } from '../../training/statistics';
 import { puzzleOfTheDay } from './puzzleOfTheDay';
@@ -12,11 +12,12 @@ import { puzzleOfTheDay } from './puzzleOfTheDay';
 const CHOICE = 8;
 
 /** What a day holds before anything is drawn. */
-export interface Outline {
+interface Outline {
   readonly reviews: readonly Puzzle[];
   readonly mistakes: readonly Puzzle[];
-  /** How many new puzzles follow them, the puzzle of the day included. */
+  /** How many of the rest are new. The puzzle of the day may have been played before. */
   readonly fresh: number;
+  /** The puzzle of the day. */
   readonly last: Puzzle | undefined;
 }
 
@@ -31,10 +32,9 @@ export function outlineOf({ profile, progress, settings: { todaySize } }: Player
   const reviews = firstOf(dueReviews(progress, day), Math.floor(todaySize / 2));
   // Those that have waited longest, so that one stubborn mistake does not come every day.
   const mistakes = firstOf(progress.mistakes.slice().reverse(), todaySize < 10 ? 1 : 2);
-  const fresh = Math.min(
-    todaySize - reviews.length - mistakes.length,
-    countsOf(progress, profile.level).unseen,
-  );
+  const rest = todaySize - reviews.length - mistakes.length;
+  const isLastARepeat = last !== undefined && !isUnseen(statusOf(progress, last));
+  const fresh = Math.min(isLastARepeat ? rest - 1 : rest, countsOf(progress, profile.level).unseen);
   return { reviews, mistakes, fresh, last };
 }
 

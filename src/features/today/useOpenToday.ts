@@ -2,8 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useLiveState } from '../../state/useApp';
 import { dayOf } from '../../training/days';
 import { awaitedIn } from '../../training/runs';
-import { isFirstStep } from '../learn/firstSteps';
-import { starsOn } from '../learn/standing';
+import { lessonFor } from '../learn/taught';
 import { planTheDay, runOfTheDay } from './plan';
 
 /** Begins the day's training, goes on with it, or shows how it went. */
@@ -16,10 +15,11 @@ export function useOpenToday(): () => void {
     const day = dayOf(clock.now());
     const run = runOfTheDay(player, day) ?? actions.startRun((_, random) => planTheDay(player, day, random));
     if (run?.plan.kind !== 'today') return;
-    const { id: runId, lessonId = '' } = run.plan;
+    const { id: runId, lessonId } = run.plan;
+    const lesson = lessonFor(player);
     if (!awaitedIn(run)) navigation.navigate('TodaySummary', { runId });
-    else if (isFirstStep(lessonId) && starsOn(player, lessonId) === 0)
-      navigation.navigate('Lesson', { id: lessonId, onward: StackActions.replace('Today', { runId }) });
+    else if (lesson && lesson === lessonId)
+      navigation.navigate('Lesson', { id: lesson, onward: StackActions.replace('Today', { runId }) });
     else navigation.navigate('Today', { runId });
   };
 }

@@ -64,10 +64,10 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
       testID: `lesson-${claim}`,
       onPress: () => answerWith(claim),
     }));
-    return claims.length === 1
-      ? { others: [hint], main: { ...claims[0], label: t('buttons.itIsMate') } }
-      : // Beside three answers, the hint would look like a fourth.
-        { others: claims, barEnd: <GlyphButton {...hint} /> };
+    // Beside three answers, the hint would look like a fourth.
+    if (claims.length > 1) return { others: claims, barEnd: <GlyphButton {...hint} /> };
+    const onlyClaim = claims.at(0);
+    return { others: [hint], main: onlyClaim && { ...onlyClaim, label: t('buttons.itIsMate') } };
   };
 
   const result = finding && (finding.isRight ? 'solved' : 'failed');

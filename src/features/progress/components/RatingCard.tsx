@@ -9,7 +9,7 @@ import { layout } from '../../../components/layout';
 import { heightOf, RatingCurve } from '../../../components/RatingCurve';
 import { TrendPill } from '../../../components/TrendPill';
 import { useFormats } from '../../../i18n/formats';
-import { useApp } from '../../../state/useApp';
+import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
@@ -24,7 +24,7 @@ function Chart({ player }: { readonly player: Player }): ReactNode {
   const { t } = useTranslation(['progress', 'common']);
   const skin = useSkin();
   const formats = useFormats();
-  const clock = useApp((state) => state.clock);
+  const today = useToday();
   const width = useWideRoom().columnWidth - 2 * (space.base + size.border);
   const { referenceElo, startRating } = player.profile;
   const series = ratingSeries(player, CHART.points);
@@ -69,7 +69,7 @@ function Chart({ player }: { readonly player: Player }): ReactNode {
       <View style={[layout.spread, styles.dates]}>
         {[series[0], series[series.length - 1]].map(({ at }, end) => (
           <AppText key={end} variant="figureSmall" tone="inkSoft">
-            {formats.day(at, clock.now())}
+            {formats.day(at, today)}
           </AppText>
         ))}
       </View>

@@ -15,7 +15,9 @@ function isMoreDueThanTodayTakes({ player, today }: OnHome): boolean {
   if (due.length === 0) return false;
   const run = runOfTheDay(player, today);
   if (run) return due.some(({ puzzle }) => !takesAnswerTo(run, puzzle.id));
-  return !isReadyForPuzzles(player) || due.length > outlineOf(player, today).reviews.length;
+  if (!isReadyForPuzzles(player)) return true;
+  const { reviews, last } = outlineOf(player, today);
+  return due.some(({ puzzle }) => puzzle !== last && !reviews.includes(puzzle));
 }
 
 function ReviewRow({ player, today }: OnHome): ReactNode {

@@ -20,6 +20,9 @@ import { outlineOf } from '../puzzleDay';
 import { useOpenToday } from '../useOpenToday';
 import { Week } from './Week';
 
+/** A second line of caption would push Home's cards out of view. */
+const PARTS_ON_A_LINE = 3;
+
 export function TodayPanel({ player, today }: OnHome): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const styles = useSheet();
@@ -45,6 +48,7 @@ export function TodayPanel({ player, today }: OnHome): ReactNode {
     };
     return (['reviews', 'mistakes', 'fresh', 'repeats'] as const)
       .flatMap((part) => (parts[part] > 0 ? t(part, { count: parts[part] }) : []))
+      .slice(0, PARTS_ON_A_LINE)
       .join(', ');
   };
 

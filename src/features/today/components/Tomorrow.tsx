@@ -11,6 +11,7 @@ import { useSkin } from '../../../theme/skin';
 import { dayOf } from '../../../training/days';
 import { dueReviews } from '../../../training/progress';
 import type { OnHome } from '../../feature';
+import { isReadyForPuzzles } from '../../learn/standing';
 import { lessonFor } from '../../learn/taught';
 import { useLessonTitle } from '../../learn/useLessonTitle';
 
@@ -23,7 +24,8 @@ export function Tomorrow({ player, today }: OnHome): ReactNode {
     if (lesson) return ['school-outline', titleOf(lesson), t('tomorrow.lesson')];
     const count = dueReviews(player.progress, dayOf(today, 1)).length;
     if (count > 0) return ['repeat', t('reviews', { count }), t('tomorrow.reviews')];
-    return ['sunny-outline', t('tomorrow.noReviews'), t('tomorrow.fresh')];
+    const promise = isReadyForPuzzles(player) ? 'tomorrow.puzzles' : 'tomorrow.easyMates';
+    return ['sunny-outline', t('tomorrow.noReviews'), t(promise)];
   };
   const [icon, title, caption] = outlook();
   return (

@@ -14,7 +14,7 @@ import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
 import { continuation } from '../../../training/continue';
 import { activityOf, daysInARow, mostDaysInARow } from '../../../training/days';
-import { isReadyForPuzzles } from '../../learn/standing';
+import { lessonFor } from '../../learn/taught';
 import { ResultList } from '../../results/components/ResultList';
 import { ScoreTiles } from '../../results/components/ScoreTiles';
 import { SummaryButtons } from '../../results/components/SummaryButtons';
@@ -33,7 +33,7 @@ export function TodaySummaryScreen({ navigation, route }: ScreenProps<'TodaySumm
   const count = daysInARow(activity);
   const best = mostDaysInARow(activity);
   const keepTraining = (): void => {
-    if (!isReadyForPuzzles(player)) return navigation.replace('FirstSteps');
+    if (lessonFor(player)) return navigation.replace('FirstSteps');
     const next = continuation(player);
     if (next) navigation.replace('Practice', { puzzleId: next.puzzle.id, source: next.source });
     else navigation.replace('Themes');
