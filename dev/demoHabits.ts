@@ -4,6 +4,7 @@ import type { Catalogue } from '../src/catalogue/catalogue';
 import { loadExercises } from '../src/catalogue/exercises';
 import type { Problem } from '../src/catalogue/puzzle';
 import { exerciseOf, type LessonId, stepsOf } from '../src/features/learn/course/course';
+import { problemOfQuestion } from '../src/features/learn/course/lesson';
 import { starsFor } from '../src/features/learn/standing';
 import { ladderOf } from '../src/features/sprint/ladder';
 import { MISSES_TO_END, planSprint } from '../src/features/sprint/sprints';
@@ -31,7 +32,7 @@ export interface Habits {
   readonly reviewsUntil?: number;
 }
 
-interface Setting {
+interface Circumstances {
   readonly catalogue: Catalogue;
   /** Those on which the player trained, oldest first. */
   readonly days: readonly Day[];
@@ -90,7 +91,7 @@ function withRounds(
   start: SavedPlayer,
   request: RunRequest<'saved' | 'test'>,
   rounds: typeof ROUNDS,
-  { catalogue, now, random }: Setting,
+  { catalogue, now, random }: Circumstances,
 ): SavedPlayer {
   const { progress } = restorePlayer(start, catalogue);
   const puzzles = request.puzzleIds.flatMap((id) => catalogue.find(id) ?? []);
@@ -102,26 +103,32 @@ function withRounds(
   }, start);
 }
 
-function withSaved(player: SavedPlayer, count: number, setting: Setting): SavedPlayer {
-  const before = dayOf(setting.now, -ROUNDS[0].daysAgo);
-  const saved = restorePlayer(player, setting.catalogue)
+function withSaved(player: SavedPlayer, count: number, circumstances: Circumstances): SavedPlayer {
+  const before = dayOf(circumstances.now, -ROUNDS[0].daysAgo);
+  const saved = restorePlayer(player, circumstances.catalogue)
     .progress.rated.flatMap(({ puzzle, solved, at }) =>
       solved && at < before && puzzle?.tags ? [puzzle.id] : [],
     )
     .slice(-count)
     .reverse();
-  return withRounds({ ...player, saved }, { kind: 'saved', puzzleIds: saved }, ROUNDS, setting);
+  return withRounds({ ...player, saved }, { kind: 'saved', puzzleIds: saved }, ROUNDS, circumstances);
 }
 
-function withTestRepeated(player: SavedPlayer, setting: Setting): SavedPlayer {
-  const first = finishedTests(restorePlayer(player, setting.catalogue).runs).at(-1);
-  return first ? withRounds(player, nextRoundOf(first, setting.random), ROUNDS.slice(1), setting) : player;
+function withTestRepeated(player: SavedPlayer, circumstances: Circumstances): SavedPlayer {
+  const first = finishedTests(restorePlayer(player, circumstances.catalogue).runs).at(-1);
+  return first
+    ? withRounds(player, nextRoundOf(first, circumstances.random), ROUNDS.slice(1), circumstances)
+    : player;
 }
 
-function withLessons(player: SavedPlayer, ids: readonly LessonId[], { days, random }: Setting): SavedPlayer {
+function withLessons(
+  player: SavedPlayer,
+  ids: readonly LessonId[],
+  { days, random }: Circumstances,
+): SavedPlayer {
   const sittings = ids.map((id, index) => {
     const tasks = stepsOf(id).flatMap((step, at): Problem[] => {
-      if (step.kind === 'question') return [{ id: `${id}-${at}`, fen: step.fen, moves: [], difficulty: 0 }];
+      if (step.kind === 'question') return [problemOfQuestion(id, at, step)];
       return step.kind === 'exercise' ? [exerciseOf(step.exercise)] : [];
     });
     const day = days[Math.floor((index * days.length) / ids.length)];
@@ -133,7 +140,11 @@ function withLessons(player: SavedPlayer, ids: readonly LessonId[], { days, rand
   return withAttempts({ ...player, lessons }, sittings.flat());
 }
 
-function withSprints(start: SavedPlayer, scores: readonly number[], { days, random }: Setting): SavedPlayer {
+function withSprints(
+  start: SavedPlayer,
+  scores: readonly number[],
+  { days, random }: Circumstances,
+): SavedPlayer {
   return days.slice(-scores.length).reduce((player, day, turn) => {
     const length = scores[turn] + MISSES_TO_END;
     const ladder = ladderOf(loadExercises().all, player.attempts, random).slice(0, length);
@@ -148,7 +159,11 @@ function withSprints(start: SavedPlayer, scores: readonly number[], { days, rand
   }, start);
 }
 
-function withReviews(player: SavedPlayer, until: Day, { catalogue, days, random }: Setting): SavedPlayer {
+function withReviews(
+  player: SavedPlayer,
+  until: Day,
+  { catalogue, days, random }: Circumstances,
+): SavedPlayer {
   let progress = emptyProgress(catalogue, player.profile.startRating);
   let folded = 0;
   const reviews = days
@@ -166,13 +181,13 @@ function withReviews(player: SavedPlayer, until: Day, { catalogue, days, random 
   return withAttempts(player, reviews);
 }
 
-export function withHabits(start: SavedPlayer, habits: Habits, setting: Setting): SavedPlayer {
+export function withHabits(start: SavedPlayer, habits: Habits, circumstances: Circumstances): SavedPlayer {
   const { saved, repeatsTest, lessons, sprints, reviewsUntil } = habits;
   let player = start;
-  if (saved) player = withSaved(player, saved, setting);
-  if (repeatsTest) player = withTestRepeated(player, setting);
-  if (lessons) player = withLessons(player, lessons, setting);
-  if (sprints) player = withSprints(player, sprints, setting);
-  if (reviewsUntil) player = withReviews(player, dayOf(setting.now, -reviewsUntil), setting);
+  if (saved) player = withSaved(player, saved, circumstances);
+  if (repeatsTest) player = withTestRepeated(player, circumstances);
+  if (lessons) player = withLessons(player, lessons, circumstances);
+  if (sprints) player = withSprints(player, sprints, circumstances);
+  if (reviewsUntil) player = withReviews(player, dayOf(circumstances.now, -reviewsUntil), circumstances);
   return player;
 }

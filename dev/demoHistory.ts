@@ -41,7 +41,7 @@ export interface HistoryOptions extends Habits {
   readonly now?: number;
 }
 
-interface Play {
+interface PlannedTry {
   readonly puzzle: Puzzle;
   readonly result: AttemptResult;
   /** First tries stand at whole numbers, and repeats between them. */
@@ -74,12 +74,12 @@ function playingOrder(catalogue: Catalogue, firstLevel: Level, easiest: number):
   );
 }
 
-function planPlays(
+function planTries(
   puzzles: readonly Puzzle[],
   mistakes: number,
   { attempts, weakAt, solvedLater: share = SHARE_SOLVED_LATER }: HistoryOptions,
   random: () => number,
-): Play[] {
+): PlannedTry[] {
   const repeats = attempts - puzzles.length;
   const solvedLater = Math.min(repeats, Math.round(puzzles.length * share));
   const firstTries = puzzles
@@ -88,13 +88,13 @@ function planPlays(
       luck: random() / (weakAt && puzzle.tags?.includes(weakAt) ? FAILURES_WHEN_WEAK : 1),
     }))
     .sort((first, second) => first.luck - second.luck)
-    .map(({ position }, drawn): Play => ({
+    .map(({ position }, drawn): PlannedTry => ({
       puzzle: puzzles[position],
       result: drawn < mistakes + solvedLater ? 'failed' : 'solved',
       position,
     }));
   const endingSolved = firstTries.slice(mistakes);
-  const laterTries = Array.from({ length: repeats }, (_, index): Play => {
+  const laterTries = Array.from({ length: repeats }, (_, index): PlannedTry => {
     const abandoned =
       endingSolved.length === 0 || (index >= solvedLater && random() < SHARE_OF_REPEATS_ABANDONED);
     const pool = abandoned ? firstTries : endingSolved;
@@ -109,14 +109,14 @@ function planPlays(
   return [...firstTries, ...laterTries].sort((first, second) => first.position - second.position);
 }
 
-function playOut(
-  plays: readonly Play[],
+function attemptsOf(
+  tries: readonly PlannedTry[],
   moments: readonly number[],
   profile: Profile,
   random: () => number,
 ): Attempt[] {
   let rating = profile.startRating;
-  return plays.map(({ puzzle, result, position }, index) => {
+  return tries.map(({ puzzle, result, position }, index) => {
     const change = ratingChange(
       Number.isInteger(position) ? stakeFor(rating, puzzle.difficulty) : undefined,
       result,
@@ -153,14 +153,14 @@ export function generateHistory(catalogue: Catalogue, options: HistoryOptions): 
     mistakes,
     Math.ceil(Math.min(options.attempts, order.length) * SHARE_OF_FIRST_TRIES),
   );
-  const plays = planPlays(order.slice(0, firstTries), mistakes, options, random);
+  const tries = planTries(order.slice(0, firstTries), mistakes, options, random);
   const calendar = playingDays(days, streak ?? days, now, random);
-  const interval = (now - profile.createdAt) / (plays.length + 1);
+  const interval = (now - profile.createdAt) / (tries.length + 1);
   const moments =
     streak === undefined
-      ? plays.map((_, index) => Math.round(profile.createdAt + (index + 1) * interval))
-      : eveningMoments(plays.length, calendar, streak, random);
-  const attempts = playOut(plays, moments, profile, random);
+      ? tries.map((_, index) => Math.round(profile.createdAt + (index + 1) * interval))
+      : eveningMoments(tries.length, calendar, streak, random);
+  const attempts = attemptsOf(tries, moments, profile, random);
 
   const rated = attempts.filter((attempt) => attempt.rated);
   const plans = testStarts(firstTries, options).map((start): RunPlan => ({

@@ -16,10 +16,10 @@ const [english, spanish] = ['en', 'es'].map((code) => {
   return { t: translator.getFixedT(null, 'endings'), coach: translator.getFixedT(null, 'coach') };
 });
 
-function noteAfter(placement: string, uci: string, tongue = english) {
+function noteAfter(placement: string, uci: string, voices = english) {
   const start = parseFen(placement.includes(' ') ? placement : `${placement} w - -`);
   const round = playRound(loadEndingTable, start, parseUci(start, uci), ([first]) => first);
-  return plainText(chaseNote(tongue, withRound(chaseFrom(start), round), 'rook').text);
+  return plainText(chaseNote(voices, withRound(chaseFrom(start), round), 'rook').text);
 }
 
 test.each([
@@ -102,8 +102,8 @@ test('a hint names the quickest move, says why, and draws it', () => {
 
 test.each(ENDING_IDS)('%s: every note of a game is whole and short, in both languages', (id) => {
   for (const round of [1, 2].flatMap((seed) => playOut(id, nearBest, seed))) {
-    for (const tongue of [english, spanish]) {
-      const { text } = chaseNote(tongue, withRound(chaseFrom(round.attack.before), round), id);
+    for (const voices of [english, spanish]) {
+      const { text } = chaseNote(voices, withRound(chaseFrom(round.attack.before), round), id);
       expect(text).not.toMatch(/[{}]|undefined|NaN|Infinity|\w\.\w| [ .]/);
       expect(plainText(text).length).toBeLessThan(145);
     }

@@ -17,7 +17,7 @@ import { marksOfEnd } from '../learn/lessonMarks';
 import { type Chase, shownPosition } from './chase';
 import { targetsFrom } from './merit';
 
-interface Tongue {
+interface Voices {
   readonly t: TFunction<'endings'>;
   readonly coach: TFunction<'coach'>;
 }
@@ -29,7 +29,7 @@ interface Fact {
 }
 
 /** A fact's figures, with its piece and its squares put into words. */
-function valuesOf({ coach }: Tongue, position: Position, fact: Fact): Record<string, unknown> {
+function valuesOf({ coach }: Voices, position: Position, fact: Fact): Record<string, unknown> {
   return {
     ...fact,
     piece: fact.piece === undefined ? undefined : pieceWordsOn(coach, position, fact.piece, Color.White),
@@ -37,16 +37,16 @@ function valuesOf({ coach }: Tongue, position: Position, fact: Fact): Record<str
   };
 }
 
-function moveNote(tongue: Tongue, { attack, cost }: Round, defence: Ply): Note {
-  const { t } = tongue;
+function moveNote(voices: Voices, { attack, cost }: Round, defence: Ply): Note {
+  const { t } = voices;
   const effect = effectOf(attack, defence, cost === 0);
   const advice = adviceFor(loadEndingTable, defence.after);
   const isSaidAlready = effect.kind === 'kingCloser' && advice?.kind === 'approach';
   const remarks = [
-    t(`effects.${effect.kind}`, { ...valuesOf(tongue, attack.after, effect) }),
+    t(`effects.${effect.kind}`, { ...valuesOf(voices, attack.after, effect) }),
     advice &&
       t(`advice.${isSaidAlready ? 'keepComing' : advice.kind}`, {
-        ...valuesOf(tongue, defence.after, advice),
+        ...valuesOf(voices, defence.after, advice),
       }),
   ];
   const verdict =
@@ -66,7 +66,7 @@ function moveNote(tongue: Tongue, { attack, cost }: Round, defence: Ply): Note {
   };
 }
 
-function drawNote({ t, coach }: Tongue, { attack, defence }: Round, finish: Exclude<Finish, 'mate'>): Note {
+function drawNote({ t, coach }: Voices, { attack, defence }: Round, finish: Exclude<Finish, 'mate'>): Note {
   const capture = finish === 'lostPiece' ? defence : undefined;
   const replace = {
     move: taggedMove(attack, 'wrong'),
@@ -81,7 +81,7 @@ function drawNote({ t, coach }: Tongue, { attack, defence }: Round, finish: Excl
   };
 }
 
-function hintNote({ t }: Tongue, position: Position): Note {
+function hintNote({ t }: Voices, position: Position): Note {
   const { ply, plan = 'other' } = suggestionFor(loadEndingTable, position);
   return {
     text: t(`hints.${plan}`, { move: taggedMove(ply, 'good') }),
@@ -91,14 +91,14 @@ function hintNote({ t }: Tongue, position: Position): Note {
 }
 
 /** It tells of the reply from the start, so that it does not change when the reply is shown. */
-export function chaseNote(tongue: Tongue, chase: Chase, id: EndingId): Note {
-  const { t, coach } = tongue;
+export function chaseNote(voices: Voices, chase: Chase, id: EndingId): Note {
+  const { t, coach } = voices;
   const round = chase.rounds.at(-1);
-  if (chase.isHintShown) return hintNote(tongue, shownPosition(chase));
+  if (chase.isHintShown) return hintNote(voices, shownPosition(chase));
   if (!round) return { text: t('task', targetsFrom(chase.start, id)), label: t('perfectDefence') };
   const finish = finishOf(round);
-  if (finish && finish !== 'mate') return drawNote(tongue, round, finish);
+  if (finish && finish !== 'mate') return drawNote(voices, round, finish);
   return round.defence
-    ? moveNote(tongue, round, round.defence)
+    ? moveNote(voices, round, round.defence)
     : { ...mateNote(coach, round.attack.after), patterns: undefined };
 }

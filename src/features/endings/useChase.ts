@@ -24,12 +24,12 @@ export interface OpenChase {
 export function useChase(id: EndingId): OpenChase {
   const { beginAttempt, recordAttempt, savePart } = useActions();
   const choose = chooserWith(useApp((state) => state.random));
-  const fresh = (): { attempt: OpenAttempt; chase: Chase } => {
+  const setUp = (): { attempt: OpenAttempt; chase: Chase } => {
     const start = setUpEnding(loadEndingTable, id, choose);
     const problem = { id: lessonIdOf(id), fen: formatFen(start), moves: [], difficulty: 0 };
     return { attempt: beginAttempt(problem, { rated: false, hints: true }), chase: chaseFrom(start) };
   };
-  const [{ attempt, chase }, setInHand] = useState(fresh);
+  const [{ attempt, chase }, setInHand] = useState(setUp);
   const change = (update: (known: Chase) => Chase): void =>
     setInHand((known) => ({ ...known, chase: update(known.chase) }));
 
@@ -61,6 +61,6 @@ export function useChase(id: EndingId): OpenChase {
     play,
     takeBack: () => change(withTakeBack),
     askHint: () => change(withHint),
-    startAfresh: () => setInHand(fresh()),
+    startAfresh: () => setInHand(setUp()),
   };
 }

@@ -1,9 +1,9 @@
 import type { NavigationAction } from '@react-navigation/native';
 import type { Feature } from '../feature';
-import { LearnCard, WayInRow } from './components/onHome';
+import { LearnCard } from './components/LearnCard';
+import { wayInRow } from './components/WayInRow';
 import type { LessonId } from './course/course';
 import { learnLocales } from './locales';
-import { wayInFor } from './standing';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -32,6 +32,6 @@ export const learn: Feature = {
     Lesson: () => (require('./screens/LessonScreen') as typeof import('./screens/LessonScreen')).LessonScreen,
     Tour: () => (require('./screens/TourScreen') as typeof import('./screens/TourScreen')).TourScreen,
   },
-  homeRows: [{ applies: ({ player }) => wayInFor(player) !== undefined, isWayIn: true, Row: WayInRow }],
+  homeRows: [wayInRow],
   homeCard: LearnCard,
 };

@@ -7,6 +7,7 @@ import { FIRST_STEPS, type FirstStep, isFirstStep } from './firstSteps';
 type Learner = Pick<Player, 'lessons' | 'profile' | 'progress'>;
 
 const MOST_MISSES_FOR_TWO_STARS = 2;
+/** How far a few losses can take a rating. */
 const BAD_SPELL = toTenths(100);
 
 /** `misses` counts the tasks that drew a wrong answer, however many. Hints cost nothing. */

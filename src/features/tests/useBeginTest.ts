@@ -11,19 +11,19 @@ type Start = () => Run | undefined;
 export function useBeginTest(player: Player, show: (runId: string) => void): (start: Start) => void {
   const { t } = useTranslation('tests');
   const { closeRun } = useActions();
-  const run = (test: Run | undefined): void => test && show(test.plan.id);
+  const enter = (test: Run | undefined): void => test && show(test.plan.id);
   return (start) => {
     const open = openTest(player.runs);
-    if (!open) return run(start());
+    if (!open) return enter(start());
     const replaceOpenTest = (): void => {
       closeRun(open.plan.id);
-      run(start());
+      enter(start());
     };
     ask({
       title: t('open.title'),
       message: t('open.message'),
       answers: [
-        { label: t('resume'), icon: 'play', onPress: () => run(open) },
+        { label: t('resume'), icon: 'play', onPress: () => enter(open) },
         { label: t('open.discard'), kind: 'danger', testID: 'test-discard', onPress: replaceOpenTest },
       ],
     });

@@ -9,6 +9,7 @@ import { lessonFor, taughtBy } from '../learn/taught';
 
 /** The first day's exercises lie this far under the rating, so that nearly all are solved. */
 const HEAD_START = 300;
+/** They are drawn from this many times as many near the target. */
 const CHOICE = 4;
 const LONGEST_MATE = 2;
 const SHARE_MET_AGAIN = 1 / 5;

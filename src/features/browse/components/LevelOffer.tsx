@@ -8,6 +8,7 @@ import { useSkin } from '../../../theme/skin';
 import type { Player } from '../../../training/player';
 import { PUZZLES_TO_SETTLE, settledLevel } from '../../../training/settledLevel';
 import type { HomeRow, OnHome } from '../../feature';
+import { useDecline } from '../../useDecline';
 
 const offerId = (level: Level): string => `level-${level}`;
 
@@ -19,12 +20,13 @@ function levelToOffer(player: Player): Level | undefined {
 function LevelOffer({ player }: OnHome): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
   const accent = useSkin().actionInk;
-  const { savePart, setLevel } = useActions();
+  const { setLevel } = useActions();
+  const decline = useDecline();
   const present = player.profile.level;
   const offered = levelToOffer(player);
   if (!offered) return null;
   const level = t(`common:levels.${offered}`);
-  const dismiss = (): void => savePart('declined', (declined) => [...declined, offerId(offered)]);
+  const dismiss = (): void => decline(offerId(offered));
   const accept = (): void => {
     setLevel(offered);
     dismiss();

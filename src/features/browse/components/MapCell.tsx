@@ -5,9 +5,10 @@ import { useSkin } from '../../../theme/skin';
 import { radius } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
 import type { Status } from '../../../training/puzzleProgress';
+import { roundedBox } from '../roundedBox';
 
 /** A cell includes half of the gap on each side, which is also where the ring of the current one goes. */
-export const CELL = { height: 54, margin: 4 };
+export const MAP_CELL = { height: 54, margin: 4 };
 
 const MARKS: Partial<Record<Status, string>> = {
   solved: 'm-4 0l3 3l5 -6',
@@ -15,12 +16,9 @@ const MARKS: Partial<Record<Status, string>> = {
   failedThenSolved: 'm4 1a4 4 0 1 1 -3 -4m-1.5 -2.2l2.2 2.2l-2.2 2.2',
 };
 
-function roundedBox(width: number, inset: number): string {
-  const corner = radius.cell + CELL.margin - inset;
-  const across = width - 2 * (inset + corner);
-  const down = CELL.height - 2 * (inset + corner);
-  const turn = (x: number, y: number): string => `a${corner} ${corner} 0 0 1 ${x * corner} ${y * corner}`;
-  return `M${inset + corner} ${inset}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h${-across}${turn(-1, -1)}v${-down}${turn(1, -1)}z`;
+function outlineOf(width: number, inset: number): string {
+  const box = { left: inset, top: inset, width: width - 2 * inset, height: MAP_CELL.height - 2 * inset };
+  return roundedBox(box, radius.cell + MAP_CELL.margin - inset);
 }
 
 interface Props {
@@ -50,9 +48,9 @@ export const MapCell = memo(function MapCell({
   const mark = MARKS[status];
   return (
     <Touchable aria-label={label} testID={`cell-${number}`} onPress={() => onOpen(number)}>
-      <Svg width={width} height={CELL.height} aria-hidden>
-        <Path d={roundedBox(width, CELL.margin + 0.5)} fill={wash} stroke={edge} />
-        {isCurrent && <Path d={roundedBox(width, 1)} fill="none" stroke={skin.actionInk} strokeWidth={2} />}
+      <Svg width={width} height={MAP_CELL.height} aria-hidden>
+        <Path d={outlineOf(width, MAP_CELL.margin + 0.5)} fill={wash} stroke={edge} />
+        {isCurrent && <Path d={outlineOf(width, 1)} fill="none" stroke={skin.actionInk} strokeWidth={2} />}
         {mark && (
           <Path
             d={`M${width - 15} 14${mark}`}
@@ -65,7 +63,7 @@ export const MapCell = memo(function MapCell({
         )}
         <Text
           x={width / 2}
-          y={CELL.height / 2 + fontSize * 0.4}
+          y={MAP_CELL.height / 2 + fontSize * 0.4}
           fill={ink}
           fontFamily={TEXT_STYLES.figure.fontFamily}
           fontSize={fontSize}

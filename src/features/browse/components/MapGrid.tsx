@@ -12,12 +12,14 @@ import { type NativeScrollEvent, ScrollView, StyleSheet, useWindowDimensions, Vi
 import type { Puzzle } from '../../../catalogue/puzzle';
 import { useWideRoom } from '../../../components/Columns';
 import { type Progress, statusOf } from '../../../training/progress';
-import { CELL, MapCell } from './MapCell';
+import { MAP_CELL, MapCell } from './MapCell';
 
 /** The least that the bars above and below the grid take of the window. */
 const BARS_HEIGHT = 222;
 /** Drawn beyond each edge once the player scrolls. */
 const SPARE_ROWS = 10;
+/** Safe areas and large text can hide this many of the rows that are taken to be in view. */
+const ROWS_IN_DOUBT = 4;
 
 interface RowProps {
   readonly row: number;
@@ -38,9 +40,9 @@ const MapRow = memo(function MapRow({
 }: RowProps): ReactNode {
   const { t } = useTranslation();
   const fontSize = 14 * Math.min(useWindowDimensions().fontScale, 1.5);
-  const width = (useWideRoom().width + 2 * CELL.margin) / columns;
+  const width = (useWideRoom().width + 2 * MAP_CELL.margin) / columns;
   return (
-    <View style={[styles.row, { top: row * CELL.height, width: width * columns }]}>
+    <View style={[styles.row, { top: row * MAP_CELL.height, width: width * columns }]}>
       {puzzles.slice(row * columns, (row + 1) * columns).map((puzzle) => {
         const number = puzzle.indexInGroup;
         const status = statusOf(progress, puzzle);
@@ -79,12 +81,12 @@ export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
   const { columns } = cells;
   const rowOf = (number: number): number => Math.floor((number - 1) / columns);
   const rowCount = rowOf(cells.puzzles.length) + 1;
-  const rowsInView = Math.ceil(Math.max(0, useWindowDimensions().height - BARS_HEIGHT) / CELL.height) + 1;
+  const rowsInView = Math.ceil(Math.max(0, useWindowDimensions().height - BARS_HEIGHT) / MAP_CELL.height) + 1;
   const topRowFor = (number: number): number => Math.max(0, rowOf(number) - Math.floor(rowsInView / 3));
   const [topRow, setTopRow] = useState(() =>
-    Math.max(0, Math.min(topRowFor(cells.current?.indexInGroup ?? 1), rowCount - rowsInView + 4)),
+    Math.max(0, Math.min(topRowFor(cells.current?.indexInGroup ?? 1), rowCount - rowsInView + ROWS_IN_DOUBT)),
   );
-  const [opening] = useState({ x: 0, y: topRow * CELL.height });
+  const [opening] = useState({ x: 0, y: topRow * MAP_CELL.height });
   const [spareRows, setSpareRows] = useState(0);
   const scroller = useRef<ScrollView>(null);
   // Browsers have no `contentOffset`.
@@ -94,17 +96,18 @@ export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
 
   const jumpTo = (row: number): void => {
     setTopRow(row);
-    scroller.current?.scrollTo({ y: row * CELL.height, animated: false });
+    scroller.current?.scrollTo({ y: row * MAP_CELL.height, animated: false });
   };
   useImperativeHandle(ref, () => ({
     scrollToTop: (number) => jumpTo(rowOf(number)),
     reveal(number) {
-      if (rowOf(number) < topRow || rowOf(number) > topRow + rowsInView - 4) jumpTo(topRowFor(number));
+      if (rowOf(number) < topRow || rowOf(number) > topRow + rowsInView - ROWS_IN_DOUBT)
+        jumpTo(topRowFor(number));
     },
   }));
   const follow = ({ contentOffset, layoutMeasurement }: NativeScrollEvent): void => {
-    const top = contentOffset.y / CELL.height;
-    const bottom = top + layoutMeasurement.height / CELL.height;
+    const top = contentOffset.y / MAP_CELL.height;
+    const bottom = top + layoutMeasurement.height / MAP_CELL.height;
     if (Math.floor(top) !== topRow) setSpareRows(SPARE_ROWS);
     setTopRow(Math.floor(top));
     onScrolledTo(bottom > rowCount - 0.1 ? cells.puzzles.length : Math.ceil(((top + bottom) / 2) * columns));
@@ -117,7 +120,7 @@ export function MapGrid({ ref, onScrolledTo, ...cells }: Props): ReactNode {
       ref={scroller}
       testID="map"
       contentOffset={opening}
-      contentContainerStyle={{ height: rowCount * CELL.height }}
+      contentContainerStyle={{ height: rowCount * MAP_CELL.height }}
       scrollEventThrottle={16}
       onScrollBeginDrag={() => setSpareRows(SPARE_ROWS)}
       onScroll={({ nativeEvent }) => follow(nativeEvent)}

@@ -14,7 +14,7 @@ import { placeOnMap } from '../../../training/continue';
 import { countsOf } from '../../../training/progress';
 import { AtMyRating } from '../components/AtMyRating';
 import { bandOf, LevelSection } from '../components/LevelSection';
-import { ThemeCard } from '../components/ThemeCard';
+import { ThemeRow } from '../components/ThemeRow';
 
 export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
@@ -44,7 +44,7 @@ export function ThemesScreen({ navigation }: ScreenProps<'Themes'>): ReactNode {
       <AtMyRating player={player} />
       <Section label={t(`common:levels.${level}`)} note={t('solvedOf', { ...countsOf(progress, level) })}>
         {themesAt(level).map((theme) => (
-          <ThemeCard
+          <ThemeRow
             key={theme}
             theme={theme}
             counts={countsOf(progress, level, theme)}

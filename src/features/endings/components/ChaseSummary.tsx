@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ChaseSummary({ id, chase, onAfresh }: Props): ReactNode {
-  const { t } = useTranslation(['endings', 'learn', 'common']);
+  const { t } = useTranslation(['endings', 'common']);
   const navigation = useNavigation();
   const stars = meritOf(chase, id);
   const targets = targetsFrom(chase.start, id);
@@ -31,7 +31,6 @@ export function ChaseSummary({ id, chase, onAfresh }: Props): ReactNode {
     <StarSummary
       heading={{ context: t('title'), title: t(`names.${id}`) }}
       stars={stars}
-      title={t(`learn:summary.titles.${stars}`)}
       caption={account.filter(Boolean).join('\n')}
       footer={
         <>

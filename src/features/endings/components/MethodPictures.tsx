@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EndingId } from '../../../chess/endings/material';
+import { LessonStrip } from '../../learn/components/LessonStrip';
 import { PictureView } from '../../learn/components/PictureView';
-import { StepStrip } from '../../solve/frame/StepStrip';
 import { marksOfBox } from '../boxMarks';
 import { METHODS } from '../method/methods';
 
@@ -16,12 +16,7 @@ export function MethodPictures({ id, onToBoard }: Props): ReactNode {
   const steps = METHODS[id];
   const [at, setAt] = useState(0);
   const isLast = at === steps.length - 1;
-  const strip = (
-    <StepStrip
-      steps={steps.map((_, index) => (index <= at ? 'solved' : 'ahead'))}
-      label={t('learn:step', { number: at + 1, whole: steps.length })}
-    />
-  );
+  const strip = <LessonStrip length={steps.length} at={at} isPassed />;
   return (
     <PictureView
       key={at}
@@ -34,7 +29,7 @@ export function MethodPictures({ id, onToBoard }: Props): ReactNode {
         testID: `lesson-next-${at}`,
         onPress: isLast ? onToBoard : () => setAt(at + 1),
       }}
-      resume={
+      shortcut={
         isLast && !steps[at].line
           ? undefined
           : { label: t('toBoard'), testID: 'ending-play', onPress: onToBoard }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mateLength, solverOf } from '../../../catalogue/puzzle';
+import { mateLength } from '../../../catalogue/puzzle';
 import { useActions } from '../../../state/useApp';
 import { Trainer } from '../../solve/components/Trainer';
 import { Walkthrough } from '../../solve/components/Walkthrough';
 import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading, Way } from '../../solve/way';
 import { exerciseOf, type LessonId } from '../course/course';
-import { isTask } from '../course/lesson';
+import { isTask, problemOfQuestion } from '../course/lesson';
 import { isFirstStep } from '../firstSteps';
 import type { OpenLesson } from '../useLesson';
 import { useWords } from '../useWords';
@@ -54,14 +54,14 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
               onPress: () => goTo(left),
             }
           : undefined;
-      return <PictureView key={at} step={step} heading={heading} onward={onward} resume={resume} />;
+      return <PictureView key={at} step={step} heading={heading} onward={onward} shortcut={resume} />;
     }
     case 'question': {
       const onAnswer = (isRight: boolean): void => {
         noteAnswer(isRight);
         if (missed.includes(at)) return;
         // The first answer is a result like an exercise's, so that a beginner's day counts too.
-        const open = beginAttempt({ id: `${id}-${at}`, fen: step.fen, moves: [], difficulty: 0 }, RULES);
+        const open = beginAttempt(problemOfQuestion(id, at, step), RULES);
         recordAttempt(open, { result: isRight ? 'solved' : 'failed', activeMs: 0 });
       };
       return (
@@ -77,7 +77,7 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
     }
     case 'example': {
       const problem = exerciseOf(step.exercise);
-      const opening = { text: t(`example.start.${solverOf(problem)}`, { length: mateLength(problem) }) };
+      const opening = { text: t('example.start', { length: mateLength(problem) }) };
       return (
         <Walkthrough
           key={at}
@@ -101,7 +101,10 @@ export function LessonSteps({ id, lesson, heading }: Props): ReactNode {
         heading: () => heading,
         briefing: () => (reminder ? { label: t('picture.label'), text: reminder } : undefined),
         next: () => (following?.kind === 'exercise' ? exerciseOf(following.exercise) : undefined),
-        onOpen: (opened) => opened === problem || goOn(),
+        // Next has put the following exercise on the board, while Retry opens the same one.
+        onOpen(opened) {
+          if (opened !== problem) goOn();
+        },
         onResult: ({ result }) => noteAnswer(result === 'solved'),
         ending: onward,
       };

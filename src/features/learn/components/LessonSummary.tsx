@@ -45,7 +45,6 @@ export function LessonSummary({ id, lesson, heading, isInCourse, onward }: Props
     <StarSummary
       heading={heading}
       stars={stars}
-      title={t(`summary.titles.${stars}`)}
       caption={t('summary.score', { part: whole - lesson.missed.length, whole })}
       footer={
         <>

@@ -18,13 +18,13 @@ interface Props {
   readonly step: PictureStep;
   readonly heading: Heading;
   readonly onward: Action;
-  /** Leads to where the lesson was left. */
-  readonly resume?: Action;
+  /** Skips ahead. It is offered until a move of the line has been shown. */
+  readonly shortcut?: Action;
   /** Marks that follow the line from position to position. */
   readonly marksIn?: (position: Position) => Mark[];
 }
 
-export function PictureView({ step, heading, onward, resume, marksIn }: Props): ReactNode {
+export function PictureView({ step, heading, onward, shortcut, marksIn }: Props): ReactNode {
   const { t } = useTranslation(['learn', 'solve']);
   const say = useWords();
   const autoFlip = usePlayer((player) => player.settings.autoFlip);
@@ -58,7 +58,7 @@ export function PictureView({ step, heading, onward, resume, marksIn }: Props): 
     onPress: () => setPlayed(0),
   };
   const shows = played > 0 && isCheckmate(board.position) ? 'mate' : step.shows;
-  const other = played > 0 ? replay : resume;
+  const other = played > 0 ? replay : shortcut;
   return (
     <LessonFrame
       heading={heading}

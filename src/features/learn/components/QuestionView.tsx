@@ -2,7 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Color, COLOR_NAMES } from '../../../chess/piece';
 import { GlyphButton } from '../../../components/Button';
-import { mateNote } from '../../coach/ideas/mateNote';
 import type { Note } from '../../coach/note';
 import type { Action } from '../../solve/frame/ButtonRow';
 import type { Heading } from '../../solve/way';
@@ -31,7 +30,6 @@ export function QuestionView({ goal, fen, text, heading, onward, onAnswer }: Pro
   const { question, tries, hints, finding, ply, give, takeBack, askHint } = useQuestion(goal, fen);
   const position = ply?.after ?? question.position;
   const note = useMemo((): Note => {
-    if (finding?.why === 'mate') return { ...mateNote(coach, position), patterns: undefined };
     if (finding) return findingNote({ t, coach }, finding, position);
     const hint = hints > 0 && hintsFor({ t, coach }, question).slice(0, hints).at(-1);
     return hint || { text: text ?? instructionFor({ t, coach }, question) };

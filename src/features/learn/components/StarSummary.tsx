@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '../../../components/Celebration';
 import { Glow } from '../../../components/Glow';
@@ -10,15 +11,15 @@ import type { Heading } from '../../solve/way';
 
 interface Props {
   readonly heading: Heading;
-  readonly stars: number;
-  readonly title: string;
+  readonly stars: 1 | 2 | 3;
   readonly caption: string;
   readonly footer: ReactNode;
-  readonly children?: ReactNode;
+  readonly children: ReactNode;
 }
 
 /** The screen on which stars are won. */
-export function StarSummary({ heading, stars, title, caption, footer, children }: Props): ReactNode {
+export function StarSummary({ heading, stars, caption, footer, children }: Props): ReactNode {
+  const { t } = useTranslation('learn');
   return (
     <Screen
       backdrop={<Glow color={useSkin().star} y={55} strength={0.18} height={380} />}
@@ -26,7 +27,11 @@ export function StarSummary({ heading, stars, title, caption, footer, children }
       footer={footer}
     >
       <View style={styles.middle}>
-        <Celebration emblem={<Stars count={stars} size={56} />} title={title} caption={caption} />
+        <Celebration
+          emblem={<Stars count={stars} size={56} />}
+          title={t(`summary.titles.${stars}`)}
+          caption={caption}
+        />
       </View>
       {children}
     </Screen>

@@ -6,7 +6,7 @@ import type { Goal } from '../questions/judge';
 /** Kept beside the diagram whose squares they name. `*Stars*` make a word bold. */
 export type Words = Readonly<Record<Language, string>>;
 
-/** A still position, with White at the bottom. A checkmate is drawn with the reasons why it is one. */
+/** A still position. A checkmate is drawn with the reasons why it is one. */
 export interface Picture {
   readonly fen: string;
   /** Each from a square to a square, as in `d1d8`. */
@@ -81,6 +81,11 @@ export function solve(exercises: readonly (string | Problem)[], words?: Words): 
 /** For what games seldom give. `moves` begin with the set-up move. */
 export function compose(id: string, fen: string, moves: string): Problem {
   return { id, fen, moves: moves.split(' '), difficulty: 0 };
+}
+
+/** What the answer to the question at a step is stored under. It has no line to look at again. */
+export function problemOfQuestion(lessonId: string, at: number, { fen }: QuestionStep): Problem {
+  return { id: `${lessonId}-${at}`, fen, moves: [], difficulty: 0 };
 }
 
 /** Whether the player has to answer it. */

@@ -5,6 +5,7 @@ import { pieceOn } from '../../../chess/patterns/mateNet';
 import { opposite } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import { squareName, SQUARES } from '../../../chess/square';
+import { mateNote } from '../../coach/ideas/mateNote';
 import { pieceWords } from '../../coach/naming';
 import { arrowOf, type Note } from '../../coach/note';
 import { marksOfEnd, marksOfNet } from '../lessonMarks';
@@ -15,7 +16,7 @@ interface Voices {
   readonly coach: TFunction<'coach'>;
 }
 
-const ENDINGS: readonly Finding['why'][] = ['mate', 'isMate', 'stalemate', 'stalemates', 'isStalemate'];
+const GAME_IS_OVER: readonly Finding['why'][] = ['isMate', 'stalemate', 'stalemates', 'isStalemate'];
 
 function namesOf(
   coach: Voices['coach'],
@@ -29,7 +30,7 @@ function namesOf(
 }
 
 function marksOf({ isRight, why, piece, square }: Finding, shown: Position): Mark[] {
-  if (ENDINGS.includes(why)) return marksOfEnd(shown);
+  if (GAME_IS_OVER.includes(why)) return marksOfEnd(shown);
   // A move that has been played is on the board already.
   if (!piece || shown.board[piece.square] === 0) return [];
   if (square !== undefined) {
@@ -46,6 +47,7 @@ function marksOf({ isRight, why, piece, square }: Finding, shown: Position): Mar
 
 /** `shown` is the position after the answer. */
 export function findingNote({ t, coach }: Voices, finding: Finding, shown: Position): Note {
+  if (finding.why === 'mate') return { ...mateNote(coach, shown), patterns: undefined };
   const names = namesOf(coach, finding);
   return {
     text: finding.isRight ? t(`right.${finding.why}`, names) : t(`wrong.${finding.why}`, names),

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NAMED_MATES } from '../../../chess/patterns/tags';
 import type { ScreenProps } from '../../../navigation/routes';
-import { StepStrip } from '../../solve/frame/StepStrip';
 import { LessonSteps } from '../components/LessonSteps';
+import { LessonStrip } from '../components/LessonStrip';
 import { LessonSummary } from '../components/LessonSummary';
 import { FIRST_STEPS, isFirstStep } from '../firstSteps';
 import { useLesson } from '../useLesson';
@@ -15,18 +15,10 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
   const { id } = route.params;
   const lesson = useLesson(id);
   const { steps, at, missed, isPassed } = lesson;
-  const reached = isPassed ? at + 1 : at;
   const context = isFirstStep(id)
     ? t('firstStepsPlace', { number: FIRST_STEPS.indexOf(id) + 1, whole: FIRST_STEPS.length })
     : t(NAMED_MATES.some((mate) => mate === id) ? 'namedMates' : 'ideas');
-  const strip = (
-    <StepStrip
-      steps={steps.map((_, index) =>
-        missed.includes(index) ? 'failed' : index < reached ? 'solved' : 'ahead',
-      )}
-      label={t('step', { number: at + 1, whole: steps.length })}
-    />
-  );
+  const strip = <LessonStrip length={steps.length} at={at} missed={missed} isPassed={isPassed} />;
   const heading = { context, title: useLessonTitle()(id), strip };
   return at < steps.length ? (
     <LessonSteps id={id} lesson={lesson} heading={heading} />

@@ -6,12 +6,13 @@ import { parseLine } from '../../../chess/line';
 import { Color } from '../../../chess/piece';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useActions, usePlayer } from '../../../state/useApp';
+import { usePlayer } from '../../../state/useApp';
 import { stakeFor, toPoints } from '../../../training/rating';
 import { arrowOf } from '../../coach/note';
 import { wrongMoveNote } from '../../coach/wrongMoveNote';
-import { StepStrip } from '../../solve/frame/StepStrip';
+import { useDecline } from '../../useDecline';
 import { LessonFrame } from '../components/LessonFrame';
+import { LessonStrip } from '../components/LessonStrip';
 import { QuestionView } from '../components/QuestionView';
 import { exerciseOf } from '../course/course';
 import { TOUR } from '../course/tour';
@@ -29,7 +30,7 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactNode {
   const { t } = useTranslation(['learn', 'common']);
   const coach = useTranslation('coach').t;
   const formats = useFormats();
-  const { savePart } = useActions();
+  const decline = useDecline();
   const input = usePlayer((player) => player.settings.input);
   const rating = usePlayer((player) => player.progress.rating);
   const [at, setAt] = useState(0);
@@ -45,12 +46,7 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactNode {
     };
   }, [coach]);
 
-  const strip = (
-    <StepStrip
-      steps={STOPS.map((_, index) => (index < at ? 'solved' : 'ahead'))}
-      label={t('step', { number: at + 1, whole: STOPS.length })}
-    />
-  );
+  const strip = <LessonStrip length={STOPS.length} at={at} />;
   const heading = { context: t('tour.length'), title: t('tour.title'), strip };
   const goOn = (): void => setAt(at + 1);
   const { name, icon } = STOPS[at];
@@ -61,7 +57,7 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactNode {
         fen={formatFen(mistake.before)}
         text={t('tour.mate')}
         heading={heading}
-        onAnswer={() => savePart('declined', (seen) => (seen.includes('tour') ? seen : [...seen, 'tour']))}
+        onAnswer={() => decline('tour')}
         onward={{
           label: t('common:done'),
           icon: 'checkmark',

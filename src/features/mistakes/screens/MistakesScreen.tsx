@@ -15,7 +15,7 @@ import { useToday } from '../../../navigation/useToday';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { mistakesNeeded } from '../../../training/testBuilder';
-import { MISTAKE_CARD_HEIGHT, MistakeCard } from '../components/MistakeCard';
+import { MISTAKE_ROW_HEIGHT, MistakeRow } from '../components/MistakeRow';
 
 export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNode {
   const { t } = useTranslation(['mistakes', 'common']);
@@ -59,11 +59,11 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
           data={mistakes}
           keyExtractor={({ puzzle }) => puzzle.id}
           renderItem={({ item }) => (
-            <MistakeCard puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, today)} />
+            <MistakeRow puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, today)} />
           )}
           ListHeaderComponent={<Section label={t('newestFirst')} note={t('clearHint')} />}
           ListHeaderComponentStyle={styles.header}
-          initialNumToRender={Math.floor(height / MISTAKE_CARD_HEIGHT)}
+          initialNumToRender={Math.floor(height / MISTAKE_ROW_HEIGHT)}
           maxToRenderPerBatch={3}
           windowSize={5}
           contentContainerStyle={layout.column}

@@ -16,9 +16,9 @@ import { useApp } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 import { MAX_PROFILES } from '../../../training/profile';
-import { Emblem } from '../components/Emblem';
 import { FirstProfileCard } from '../components/FirstProfileCard';
 import { ProfileRow } from '../components/ProfileRow';
+import { SmotheredMate } from '../components/SmotheredMate';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNode {
   const { t } = useTranslation(['profiles', 'common']);
@@ -27,6 +27,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
   const players = useApp((state) => state.players);
   const puzzleCount = useApp((state) => state.catalogue.puzzles.length);
   const isOverHome = useNavigationState((state) => state.routes[0].name === 'Home');
+  // Once the active profile is deleted, Back must not lead to its Home.
   const homeIsDeleted = useApp((state) => !state.player) && isOverHome;
   useFocusEffect(
     useCallback(() => {
@@ -56,7 +57,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactNo
     >
       {!isOverHome && (
         <View style={[layout.centre, styles.hero]}>
-          {height >= 500 && <Emblem height={height > 760 && players.length < 4 ? 158 : 84} />}
+          {height >= 500 && <SmotheredMate height={height > 760 && players.length < 4 ? 158 : 84} />}
           <AppText variant="hero" role="heading" style={styles.name}>
             {t('common:appName')}
           </AppText>

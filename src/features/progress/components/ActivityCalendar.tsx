@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useSkin } from '../../../theme/skin';
 import { type Activity, dayOf, RESULTS_FOR_A_DAY, weekOf } from '../../../training/days';
+import { roundedBox } from '../../browse/roundedBox';
+import { useWidthInCard } from '../useWidthInCard';
 
-const CELL = { roughPitch: 17, gap: 3, corner: 4 };
+const DAY_BOX = { roughPitch: 17, gap: 3, corner: 4 };
 
 /** Strongest first. A day takes the first shade whose results it reaches. */
 const SHADES = [
@@ -14,32 +16,22 @@ const SHADES = [
   { results: 1, opacity: 0.3 },
 ];
 
-function roundedSquare(left: number, top: number, side: number): string {
-  const { corner } = CELL;
-  const edge = side - 2 * corner;
-  const turn = (x: number, y: number): string => `a${corner} ${corner} 0 0 1 ${x * corner} ${y * corner}`;
-  return `M${left + corner} ${top}h${edge}${turn(1, 1)}v${edge}${turn(-1, 1)}h${-edge}${turn(-1, -1)}v${-edge}${turn(1, -1)}z`;
-}
-
-interface Props {
-  readonly activity: Activity;
-  readonly width: number;
-}
-
 /** A column for each week that fits, with Monday on top. All days of one shade are one path. */
-export function ActivityCalendar({ activity, width }: Props): ReactNode {
+export function ActivityCalendar({ activity }: { readonly activity: Activity }): ReactNode {
   const { t } = useTranslation('progress');
   const skin = useSkin();
+  const width = useWidthInCard();
   const { today } = activity;
-  const weeks = Math.floor(width / CELL.roughPitch);
+  const weeks = Math.floor(width / DAY_BOX.roughPitch);
   const pitch = width / weeks;
+  const side = pitch - DAY_BOX.gap;
   const past = 7 * (weeks - 1) + weekOf(today).indexOf(today);
   const cells = Array.from({ length: past + 1 }, (_, index) => {
     const played = activity.played.get(dayOf(today, index - past)) ?? 0;
-    const [left, top] = [Math.floor(index / 7), index % 7].map((place) => place * pitch + CELL.gap / 2);
+    const [left, top] = [Math.floor(index / 7), index % 7].map((place) => place * pitch + DAY_BOX.gap / 2);
     return {
       shade: SHADES.find(({ results }) => played >= results),
-      outline: roundedSquare(left, top, pitch - CELL.gap),
+      outline: roundedBox({ left, top, width: side, height: side }, DAY_BOX.corner),
     };
   });
   const pathOf = (shade?: (typeof SHADES)[number]): string =>

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { useWideRoom } from '../../../components/Columns';
 import { layout } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
 import { useToday } from '../../../navigation/useToday';
-import { size, space } from '../../../theme/tokens';
+import { space } from '../../../theme/tokens';
 import { tallyOf } from '../../../training/attempt';
 import { activityOf, daysInARow } from '../../../training/days';
 import type { Player } from '../../../training/player';
@@ -19,7 +18,6 @@ export function ActivitySection({ player }: { readonly player: Player }): ReactN
   const { t } = useTranslation(['progress', 'results', 'today', 'common']);
   const formats = useFormats();
   const today = useToday();
-  const width = useWideRoom().columnWidth - 2 * (space.base + size.border);
   const activity = useMemo(() => activityOf(player, today), [player, today]);
   const week = useMemo(() => resultsOfWeek(player.results, today), [player, today]);
   const { solved, ratingDelta, activeMs } = tallyOf(week);
@@ -36,7 +34,7 @@ export function ActivitySection({ player }: { readonly player: Player }): ReactN
   return (
     <Section label={t('activity.label')} note={count > 1 ? t('today:daysInARow', { count }) : undefined}>
       <Card style={layout.stack}>
-        <ActivityCalendar activity={activity} width={width} />
+        <ActivityCalendar activity={activity} />
         <AppText variant="label" tone="inkQuiet" style={styles.week}>
           {t('activity.thisWeek')}
         </AppText>

@@ -20,15 +20,15 @@ function WayBack({ onPress }: { readonly onPress: () => void }): ReactNode {
   );
 }
 
-interface State {
+interface GuardState {
   readonly crashed: boolean;
 }
 
 /** Catches a rendering error. The store lies above it, so starting the screens again loses nothing. */
-export class CrashGuard extends Component<{ readonly children: ReactNode }, State> {
-  override state: State = { crashed: false };
+export class CrashGuard extends Component<{ readonly children: ReactNode }, GuardState> {
+  override state: GuardState = { crashed: false };
 
-  static getDerivedStateFromError(): State {
+  static getDerivedStateFromError(): GuardState {
     return { crashed: true };
   }
 

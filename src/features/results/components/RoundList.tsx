@@ -9,7 +9,7 @@ import { tallyOf } from '../../../training/attempt';
 import type { Run } from '../../../training/runs';
 import { MeterLine, MeterLines } from './MeterLine';
 
-/** Beside the first, which shows how far the player has come. */
+/** The first round is shown too, to tell how far the player has come. */
 const LATEST_SHOWN = 3;
 
 interface Props {

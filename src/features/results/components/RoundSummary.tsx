@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Glow } from '../../../components/Glow';
 import { layout } from '../../../components/layout';
@@ -18,6 +17,7 @@ import type { Run } from '../../../training/runs';
 import { ResultList } from './ResultList';
 import { RoundList } from './RoundList';
 import { RunStrip } from './RunStrip';
+import { SummaryButtons } from './SummaryButtons';
 
 interface Props {
   readonly run: Run;
@@ -42,23 +42,10 @@ export function RoundSummary({ run, rounds, title, context, accent, onAgain, onL
     <Screen
       top={<TitleBar overline={formats.dateAndTime(plan.createdAt)} title={title} />}
       footer={
-        <View style={layout.equalRow}>
-          <Button
-            kind="secondary"
-            label={t('anotherRound')}
-            icon="refresh"
-            testID="summary-again"
-            style={layout.fill}
-            onPress={onAgain}
-          />
-          <Button
-            label={t('common:done')}
-            icon="checkmark"
-            testID="summary-done"
-            style={layout.fill}
-            onPress={onLeave}
-          />
-        </View>
+        <SummaryButtons
+          more={{ label: t('anotherRound'), icon: 'refresh', testID: 'summary-again', onPress: onAgain }}
+          onLeave={onLeave}
+        />
       }
     >
       <Card style={styles.score}>

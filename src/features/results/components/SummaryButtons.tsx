@@ -5,8 +5,14 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { layout } from '../../../components/layout';
 
+interface Props {
+  readonly more: ButtonProps;
+  /** In place of going Home. */
+  readonly onLeave?: () => void;
+}
+
 /** A way to train on, beside Done. */
-export function SummaryButtons({ more }: { readonly more: ButtonProps }): ReactNode {
+export function SummaryButtons({ more, onLeave }: Props): ReactNode {
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
@@ -17,7 +23,7 @@ export function SummaryButtons({ more }: { readonly more: ButtonProps }): ReactN
         icon="checkmark"
         testID="summary-done"
         style={layout.fill}
-        onPress={() => navigation.dispatch(StackActions.popTo('Home'))}
+        onPress={onLeave ?? (() => navigation.dispatch(StackActions.popTo('Home')))}
       />
     </View>
   );

@@ -17,8 +17,8 @@ const DEFENDERS = [
   { role: Role.Pawn, ...tileAt(5) },
 ];
 
-/** The corner of a smothered mate. */
-export function Emblem({ height }: { readonly height: number }): ReactNode {
+/** The picture above the app's name. */
+export function SmotheredMate({ height }: { readonly height: number }): ReactNode {
   return (
     <Svg width={(height * 316) / 208} height={height} viewBox="0 0 316 208" aria-hidden>
       {TILES.map((fill, index) => (

@@ -20,12 +20,12 @@ const PLAYED = ['solved', 'failed'] as const;
 interface Props {
   readonly theme: Theme;
   readonly counts: Counts;
-  /** The number that Continue would open, when it is in this theme. */
-  readonly nextNumber?: number;
+  /** The player's place on its map. Undefined once all of it is solved. */
+  readonly nextNumber: number | undefined;
   readonly onPress: () => void;
 }
 
-export function ThemeCard({ theme, counts, nextNumber, onPress }: Props): ReactNode {
+export function ThemeRow({ theme, counts, nextNumber, onPress }: Props): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
   const skin = useSkin();
   const accent = skin.themeAccent[theme];

@@ -12,9 +12,9 @@ import { useSkin } from '../../../theme/skin';
 import { space } from '../../../theme/tokens';
 
 const BOARD_SIZE = 120;
-export const MISTAKE_CARD_HEIGHT = BOARD_SIZE + 3 * space.tight;
+export const MISTAKE_ROW_HEIGHT = BOARD_SIZE + 3 * space.tight;
 
-export const MistakeCard = memo(function MistakeCard({
+export const MistakeRow = memo(function MistakeRow({
   puzzle,
   day,
 }: {
