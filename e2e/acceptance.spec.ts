@@ -1,10 +1,11 @@
 import { parseLine } from '../src/chess/line';
 import tokens from '../src/theme/tokens.json';
 import { findPuzzle } from '../tools/browser/puzzles';
-import { expect, setVisibility, storedEntries, test } from './fixtures';
+import { ANA, expect, homeAppears, setVisibility, storedEntries, test } from './fixtures';
 import { expectOnlySpanish } from './screenChecks';
 
 test('1. Fresh install, airplane mode on', async ({ app, page }) => {
+  await page.goto('/');
   await expect(app.text('Create your first profile')).toBeVisible();
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
@@ -12,9 +13,9 @@ test('1. Fresh install, airplane mode on', async ({ app, page }) => {
   await expect(app.get('home-rating')).toHaveText('1500.0');
 });
 
-test('2. Five profiles exist', async ({ ana: app }) => {
-  await app.tap('home-profiles');
-  for (const name of ['B', 'C', 'D', 'E']) await app.createProfile(name);
+test('2. Five profiles exist', async ({ app }) => {
+  await app.launchWith(...['A', 'B', 'C', 'D'].map((name) => ({ ...ANA, name })));
+  await app.createProfile('E');
   await app.tap('profile-add');
   await expect(app.text('The limit is five profiles')).toBeVisible();
   await expect(app.get('profile-name')).toHaveCount(0);
@@ -87,12 +88,12 @@ test('8. New test over M2 and M3', async ({ ana: app }) => {
 });
 
 test('9. Solve a puzzle in 40 s, background the app for 60 s midway, then solve a repeat in 25 s', async ({
-  ana: app,
+  app,
   page,
 }) => {
   await page.clock.install();
-  await page.reload();
-  await app.get('home-continue').waitFor();
+  await app.launchWith(ANA);
+  await homeAppears(app);
   await page.clock.pauseAt(Date.now() + 60_000);
   const think = (seconds: number) => page.clock.fastForward(seconds * 1000);
   await app.tap('home-continue');
@@ -129,6 +130,7 @@ test('10. Finished puzzle', async ({ ana: app }) => {
 test.describe(() => {
   test.use({ locale: 'es-MX' });
   test('11. Device language Spanish', async ({ app, page }) => {
+    await page.goto('/');
     await expect(app.text('Crea tu primer perfil')).toBeVisible();
     await app.createProfile('Ana');
     // allScreens.spec.ts asks the same of every screen.

@@ -19,7 +19,6 @@ test.describe(() => {
       await expectNothingSeriousToAxe(page, screen);
     });
     await app.tap('summary-done');
-    await app.get('home-rating').waitFor();
     await expectTrueRating(app);
   });
 });

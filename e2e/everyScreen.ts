@@ -11,6 +11,7 @@ export async function visitEveryScreen(app: Driver, look: (screen: string) => Pr
     await secondFrame(app);
     await look(screen);
   };
+  await app.page.goto('/');
   await app.get('profile-add').waitFor();
   await visit('first run');
   await visit('editor', 'profile-add', 'profile-save');

@@ -3,7 +3,9 @@ import { Driver } from '../tools/browser/driver';
 
 export { expect };
 
-/** `app` is a fresh install, and `ana` is at Home with a new 1500 profile. */
+export const ANA = { name: 'Ana', referenceElo: 1500, attempts: 0 };
+
+/** `app` has yet to be launched, and `ana` is at Home with a new 1500 profile. */
 export const test = base.extend<{ app: Driver; ana: Driver }>({
   // Every test also fails on a console error or a request to another origin.
   async app({ page, baseURL }, provide) {
@@ -11,15 +13,20 @@ export const test = base.extend<{ app: Driver; ana: Driver }>({
     page.on('pageerror', (error) => faults.push(String(error)));
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     page.on('request', (request) => new URL(request.url()).origin === baseURL || faults.push(request.url()));
-    await page.goto('/');
     await provide(new Driver(page));
     expect(faults).toEqual([]);
   },
   async ana({ app }, provide) {
-    await app.createProfile('Ana');
+    await app.launchWith(ANA);
+    await homeAppears(app);
     await provide(app);
   },
 });
+
+/** It looks on every frame, where a locator soon looks only twice a second. */
+export function homeAppears(app: Driver) {
+  return app.page.waitForFunction(() => document.querySelector('[data-testid=home-rating]'));
+}
 
 export async function setVisibility(app: Driver, value: 'hidden' | 'visible') {
   await app.page.evaluate((state) => {

@@ -4,8 +4,10 @@ import { TOUR } from '../src/features/learn/course/tour';
 import { expect, test } from './fixtures';
 
 test('a beginner is offered the tour, and then First steps, and may turn either down', async ({ app }) => {
+  await app.page.goto('/');
   await app.createProfile('Tom', '600');
-  await expect(app.get('home-first-steps')).toBeHidden();
+  const offers = app.get(/^(tour|home-first-steps)$/);
+  await expect(offers).toHaveText([/How puzzles work/]);
   await app.tap('tour');
   await app.move(TOUR.mistake, 'mouse drag');
   await expect(app.get('lesson-note')).toHaveAccessibleName(/^One wrong move ends a puzzle/);
@@ -14,7 +16,7 @@ test('a beginner is offered the tour, and then First steps, and may turn either 
   await app.tap('summary-done', 'home-first-steps-decline');
   await app.page.reload();
   await expect(app.get('home-rating')).toHaveText('600.0');
-  await expect(app.get(/^(tour|home-first-steps)$/)).toHaveCount(0);
+  await expect(offers).toHaveCount(0);
 });
 
 test("a pattern's lesson is unrated, and ends by offering its rated puzzles", async ({ ana }) => {

@@ -1,5 +1,5 @@
 import { DEMO_PROFILES } from '../dev/demoProfiles';
-import { expect, test } from './fixtures';
+import { expect, homeAppears, test } from './fixtures';
 
 test('a browser that goes offline as Home appears still has the coach, lessons, endings, sprints and sounds', async ({
   app,
@@ -14,7 +14,7 @@ test('a browser that goes offline as Home appears still has the coach, lessons, 
   // A route turns the cache off, which would otherwise answer for the network.
   await page.route('**', (route) => route.continue());
   await app.launchWith(DEMO_PROFILES.livedIn);
-  await page.waitForFunction(() => document.querySelector('[data-testid=home-rating]'));
+  await homeAppears(app);
   await page.context().setOffline(true);
 
   await app.tap('home-themes', 'theme-M1', 'map-continue');

@@ -7,7 +7,12 @@ const spanish = Object.values(stringsIn('es'));
 const english = Object.values(stringsIn('en')).filter((text) => text.length > 1 && !spanish.includes(text));
 
 export async function expectNothingSeriousToAxe(page: Page, screen: string) {
-  const { violations, passes } = await new AxeBuilder({ page })
+  // Left to itself, the builder loads all of axe into the page twice for each screen.
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  const { violations, passes } = await new AxeBuilder({
+    page,
+    axeSource: hasAxe ? '// Loaded already' : undefined,
+  })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

@@ -5,6 +5,7 @@ test('format 1 opens, and when the browser is full a result is saved in the rese
   app,
   page,
 }) => {
+  await page.goto('/');
   await page.evaluate((stored) => void Object.assign(localStorage, stored), format1);
   await page.reload();
   await app.tap('profile-row');

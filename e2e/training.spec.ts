@@ -7,6 +7,7 @@ import { catalogue, findPuzzle } from '../tools/browser/puzzles';
 import { expect, storedEntries, test } from './fixtures';
 
 test('names stay text, and a bad name or Elo gets its reason', async ({ app, page }) => {
+  await page.goto('/');
   await app.createProfile("O'Neil <b> $& {{x}}", ' 1.500 ');
   await expect(page.getByRole('heading', { name: "O'Neil <b> $& {{x}}" })).toBeVisible();
   await expect(app.get('home-rating')).toHaveText('1500.0');

@@ -9,7 +9,7 @@ test("the first screen's button is in view in low windows", async ({ app, page }
     [360, 640],
   ]) {
     await page.setViewportSize({ width, height });
-    await page.reload();
+    await page.goto('/');
     await expect(app.get('profile-add')).toBeInViewport({ ratio: 1 });
   }
 });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { StrictMode } from 'react';
-import { createProfile, launchPhone, press, tapSquares } from './phone';
+import { launchAtHome, launchPhone, press, tapSquares } from './phone';
 
 jest.useFakeTimers();
 jest.mock('../../src/chess/endings/setUp', () => ({
@@ -11,8 +10,7 @@ jest.mock('../../src/chess/endings/setUp', () => ({
 const expectPosition = (words: string) => expect(screen.getByTestId('position')).toHaveAccessibleName(words);
 
 test('a stalemate and a pending reply are taken back, and one result and its stars survive a kill', async () => {
-  const { storage, store, loadCatalogue } = await launchPhone({ wrapper: StrictMode });
-  await createProfile();
+  const { storage, store, loadCatalogue } = await launchAtHome({ isStrict: true });
   await press('home-learn', 'open-ending-queen', 'ending-play');
   await tapSquares('e7 f7');
   expect(screen.getByTestId('ending-note')).toHaveAccessibleName(/has no move: that is stalemate/);
@@ -29,7 +27,9 @@ test('a stalemate and a pending reply are taken back, and one result and its sta
   await tapSquares('e7 g7');
   expect(screen.queryByTestId('ending-take-back')).toBeNull();
   const saved = await store.peek(loadCatalogue());
-  expect(saved?.players[0].attempts).toMatchObject([{ puzzleId: 'ending-queen', rated: false }]);
+  expect(saved?.players[0].attempts).toMatchObject([
+    { puzzleId: 'ending-queen', result: 'failed', rated: false },
+  ]);
 
   screen.unmount();
   await launchPhone({ storage });

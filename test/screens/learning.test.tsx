@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { loadExercises } from '../../src/catalogue/exercises';
-import { createProfile, launchPhone, press, tapSquares } from './phone';
+import { launchAtHome, launchPhone, press, tapSquares } from './phone';
 
 jest.useFakeTimers();
 
 const expectNote = (text: string) => expect(screen.getByTestId('lesson-note')).toHaveAccessibleName(text);
 
 test('a wrong answer is explained and tried again, and the lesson and its stars survive a kill', async () => {
-  const { storage } = await launchPhone();
-  await createProfile();
+  const { storage } = await launchAtHome();
   await press('home-learn', 'learn-first-steps', 'open-moveKing', 'lesson-next-0');
   expect(screen.getByTestId('lesson-hint')).toHaveTextContent(/Hint$/);
   await tapSquares('d4 d3');
@@ -35,8 +34,7 @@ test('a wrong answer is explained and tried again, and the lesson and its stars 
 });
 
 test("a beginner's Today drops its lesson once First steps are turned down, and promises no puzzle", async () => {
-  const { store, loadCatalogue } = await launchPhone();
-  await createProfile('700');
+  const { store, loadCatalogue } = await launchAtHome({ elo: 700 });
   await press('home-settings', 'today-size-5', 'back', 'home-today');
   expect(screen.getByTestId('lesson-note')).toBeOnTheScreen();
   await press('back', 'tour-decline', 'home-first-steps-decline', 'home-today');

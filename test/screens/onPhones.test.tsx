@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { touchSquare } from './board';
-import { createProfile, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
+import { launchAtHome, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
 
@@ -73,8 +73,7 @@ test('a drag that the system takes over plays nothing, and only then is its Back
 });
 
 test('a test starts once; Back closes its dialog first, and in a drag leaves it to be resumed', async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await press('home-tests');
   const start = screen.getByTestId('test-start');
   for (const pageY of [700, 704]) fireEvent.press(start, { nativeEvent: { pageX: 100, pageY } });
@@ -94,8 +93,7 @@ test('a test starts once; Back closes its dialog first, and in a drag leaves it 
 });
 
 test('a double tap acts once, while quick taps elsewhere, on a control that stays or on Back all count', async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await tapAt('home-themes', 300);
   await tapAt('theme-M2', 305, 0);
   expect(isShown('cell-1')).toBe(false);
@@ -110,8 +108,7 @@ test('a double tap acts once, while quick taps elsewhere, on a control that stay
 });
 
 test("a sprint's summary outlasts a tap that comes as the time runs out", async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await press('home-sprint');
   await tapAt('sprint-start', 700, 0);
   await wait(180_100);
@@ -120,8 +117,7 @@ test("a sprint's summary outlasts a tap that comes as the time runs out", async 
 });
 
 test('two taps on Repair leave its report up', async () => {
-  const { storage } = await launchPhone();
-  await createProfile();
+  const { storage } = await launchAtHome();
   screen.unmount();
   storage.failingReads = Infinity;
   await launchPhone({ storage });
@@ -134,8 +130,7 @@ test('two taps on Repair leave its report up', async () => {
 });
 
 test("the navigation bar's buttons follow Appearance", async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await press('home-settings', 'appearance-dark');
   expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
   await press('appearance-light');

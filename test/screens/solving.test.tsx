@@ -1,14 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { PITFALLS } from '../pitfallPuzzles';
-import { createProfile, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
+import { launchAtHome, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
 
 const title = () => screen.getByTestId('solve-title');
 
 test('a new player solves a puzzle, and finds the result after a restart', async () => {
-  const { storage, speaker, device } = await openPuzzle();
+  const { storage, speaker, device } = await launchPhone();
+  await press('profile-add');
+  fireEvent.changeText(screen.getByTestId('profile-name'), 'Ana');
+  fireEvent.changeText(screen.getByTestId('profile-elo'), '1500');
+  await press('profile-save', 'home-continue');
   expect(screen.getByTestId('stake')).toHaveTextContent('+10.0 / −10.0');
   await tapSquares('e2 e8 e1 e8');
   expect(screen.getByTestId('note-card')).toHaveTextContent(/^Back-rank mate/);
@@ -65,9 +69,8 @@ test('stalemate is a wrong move, and is called what it is', async () => {
 });
 
 test('a screen reader solves a puzzle in Spanish, with dragging as the only input and no sound', async () => {
-  const { speaker } = await launchPhone({ locale: 'es-AR' });
+  const { speaker } = await launchAtHome({ locale: 'es-AR' });
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
-  await createProfile();
   await press('home-settings', 'input-drag', 'setting-sound', 'notation-letters', 'back');
   announce.mockClear();
   await press('home-continue');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { StrictMode } from 'react';
 import { PITFALLS } from '../pitfallPuzzles';
-import { createProfile, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
+import { launchAtHome, launchPhone, openPuzzle, press, tapSquares, wait } from './phone';
 
 jest.useFakeTimers();
 
@@ -9,9 +8,7 @@ const get = (testId: string) => screen.getByTestId(testId);
 const listedMoves = () => screen.getAllByTestId(/^move-/).map((move) => move.props.accessibilityLabel);
 
 test('under StrictMode a puzzle that is left and then solved is rated', async () => {
-  // React Native's Animated uses findNodeHandle, of which StrictMode complains.
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  const { storage } = await openPuzzle({ wrapper: StrictMode });
+  const { storage } = await openPuzzle({ isStrict: true });
   await press('back', 'home-continue');
   await tapSquares('e2 e8');
   expect(get('note')).toHaveAccessibleName('Queen e8 check is right. One move left: give mate.');
@@ -74,8 +71,7 @@ test('the star is kept, and nothing claims to be saved while writes fail', async
 });
 
 test('the clock and the points can be hidden, and a solve goes on by itself unless it is studied', async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await press('home-settings', 'setting-hideFigures', 'setting-autoNext', 'back', 'home-continue');
   expect(screen.queryByTestId('timer')).toBeNull();
   expect(screen.queryByText(/10\.0|1500/)).toBeNull();
@@ -90,8 +86,7 @@ test('the clock and the points can be hidden, and a solve goes on by itself unle
 });
 
 test('Back from a finished test shows its score, and a second look shows the move that was played', async () => {
-  await launchPhone();
-  await createProfile();
+  await launchAtHome();
   await press('home-tests', 'test-start');
   await tapSquares('e2 e8 e1 e7');
   await press('back', 'test-answer');
