@@ -1,9 +1,8 @@
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { Color, Role } from '../chess/piece';
-import type { Square } from '../chess/square';
 import { boardColors } from '../theme/tokens';
-import { type BoardLayout, boxAround, cornerOf, type Point, UNIT, viewBoxAround } from './layout';
+import { type BoardLayout, boxAround, centreOf, type Point, UNIT, viewBoxAround } from './layout';
 import { PieceShapes } from './PieceShapes';
 import type { Mark, Pieces } from './types';
 
@@ -80,11 +79,6 @@ function Arrow({
   );
 }
 
-function centreOf(square: Square, bottom: Color): Point {
-  const { x, y } = cornerOf(square, { squareSize: UNIT, bottom });
-  return { x: x + UNIT / 2, y: y + UNIT / 2 };
-}
-
 interface Props {
   readonly pieces: Pieces;
   readonly marks: readonly Mark[];
@@ -100,9 +94,10 @@ function Annotation({
   readonly pieces: Pieces;
   readonly bottom: Color;
 }): ReactNode {
+  const layout = { squareSize: UNIT, bottom };
   if (mark.kind === 'arrow')
-    return <Arrow from={centreOf(mark.from, bottom)} to={centreOf(mark.to, bottom)} color={mark.color} />;
-  const { x, y } = centreOf(mark.square, bottom);
+    return <Arrow from={centreOf(mark.from, layout)} to={centreOf(mark.to, layout)} color={mark.color} />;
+  const { x, y } = centreOf(mark.square, layout);
   return (
     <G transform={`translate(${x} ${y})`}>
       {mark.kind === 'covered' && <CoverBadges roles={mark.by} occupied={pieces[mark.square] !== 0} />}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Color, COLOR_NAMES, colorOf } from '../chess/piece';
@@ -23,6 +23,8 @@ interface Props {
   readonly offers: readonly OfferedMove[];
   /** The side whose turn is about to come. Its pieces can be taken up already, to be played when it does. */
   readonly waitingSide?: Color;
+  /** Another position will follow the move at once, so no piece sets off. */
+  readonly skipsMove?: boolean;
   readonly marks: readonly Mark[];
   readonly bottom: Color;
   readonly squareSize: number;
@@ -38,7 +40,8 @@ export const Board = memo(function Board(props: Props): ReactNode {
   const { offers, marks, bottom, squareSize, coordinates, onPromoting } = props;
   const { t } = useTranslation('board');
   const layout = useMemo(() => ({ squareSize, bottom }), [squareSize, bottom]);
-  const { scene, gesture, finger, select, choose } = useScene({ ...props, layout });
+  const paintedLayout = useDeferredValue(layout);
+  const { scene, gesture, finger, heldPiece, select, choose } = useScene({ ...props, layout });
   const { pieces, selected, promotions } = scene;
 
   const promotingOn = promotions?.[0].to ?? NO_SQUARE;
@@ -62,7 +65,7 @@ export const Board = memo(function Board(props: Props): ReactNode {
       testID="board"
       style={{ width: margins.left + size + margins.right, height: margins.top + size + margins.bottom }}
     >
-      {coordinates && <Coordinates layout={layout} />}
+      {coordinates && <Coordinates layout={paintedLayout} />}
       <View
         ref={surface}
         collapsable={false}
@@ -78,7 +81,7 @@ export const Board = memo(function Board(props: Props): ReactNode {
         </View>
         <Annotations pieces={pieces} marks={marks} layout={layout} />
         <View style={styles.pieces} testID="loose-pieces">
-          <LoosePieces scene={scene} finger={finger} layout={layout} />
+          <LoosePieces scene={scene} heldPiece={heldPiece} finger={finger} layout={layout} />
         </View>
         <SquareButtons
           pieces={pieces}

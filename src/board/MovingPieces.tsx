@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, type Ref, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { Piece } from '../chess/piece';
-import { NO_SQUARE } from '../chess/square';
+import { NO_SQUARE, type Square } from '../chess/square';
 import { boardColors, MOTION_MS } from '../theme/tokens';
 import { frameOf } from './frames';
 import type { Drag } from './gesture';
@@ -27,39 +27,55 @@ interface Props {
   readonly layout: BoardLayout;
 }
 
+export interface Slider {
+  /** A piece that is already on its way there goes on undisturbed. */
+  slideTo(square: Square): void;
+}
+
+interface PieceProps extends Props, Span {
+  readonly piece: Piece;
+  readonly ref?: Ref<Slider>;
+}
+
 /**
  * While `to` is `from` the piece is held, and follows the finger through a shared value, so a drag renders
  * nothing. Given another square it slides there.
  */
-const LoosePiece = memo(function LoosePiece({
-  piece,
-  from,
-  to,
-  finger,
-  layout,
-}: Props & Span & { readonly piece: Piece }): ReactNode {
+const LoosePiece = memo(function LoosePiece({ piece, from, to, finger, layout, ref }: PieceProps): ReactNode {
   const isHeld = from === to;
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(isHeld ? 0 : withTiming(1, SLIDE)), [isHeld, progress]);
   const { squareSize } = layout;
   const start = cornerOf(from, layout);
-  const end = cornerOf(to, layout);
-  const headStart = { marginLeft: (end.x - start.x) * HEAD_START, marginTop: (end.y - start.y) * HEAD_START };
+  const end = useSharedValue(cornerOf(to, layout));
+  const progress = useSharedValue(HEAD_START);
+  const goal = useRef(from);
+  const slideTo = useCallback(
+    (square: Square) => {
+      end.set(cornerOf(square, layout));
+      if (square === goal.current) return;
+      goal.current = square;
+      progress.set(HEAD_START);
+      progress.set(withTiming(1, SLIDE));
+    },
+    [end, progress, layout],
+  );
+  useEffect(() => slideTo(to), [slideTo, to]);
+  useImperativeHandle(ref, () => ({ slideTo }), [slideTo]);
+
   const moving = useAnimatedStyle(() => {
     const drag = isHeld ? finger.get() : null;
     const lift = drag?.lifted ? squareSize * LIFT.squares : 0;
-    const slid = progress.get() * (1 - HEAD_START);
+    const slid = progress.get();
     return {
       transform: [
-        { translateX: drag ? drag.x - start.x - squareSize / 2 : (end.x - start.x) * slid },
-        { translateY: drag ? drag.y - start.y - squareSize / 2 - lift : (end.y - start.y) * slid },
+        { translateX: drag ? drag.x - start.x - squareSize / 2 : (end.get().x - start.x) * slid },
+        { translateY: drag ? drag.y - start.y - squareSize / 2 - lift : (end.get().y - start.y) * slid },
         { scale: drag?.lifted ? LIFT.scale : 1 },
       ],
     };
   });
   return (
     <Animated.View
-      style={[frameOf(from, layout.bottom), headStart, moving]}
+      style={[frameOf(from, layout.bottom), moving]}
       testID={isHeld ? 'held-piece' : 'sliding-piece'}
     >
       <BoardPiece piece={piece} size={squareSize} />
@@ -68,12 +84,23 @@ const LoosePiece = memo(function LoosePiece({
 });
 
 /** The pieces that pass over the position: those that slide, and the one in hand. */
-export function LoosePieces({ scene, ...board }: Props & { readonly scene: Scene }): ReactNode {
+export function LoosePieces({
+  scene,
+  heldPiece,
+  ...board
+}: Props & { readonly scene: Scene; readonly heldPiece: Ref<Slider> }): ReactNode {
   const { pieces, slides, selected } = scene;
   const held = selected === NO_SQUARE ? [] : [{ from: selected, to: selected }];
   // No two leave the same square, and a held piece goes on as the same view when it slides.
   return [...slides, ...held].map(({ from, to }) => (
-    <LoosePiece key={from} piece={pieces[to]} from={from} to={to} {...board} />
+    <LoosePiece
+      key={from}
+      ref={from === to ? heldPiece : undefined}
+      piece={pieces[to]}
+      from={from}
+      to={to}
+      {...board}
+    />
   ));
 }
 

@@ -1,11 +1,17 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { COLOR_NAMES, colorOf, type Piece, roleOf } from '../chess/piece';
+import { Color, COLOR_NAMES, colorOf, makePiece, type Piece, Role, roleOf } from '../chess/piece';
 import { type Square, SQUARES } from '../chess/square';
 import { frameOf } from './frames';
 import type { BoardLayout } from './layout';
 import { PieceIcon } from './PieceIcon';
 import type { Scene } from './scene';
+
+/** Indexed by role. */
+const MEN_AT_THE_START = [0, 8, 2, 2, 2, 1, 1];
+const FULL_SET = Object.values(Color).flatMap((color) =>
+  Object.values(Role).map((role) => [makePiece(color, role), MEN_AT_THE_START[role]] as const),
+);
 
 interface PieceProps {
   readonly piece: Piece;
@@ -34,11 +40,12 @@ interface Props {
 }
 
 /**
- * Each piece is a small drawing of its own, known as "the second white rook" and so on. A new position shifts
- * the drawings about, and paints only those that the last one lacked.
+ * Each piece is a small drawing of its own, known as "the second white rook" and so on. Those that a position
+ * lacks wait unseen, so the next one only shifts the drawings about.
  */
 export const RestingPieces = memo(function RestingPieces({ scene, layout }: Props): ReactNode {
   const { pieces, slides, selected } = scene;
+  const hasSpares = useDeferredValue(true, false);
   const drawings: { key: number; piece: Piece; square: Square; isAway: boolean }[] = [];
   const counts: number[] = [];
   const draw = (piece: Piece, square: Square, isAway: boolean): void => {
@@ -50,6 +57,9 @@ export const RestingPieces = memo(function RestingPieces({ scene, layout }: Prop
     const slide = slides.find(({ to }) => to === square);
     if (slide?.captured) draw(slide.captured, square, false);
     draw(pieces[square], square, slide !== undefined || square === selected);
+  }
+  if (hasSpares) {
+    for (const [piece, count] of FULL_SET) while ((counts[piece] ?? 0) < count) draw(piece, 0, true);
   }
   // A view that changes its turn among the others is detached, and Android then paints it again.
   return drawings

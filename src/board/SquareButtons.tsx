@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Color, COLOR_NAMES, makePiece, Role, ROLE_NAMES } from '../chess/piece';
@@ -62,11 +62,7 @@ interface Props {
   readonly gesture: BoardGesture;
 }
 
-/** The 64 labelled squares that take every touch. Tab stops only on those where something can be done. */
-export function SquareButtons({ selected, movable, targets, gesture, ...drawn }: Props): ReactNode {
-  // While nothing can be moved, the labels wait until the position is painted.
-  const lagging = { pieces: useDeferredValue(drawn.pieces), bottom: useDeferredValue(drawn.bottom) };
-  const { pieces, bottom } = movable.size > 0 ? drawn : lagging;
+function LabelledSquares({ pieces, selected, movable, targets, bottom, gesture }: Props): ReactNode {
   const { t } = useTranslation('board');
   const pieceNames = usePieceNames();
   const [selectedNote, targetNote] = useMemo(() => [`, ${t('selected')}`, `, ${t('target')}`], [t]);
@@ -84,6 +80,14 @@ export function SquareButtons({ selected, movable, targets, gesture, ...drawn }:
       />
     );
   });
+}
+
+/** The 64 labelled squares that take every touch. Tab stops only on those where something can be done. */
+export function SquareButtons(props: Props): ReactNode {
+  const current: ReactElement<Props> = <LabelledSquares {...props} />;
+  const lagging = useDeferredValue(current);
+  // The labels wait until the board is painted, unless a square that can be played would bear another's name.
+  return props.movable.size > 0 && props.bottom !== lagging.props.bottom ? current : lagging;
 }
 
 const styles = StyleSheet.create({

@@ -34,12 +34,14 @@ interface Press {
 /** Turns presses into moves. A move is made only on release, so an interrupted touch never makes one. */
 export class BoardGesture {
   private current: Press | undefined;
+  private board!: GestureTarget;
 
-  constructor(private board: GestureTarget) {}
-
+  /** To be called before the first touch, and at each change. */
   follow(board: GestureTarget): void {
-    const isPieceGone = board.selected === NO_SQUARE && this.board.selected === this.current?.square;
-    if (isPieceGone || board.layout !== this.board.layout) this.interrupt();
+    if (this.current) {
+      const isPieceGone = board.selected === NO_SQUARE && this.board.selected === this.current.square;
+      if (isPieceGone || board.layout !== this.board.layout) this.interrupt();
+    }
     this.board = board;
   }
 

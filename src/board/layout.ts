@@ -31,6 +31,11 @@ export function cornerOf(square: Square, { squareSize, bottom }: BoardLayout): P
   return { x: (place & 7) * squareSize, y: (place >> 3) * squareSize };
 }
 
+export function centreOf(square: Square, layout: BoardLayout): Point {
+  const { x, y } = cornerOf(square, layout);
+  return { x: x + layout.squareSize / 2, y: y + layout.squareSize / 2 };
+}
+
 /** The smallest box that holds all these squares. */
 export function boxAround(squares: readonly Square[], layout: BoardLayout): Box {
   const corners = squares.map((square) => cornerOf(square, layout));

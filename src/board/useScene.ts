@@ -1,14 +1,19 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { type RefObject, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { type Color, colorOf } from '../chess/piece';
 import { NO_SQUARE, type Square } from '../chess/square';
 import { MOTION_MS } from '../theme/tokens';
 import { BoardGesture, type Drag, type GestureTarget } from './gesture';
+import { centreOf } from './layout';
+import type { Slider } from './MovingPieces';
 import { samePieces, type Scene, sceneAfter, stillScene, withSelection } from './scene';
+import type { OfferedMove } from './types';
+import { useHandOver } from './useHandOver';
 
 interface Given
   extends Pick<Scene, 'pieces' | 'lastMove'>, Pick<GestureTarget, 'offers' | 'layout' | 'input'> {
   readonly waitingSide?: Color;
+  readonly skipsMove?: boolean;
   readonly onMove: (id: number) => void;
 }
 
@@ -16,10 +21,18 @@ interface LiveScene extends Pick<GestureTarget, 'select' | 'choose'> {
   readonly scene: Scene;
   readonly gesture: BoardGesture;
   readonly finger: SharedValue<Drag | null>;
+  readonly heldPiece: RefObject<Slider | null>;
+}
+
+interface Choice {
+  readonly move: OfferedMove;
+  readonly isDropped: boolean;
 }
 
 /** Follows the positions that the board is given, and the player's touches. */
-export function useScene({ pieces, lastMove, offers, waitingSide, layout, input, onMove }: Given): LiveScene {
+export function useScene(given: Given): LiveScene {
+  const { pieces, lastMove, offers, waitingSide, skipsMove, layout, input, onMove } = given;
+  const heldPiece = useRef<Slider>(null);
   const finger = useSharedValue<Drag | null>(null);
   const isMotionReduced = useReducedMotion();
   const canHold = (square: Square): boolean =>
@@ -49,6 +62,12 @@ export function useScene({ pieces, lastMove, offers, waitingSide, layout, input,
     if (selected === NO_SQUARE) finger.set(null);
   }, [finger, selected]);
 
+  const report = ({ move, isDropped }: Choice): void => {
+    setScene((now) => ({ ...withSelection(now, NO_SQUARE), dropped: isDropped ? move : undefined }));
+    onMove(move.id);
+  };
+  const reportSoon = useHandOver(report);
+
   const target: GestureTarget = {
     offers,
     layout,
@@ -62,13 +81,16 @@ export function useScene({ pieces, lastMove, offers, waitingSide, layout, input,
       if (moves.length > 1) {
         finger.set(null);
         setScene((now) => ({ ...withSelection(now, move.from), promotions: moves }));
-      } else {
-        setScene((now) => ({ ...withSelection(now, NO_SQUARE), dropped: isDropped ? move : undefined }));
-        onMove(move.id);
+      } else if (skipsMove) {
+        report({ move, isDropped });
+      } else if (reportSoon({ move, isDropped })) {
+        // The piece moves with no render, and the move is judged meanwhile.
+        if (isDropped) finger.set({ ...centreOf(move.to, layout), lifted: false });
+        else heldPiece.current?.slideTo(move.to);
       }
     },
   };
-  const [gesture] = useState(() => new BoardGesture(target));
+  const [gesture] = useState(() => new BoardGesture());
   useLayoutEffect(() => gesture.follow(target));
-  return { scene, gesture, finger, select: target.select, choose: target.choose };
+  return { scene, gesture, finger, heldPiece, select: target.select, choose: target.choose };
 }

@@ -87,7 +87,13 @@ export class Driver {
     await this.myTurn();
   }
 
+  /** Waits for what React draws after the board. It needs no timer, so a paused clock does not hold it up. */
+  async settle(): Promise<void> {
+    await this.page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
+  }
+
   async myTurn(): Promise<void> {
+    await this.settle();
     await this.get('board').locator('[tabindex="0"]').first().waitFor();
   }
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLOR_NAMES } from '../../../chess/piece';
 import { NO_SQUARE, type Square, squareName } from '../../../chess/square';
@@ -18,12 +18,7 @@ interface Props extends Pick<BoardHeaderProps, 'leading' | 'barEnd'> {
 }
 
 /** Above the board while an attempt lasts: who is to move, the opponent's last move, and the mate's length. */
-export const TaskHeader = memo(function TaskHeader({
-  heading,
-  play,
-  promotingOn = NO_SQUARE,
-  ...bar
-}: Props): ReactNode {
+export function TaskHeader({ heading, play, promotingOn = NO_SQUARE, ...bar }: Props): ReactNode {
   const { t } = useTranslation(['solve', 'common']);
   const { solution, played, stage } = play;
   const solver = COLOR_NAMES[solution[0].after.turn];
@@ -45,4 +40,4 @@ export const TaskHeader = memo(function TaskHeader({
       <Narrator text={stage === 'thinking' ? news : ''} />
     </>
   );
-});
+}

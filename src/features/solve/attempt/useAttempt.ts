@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useRef, useState } from 'react';
 import type { Problem } from '../../../catalogue/puzzle';
 import { isInSight, watchSight } from '../../../device/sight';
 import type { AppState } from '../../../state/liveState';
@@ -63,7 +63,11 @@ export function useAttempt<Served extends Problem>(
     };
   }, [attempt, navigation]);
 
+  // Retry and Next stay on the screen for a moment after their tap, and a second one must begin nothing.
+  const replaced = useRef<LiveAttempt>(undefined);
   const begin = (next: Served): void => {
+    if (replaced.current === attempt) return;
+    replaced.current = attempt;
     attempt.abandon();
     setOnBoard({ problem: next, attempt: attemptAt(next, rules, pauses, app.getState(), setMade) });
   };

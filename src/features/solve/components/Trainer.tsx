@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Problem } from '../../../catalogue/puzzle';
 import { useLiveState } from '../../../state/useApp';
@@ -23,9 +23,10 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
   const leave = useOwnBack(onBack && (() => onBack(made)));
 
   const tellOpened = useEffectEvent(() => way.onOpen?.(problem));
+  const painted = useDeferredValue(attempt);
   useEffect(() => {
     tellOpened();
-  }, [attempt]);
+  }, [painted]);
   const tellResult = useEffectEvent(() => way.onResult?.(made[made.length - 1], made));
   useEffect(() => {
     if (made.length > 0) tellResult();
@@ -58,8 +59,8 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
   return (
     <AttemptView
       attempt={attempt}
-      heading={way.heading(problem, made)}
-      briefing={way.briefing?.(problem)}
+      heading={() => way.heading(problem, made)}
+      briefing={() => way.briefing?.(problem)}
       isLesson={isLesson}
       buttons={buttons}
       onGoOn={() => onward().onPress()}

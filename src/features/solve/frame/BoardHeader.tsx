@@ -106,19 +106,6 @@ export function BoardHeader(props: BoardHeaderProps): ReactNode {
   );
 }
 
-/** Keeps the header's place, and its back button, for a moment in which it has nothing to say. */
-export function BareHeader(): ReactNode {
-  const { hasOneHeaderRow } = useArrangement();
-  return (
-    <View style={hasOneHeaderRow ? styles.oneRow : styles.twoRows}>
-      <View style={[hasOneHeaderRow && layout.fill, styles.bar]}>
-        <BackButton />
-      </View>
-      <View style={styles.strip} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   oneRow: { height: HEADER_HEIGHT.oneRow, paddingBottom: 1 },
   twoRows: { height: HEADER_HEIGHT.twoRows },

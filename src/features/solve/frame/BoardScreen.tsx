@@ -5,7 +5,6 @@ import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { skinnedSheet } from '../../../theme/skin';
 import { radius, size, space } from '../../../theme/tokens';
-import { BareHeader } from './BoardHeader';
 import { useArrangement } from './useArrangement';
 
 interface Props {
@@ -15,33 +14,22 @@ interface Props {
   readonly board: ReactNode;
   /** Lights the header in this colour. */
   readonly light?: string;
-  /** For the moment in which the rest is out of date. Hiding it is quicker than taking it down. */
-  readonly showsOnlyBoard?: boolean;
   /** The panel, top to bottom. A `NoteCard` takes the height that the rest leave. */
   readonly children: ReactNode;
 }
 
 /** The frame of every screen with a board to play on. */
-export function BoardScreen({ header, board, light, showsOnlyBoard, children }: Props): ReactNode {
+export function BoardScreen({ header, board, light, children }: Props): ReactNode {
   const styles = useSheet();
   const { isSideBySide, panelWidth, panelHeight, isTight, gutter } = useArrangement();
   const column = { width: panelWidth, paddingHorizontal: gutter };
   const gap = isTight ? 6 : space.tight;
-  const outdated = showsOnlyBoard && styles.hidden;
-  const head = (
-    <View style={column}>
-      {showsOnlyBoard && <BareHeader />}
-      <View style={outdated}>{header}</View>
-    </View>
-  );
+  const head = <View style={column}>{header}</View>;
   return (
     <Screen
       selfScrolling
       backdrop={
-        light &&
-        !showsOnlyBoard && (
-          <Glow color={light} x={isSideBySide ? 70 : 10} y={45} strength={0.18} height={200} />
-        )
+        light && <Glow color={light} x={isSideBySide ? 70 : 10} y={45} strength={0.18} height={200} />
       }
     >
       <View style={[layout.fill, layout.centre, isSideBySide && styles.sideBySide]}>
@@ -49,7 +37,7 @@ export function BoardScreen({ header, board, light, showsOnlyBoard, children }: 
         <View style={[styles.frame, isSideBySide ? styles.card : styles.band]}>{board}</View>
         <View style={isSideBySide ? styles.beside : layout.fill}>
           {isSideBySide && head}
-          <View style={[column, layout.shrink, { height: panelHeight, gap, paddingVertical: gap }, outdated]}>
+          <View style={[column, layout.shrink, { height: panelHeight, gap, paddingVertical: gap }]}>
             {children}
           </View>
         </View>
@@ -64,6 +52,5 @@ const useSheet = skinnedSheet((skin) => ({
   frame: { zIndex: 1, alignItems: 'center', borderColor: skin.line, backgroundColor: skin.panel },
   band: { alignSelf: 'stretch', borderTopWidth: size.border, borderBottomWidth: size.border },
   card: { borderWidth: size.border, borderRadius: radius.cell },
-  hidden: { display: 'none' },
   beside: { maxHeight: '100%' },
 }));

@@ -40,12 +40,13 @@ export function ButtonRow({ others = [], main }: Props): ReactNode {
     <View style={layout.equalRow}>
       {actions.map(({ icon, ...action }, index) =>
         icon && index < glyphs ? (
-          <GlyphButton key={action.testID ?? index} {...action} icon={icon} />
+          <GlyphButton key={action.testID ?? index} {...action} icon={icon} isDocked />
         ) : (
           <Button
             key={action.testID ?? index}
             {...action}
             icon={hasIcon(index) ? icon : undefined}
+            isDocked
             kind={index < others.length ? 'secondary' : 'primary'}
             style={[
               styles.button,

@@ -29,6 +29,8 @@ export interface PositionBoardProps {
   readonly moves?: readonly Move[];
   /** The other side is about to move. The player may already take up a piece. */
   readonly isWaiting?: boolean;
+  /** Another position will follow the move at once, so it is not drawn. */
+  readonly skipsMove?: boolean;
   /** Is heard and felt when it arrives. */
   readonly result?: BoardResult;
   readonly onPromoting?: (square: Square) => void;
@@ -63,6 +65,7 @@ export function PositionBoard(props: PositionBoardProps): ReactNode {
         lastMove={lastMove}
         offers={offers}
         waitingSide={isWaiting ? opposite(position.turn) : undefined}
+        skipsMove={props.skipsMove}
         marks={allMarks}
         bottom={isFlipped ? opposite(bottom) : bottom}
         squareSize={squareSize}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPuzzle } from '../../../catalogue/puzzle';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
@@ -13,7 +13,7 @@ interface Props extends Omit<StudyHeaderProps, 'recap'> {
 }
 
 /** Over the study of an attempt that has just ended. */
-export const ResultHeader = memo(function ResultHeader({ outcome, isTimed, ...header }: Props): ReactNode {
+export function ResultHeader({ outcome, isTimed, ...header }: Props): ReactNode {
   const { problem } = header.study;
   const { t } = useTranslation(['solve', 'common']);
   const formats = useFormats();
@@ -41,4 +41,4 @@ export const ResultHeader = memo(function ResultHeader({ outcome, isTimed, ...he
     spoken: attempt.rated ? t('result.rating', { rating: formats.rating(rating) }) : undefined,
   };
   return <StudyHeader {...header} recap={recap} />;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPuzzle } from '../../../catalogue/puzzle';
 import { hasMove } from '../../../chess/moveGeneration';
@@ -55,12 +55,7 @@ export interface StudyHeaderProps {
   readonly onFlip: () => void;
 }
 
-export const StudyHeader = memo(function StudyHeader({
-  heading,
-  study,
-  recap,
-  onFlip,
-}: StudyHeaderProps): ReactNode {
+export function StudyHeader({ heading, study, recap, onFlip }: StudyHeaderProps): ReactNode {
   const { t } = useTranslation('solve');
   const skin = useSkin();
   const subject = subjectOf(study, recap.isSolved);
@@ -92,4 +87,4 @@ export const StudyHeader = memo(function StudyHeader({
       <Narrator text={ply ? taggedMove(ply) : ''} />
     </>
   );
-});
+}

@@ -5,7 +5,7 @@ import { marginsOf } from '../../../board/layout';
 import { AppText } from '../../../components/AppText';
 import { layout } from '../../../components/layout';
 import { usePlayer } from '../../../state/useApp';
-import type { Play } from '../../../training/solving/play';
+import { movesLeftAfter, type Play } from '../../../training/solving/play';
 import { arrowOf } from '../../coach/note';
 import { boardOfAttempt } from '../../solve/attempt/boardOfAttempt';
 import type { LiveAttempt } from '../../solve/attempt/liveAttempt';
@@ -42,6 +42,7 @@ export function SprintBoard({ attempt, play, followsSolve, isHidden }: Props): R
           {...boardOfAttempt(attempt, play)}
           {...(play.stage === 'wrongMove' && boardOfMiss(play))}
           {...(play.stage === 'setup' && followsSolve && { result: 'solved' })}
+          skipsMove={movesLeftAfter(play, play.played.length) === 1}
         />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton } from '../../../components/Button';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -6,6 +6,7 @@ import { usePlayer } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 import { TaskHeader } from '../../solve/attempt/TaskHeader';
 import { Timer } from '../../solve/attempt/Timer';
+import { BoardFirst, BoardPlace } from '../../solve/frame/BoardFirst';
 import { BoardScreen } from '../../solve/frame/BoardScreen';
 import { useOwnBack } from '../../solve/useOwnBack';
 import { ScorePanel } from '../components/ScorePanel';
@@ -23,23 +24,9 @@ export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Spr
   useOwnBack(made.length > 0 ? showSummary : undefined);
 
   const wholeSecondsLeft = useCallback(() => Math.ceil(msLeft() / 1000) * 1000, [msLeft]);
-  const bar = useMemo(
-    () => ({
-      heading: { context: t(`${pace}.title`), title: t('title') },
-      leading: (
-        <GlyphButton icon="close" label={t('stop')} testID="back" onPress={() => navigation.goBack()} />
-      ),
-      barEnd: pace === 'timed' && <Timer readMs={wholeSecondsLeft} />,
-    }),
-    [t, pace, navigation, wholeSecondsLeft],
-  );
-  // The board paints first, and the words follow.
-  const toldPlay = useDeferredValue(play);
-  const toldMade = useDeferredValue(made);
+
   return (
-    <BoardScreen
-      light={skin.cardAccent.sprint}
-      header={<TaskHeader {...bar} play={toldPlay} />}
+    <BoardFirst
       board={
         <SprintBoard
           attempt={attempt}
@@ -49,11 +36,26 @@ export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Spr
         />
       }
     >
-      <ScorePanel
-        made={toldMade}
-        best={best}
-        missed={toldPlay.stage === 'wrongMove' ? toldPlay.solution[toldPlay.played.length - 1] : undefined}
-      />
-    </BoardScreen>
+      <BoardScreen
+        light={skin.cardAccent.sprint}
+        header={
+          <TaskHeader
+            heading={{ context: t(`${pace}.title`), title: t('title') }}
+            leading={
+              <GlyphButton icon="close" label={t('stop')} testID="back" onPress={() => navigation.goBack()} />
+            }
+            barEnd={pace === 'timed' && <Timer readMs={wholeSecondsLeft} />}
+            play={play}
+          />
+        }
+        board={<BoardPlace />}
+      >
+        <ScorePanel
+          made={made}
+          best={best}
+          missed={play.stage === 'wrongMove' ? play.solution[play.played.length - 1] : undefined}
+        />
+      </BoardScreen>
+    </BoardFirst>
   );
 }
