@@ -12,7 +12,7 @@ import { RepairReportScreen } from '../features/recovery/screens/RepairReportScr
 import { RepairScreen } from '../features/recovery/screens/RepairScreen';
 import { FEATURES } from '../features/registry';
 import { AppNavigator } from '../navigation/AppNavigator';
-import { useApp } from '../state/useApp';
+import { useActions, useApp } from '../state/useApp';
 import { SkinContext } from '../theme/skin';
 import { FONTS } from '../theme/typography';
 import { useBrowserPage } from './useBrowserPage';
@@ -34,6 +34,9 @@ function Content(): ReactNode {
 export function Shell(): ReactNode {
   const skin = useChosenSkin();
   const [fontsLoaded, fontError] = useFonts({ ...FONTS, ...Ionicons.font });
+  const { open } = useActions();
+  // After the fonts are asked for, so that they load while the history is added up.
+  useEffect(() => void open(), [open]);
   const isOpening = useApp((state) => state.phase === 'opening');
   const canDraw = !isOpening && (fontsLoaded || fontError !== null);
   useBrowserPage();

@@ -21,7 +21,7 @@ export interface AppState extends AppData {
 /** The state in memory, which screens read and follow. */
 export type LiveState = StoreApi<AppState>;
 
-/** Starts opening the storage at once; `actions.open()` gives the promise of that. */
+/** It stays in the `opening` phase until `actions.open()` has read the storage. */
 export function createLiveState(services: StateServices): LiveState {
   const liveState = createStore<AppState>((set, get) => {
     const context: ActionContext = { ...services, get, set };
@@ -48,6 +48,5 @@ export function createLiveState(services: StateServices): LiveState {
     const unsaved = status === 'failing' || status === 'hanging' ? status : undefined;
     liveState.setState({ unsaved, isStorageNearlyFull: status === 'nearlyFull' });
   });
-  void liveState.getState().actions.open();
   return liveState;
 }

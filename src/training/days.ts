@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Attempt } from './attempt';
 import { isFinished, type Runs, runsOf } from './runs';
@@ -11,7 +9,8 @@ export type Day = number;
 export const RESULTS_FOR_A_DAY = 5;
 
 export function dayOf(moment: number, daysLater = 0): Day {
-  return startOfDay(addDays(moment, daysLater)).getTime();
+  // Hours past 23 roll over by the local calendar, so a day on which the clocks change is still one day.
+  return new Date(moment).setHours(24 * daysLater, 0, 0, 0);
 }
 
 /** The name under which a day is stored, since it is the same in every time zone. */

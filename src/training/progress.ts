@@ -91,7 +91,7 @@ export function foldResults(progress: Progress, decided: readonly Attempt[]): Pr
     return (groups[level][theme] = { ...group, entries: group.entries.slice() });
   }
 
-  for (const attempt of decided) {
+  decided.forEach((attempt) => {
     const puzzle = catalogue.find(attempt.puzzleId);
     const group = puzzle && ownGroup(puzzle);
     const before = puzzle && group?.entries[puzzle.indexInGroup - 1];
@@ -101,7 +101,7 @@ export function foldResults(progress: Progress, decided: readonly Attempt[]): Pr
       rating = Math.max(RATING_FLOOR, rating + attempt.ratingDelta);
       rated.push({ puzzle, solved, activeMs: attempt.activeMs, at: attempt.endedAt, rating });
     }
-    if (!puzzle || !group) continue;
+    if (!puzzle || !group) return;
     results++;
     const entry = solved
       ? afterSolve(puzzle, before, attempt)
@@ -110,7 +110,7 @@ export function foldResults(progress: Progress, decided: readonly Attempt[]): Pr
     if (!solved) failures.push(entry);
     if (entry.review) scheduled.push(entry);
     if (before?.review || before?.status === 'failed') outdated.add(before);
-  }
+  });
 
   const current = (entries: PuzzleProgress[]): PuzzleProgress[] =>
     outdated.size === 0 ? entries : entries.filter((entry) => !outdated.has(entry));
