@@ -94,7 +94,12 @@ export class Driver {
 
   async myTurn(): Promise<void> {
     await this.settle();
-    await this.get('board').locator('[tabindex="0"]').first().waitFor();
+    // A locator soon looks only twice a second, which is longer than the opponent takes.
+    await this.page.waitForFunction(() =>
+      [...document.querySelectorAll('[data-testid=board] [tabindex="0"]')].some((square) =>
+        square.checkVisibility(),
+      ),
+    );
   }
 
   /** The pieces that the board draws, whatever its labels say. */
