@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mateLength, type Puzzle, solverOf } from '../../../catalogue/puzzle';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
+import { RowWords } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { useIsPainted } from '../../../components/useIsPainted';
 import { space } from '../../../theme/tokens';
@@ -29,12 +29,10 @@ export function SavedRow({ puzzle, onPress }: Props): ReactNode {
         onPress={onPress}
       >
         <RowBoard problem={puzzle} isDrawn={isPainted} />
-        <View style={layout.fill}>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="caption" tone="inkSoft">
-            {`${task} · ${t(`toMove.${solverOf(puzzle)}`)}\n${t(`levels.${puzzle.level}`)} · ${puzzle.difficulty}`}
-          </AppText>
-        </View>
+        <RowWords
+          title={name}
+          caption={`${task} · ${t(`toMove.${solverOf(puzzle)}`)}\n${t(`levels.${puzzle.level}`)} · ${puzzle.difficulty}`}
+        />
       </Touchable>
       <SaveStar puzzleId={puzzle.id} label={t('saved:keep', { puzzle: `${task}, ${name}` })} />
     </Card>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
+import { RowWords } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { IconTile } from '../../../components/Tile';
 import { useSkin } from '../../../theme/skin';
@@ -32,12 +31,7 @@ export function Tomorrow({ player, today }: OnHome): ReactNode {
     <Section label={t('tomorrow.label')}>
       <Card style={layout.roomyRow} testID="today-tomorrow">
         <IconTile icon={icon} accent={skin.status.failedThenSolved.ink} />
-        <View style={layout.fill}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption" tone="inkSoft">
-            {caption}
-          </AppText>
-        </View>
+        <RowWords title={title} caption={caption} />
       </Card>
     </Section>
   );
