@@ -135,6 +135,7 @@ test('each setting takes effect at once and is kept', async ({ ana: app, page })
   await app.move(puzzle.moves[1], 'tap');
   await app.expectBoard(start);
   await app.solve('mouse drag');
+  await expect(app.get('move-1')).toContainText(/[a-h][1-8]/);
   await expect(app.get('move-1').locator('svg')).toHaveCount(0);
 
   await app.tap('back', 'back', 'back', 'home-settings', 'input-tap', 'back');

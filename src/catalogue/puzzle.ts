@@ -36,7 +36,7 @@ export const LEVEL_BANDS: Readonly<Record<Level, { readonly from: number; readon
 };
 
 /** The level whose band holds a rating; Intermediate below every band. */
-export function levelFor(rating: number): Level {
+export function levelOfRating(rating: number): Level {
   if (rating >= LEVEL_BANDS.HIGH.from) return 'HIGH';
   return rating >= LEVEL_BANDS.ADV.from ? 'ADV' : 'INT';
 }

@@ -11,6 +11,11 @@ export const MoveFlag = { Promotion: 7 << 12, EnPassant: 1 << 15, Castle: 1 << 1
 /** No position has more legal moves than this. */
 export const MAX_MOVES = 320;
 
+/** Neither a promotion, en passant nor castling. */
+export function plainMove(from: Square, to: Square): Move {
+  return from | (to << 6);
+}
+
 export function fromOf(move: Move): Square {
   return move & 63;
 }

@@ -1,4 +1,4 @@
-import { type Level, levelFor } from '../catalogue/puzzle';
+import { type Level, levelOfRating } from '../catalogue/puzzle';
 import { type Tenths, toPoints, toTenths } from './rating';
 
 export const MAX_PROFILES = 5;
@@ -111,7 +111,7 @@ export function newProfile(details: ProfileDetails, others: readonly Profile[], 
   return {
     ...details,
     startRating: toTenths(details.referenceElo),
-    level: levelFor(details.referenceElo),
+    level: levelOfRating(details.referenceElo),
     avatar,
     createdAt: now,
   };

@@ -1,11 +1,11 @@
-import { type Level, levelFor } from '../catalogue/puzzle';
+import { type Level, levelOfRating } from '../catalogue/puzzle';
 import type { Player } from './player';
 import { type Tenths, toPoints } from './rating';
 
 /** With K = 20, a run of luck fades from the rating over about 35 puzzles. */
 export const PUZZLES_TO_SETTLE = 40;
 
-const bandOf = (rating: Tenths): Level => levelFor(toPoints(rating));
+const bandOf = (rating: Tenths): Level => levelOfRating(toPoints(rating));
 
 /**
  * Another level, whose band the rating has entered and stayed in while the player trained at the present one.

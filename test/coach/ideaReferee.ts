@@ -7,7 +7,7 @@ import type { Variation } from '../../src/chess/ideas/idea';
 import { parseLine, type Ply } from '../../src/chess/line';
 import { MateSearch } from '../../src/chess/mateSearch';
 import { fromOf, toOf } from '../../src/chess/move';
-import { MOTIFS } from '../../src/chess/patterns/motifs';
+import { MOTIFS } from '../../src/chess/patterns/tags';
 import { ROLE_LETTERS } from '../../src/chess/piece';
 import type { Position } from '../../src/chess/position';
 import { squareName } from '../../src/chess/square';

@@ -123,7 +123,7 @@ export const TEXTBOOK: Record<EndingId, Pupil> = {
   bishopAndKnight: nearBest,
 };
 
-export function playOut(id: EndingId, pupil: Pupil, seed: number): Round[] {
+export function pupilsGame(id: EndingId, pupil: Pupil, seed: number): Round[] {
   const choose = chooserWith(seededRandom(seed));
   const rounds: Round[] = [];
   for (let position = setUpEnding(tables, id, choose); ;) {

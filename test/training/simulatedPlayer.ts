@@ -1,5 +1,5 @@
 import { loadBundledCatalogue } from '../../src/catalogue/bundled';
-import { levelFor } from '../../src/catalogue/puzzle';
+import { levelOfRating } from '../../src/catalogue/puzzle';
 import type { Tag } from '../../src/chess/patterns/tags';
 import { emptyProgress, type Progress } from '../../src/training/progress';
 import { stakeFor, toTenths } from '../../src/training/rating';
@@ -16,7 +16,7 @@ const STRENGTH = 1550;
 const WEAKNESS = 300;
 
 const catalogue = loadBundledCatalogue();
-const atLevel = catalogue.puzzles.filter(({ level }) => level === levelFor(STRENGTH));
+const atLevel = catalogue.puzzles.filter(({ level }) => level === levelOfRating(STRENGTH));
 
 /** Players of a fixed strength who take puzzles of their level at random. */
 export function simulatePlayers(count: number, { puzzles, weakAt, misrated = 0 }: Simulation): Progress[] {

@@ -1,7 +1,7 @@
 import {
   type Level,
   LEVEL_BANDS,
-  levelFor,
+  levelOfRating,
   LEVELS,
   mateLength,
   type Puzzle,
@@ -27,7 +27,7 @@ export const GROUPS: readonly Group[] = LEVELS.flatMap((level) =>
 /** Undefined below the lowest band, and for a mate in 1 at High Level. */
 export function groupOf(puzzle: Pick<Puzzle, 'moves' | 'difficulty'>): Group | undefined {
   if (puzzle.difficulty < LEVEL_BANDS.INT.from) return undefined;
-  const level = levelFor(puzzle.difficulty);
+  const level = levelOfRating(puzzle.difficulty);
   const theme = themeFor(mateLength(puzzle));
   return GROUPS.find((group) => group.level === level && group.theme === theme);
 }

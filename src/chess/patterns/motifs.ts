@@ -9,8 +9,6 @@ import { checkKindOf, givesUpMaterial, isKingMove, isTakenBy } from '../plies';
 import { capturedBy, isCheckmate } from '../rules';
 import { type Motif, MOTIFS } from './tags';
 
-export { MOTIFS };
-
 /** In king moves, from where the king stands to where it is mated. */
 const HUNT_DISTANCE = 3;
 

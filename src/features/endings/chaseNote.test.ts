@@ -1,4 +1,4 @@
-import { nearBest, playOut } from '../../../test/endings/pupils';
+import { nearBest, pupilsGame } from '../../../test/endings/pupils';
 import { loadEndingTable } from '../../catalogue/endingTables';
 import { ENDING_IDS } from '../../chess/endings/material';
 import { playRound } from '../../chess/endings/round';
@@ -101,7 +101,7 @@ test('a hint names the quickest move, says why, and draws it', () => {
 });
 
 test.each(ENDING_IDS)('%s: every note of a game is whole and short, in both languages', (id) => {
-  for (const round of [1, 2].flatMap((seed) => playOut(id, nearBest, seed))) {
+  for (const round of [1, 2].flatMap((seed) => pupilsGame(id, nearBest, seed))) {
     for (const voices of [english, spanish]) {
       const { text } = chaseNote(voices, withRound(chaseFrom(round.attack.before), round), id);
       expect(text).not.toMatch(/[{}]|undefined|NaN|Infinity|\w\.\w| [ .]/);

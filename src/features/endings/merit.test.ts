@@ -1,10 +1,10 @@
-import { playOut, TEXTBOOK } from '../../../test/endings/pupils';
+import { pupilsGame, TEXTBOOK } from '../../../test/endings/pupils';
 import { ENDING_IDS, type EndingId } from '../../chess/endings/material';
 import { chaseFrom, shownFinish, withHint, withRound, withTakeBack } from './chase';
 import { meritOf } from './merit';
 
 function chaseOf(id: EndingId, seed: number) {
-  const rounds = playOut(id, TEXTBOOK[id], seed);
+  const rounds = pupilsGame(id, TEXTBOOK[id], seed);
   return { ...chaseFrom(rounds[0].attack.before), rounds };
 }
 

@@ -1,4 +1,4 @@
-import { levelFor, mateLength, themeFor } from '../../../src/catalogue/puzzle';
+import { levelOfRating, mateLength, themeFor } from '../../../src/catalogue/puzzle';
 import { tagsOf } from '../../../src/chess/patterns/tagsOf';
 import { BUNDLE_SIZE, cappedLength, groupOf, GROUPS, LARGEST_GROUP, SMALLEST_GROUP } from '../groups';
 import { SeenPositions } from '../identity';
@@ -15,7 +15,7 @@ export function mislabelling(puzzle: PuzzleRecord): string | undefined {
   const labels = {
     mateIn: cappedLength(puzzle),
     theme: themeFor(mateLength(puzzle)),
-    level: puzzle.difficulty === undefined ? puzzle.level : levelFor(puzzle.difficulty),
+    level: puzzle.difficulty === undefined ? puzzle.level : levelOfRating(puzzle.difficulty),
   };
   const wrong = (['mateIn', 'theme', 'level'] as const).find(
     (field) => puzzle[field] !== undefined && puzzle[field] !== labels[field],

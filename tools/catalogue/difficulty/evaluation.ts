@@ -1,6 +1,13 @@
 import { createHash } from 'node:crypto';
 import { mean } from 'simple-statistics';
-import { LEVEL_BANDS, levelFor, LEVELS, mateLength, themeFor, THEMES } from '../../../src/catalogue/puzzle';
+import {
+  LEVEL_BANDS,
+  levelOfRating,
+  LEVELS,
+  mateLength,
+  themeFor,
+  THEMES,
+} from '../../../src/catalogue/puzzle';
 import type { Rate } from '../candidate';
 import type { RatedMate } from '../lichess/puzzles';
 
@@ -43,7 +50,7 @@ function averageOf(parts: readonly Accuracy[]): Accuracy {
 export function accuracyOn(mates: readonly RatedMate[], rate: Rate): Record<string, Accuracy> {
   const results = mates.map((mate) => {
     const difficulty = rate(mate);
-    const level = difficulty >= LEVEL_BANDS.INT.from ? [levelFor(difficulty)] : [];
+    const level = difficulty >= LEVEL_BANDS.INT.from ? [levelOfRating(difficulty)] : [];
     const groups: string[] = [themeFor(mateLength(mate)), ...level];
     return { groups, rows: 1, error: Math.abs(difficulty - mate.rating), bias: difficulty - mate.rating };
   });

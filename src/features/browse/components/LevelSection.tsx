@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Level, LEVEL_BANDS, levelFor } from '../../../catalogue/puzzle';
+import { type Level, LEVEL_BANDS, levelOfRating } from '../../../catalogue/puzzle';
 import { LevelBars } from '../../../components/LevelBars';
 import { Section } from '../../../components/Section';
 import { type Tenths, toPoints } from '../../../training/rating';
@@ -19,7 +19,7 @@ export function LevelSection({
   readonly children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation(['browse', 'common']);
-  const fitting = levelFor(toPoints(rating));
+  const fitting = levelOfRating(toPoints(rating));
   const hint =
     toPoints(rating) < LEVEL_BANDS.INT.from
       ? t('startEasy')

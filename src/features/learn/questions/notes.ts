@@ -1,14 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { Mark } from '../../../board/types';
-import { fromOf, promotionOf, toOf } from '../../../chess/move';
+import { fromOf, plainMove, promotionOf, toOf } from '../../../chess/move';
 import { pieceOn } from '../../../chess/patterns/mateNet';
 import { opposite } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import { squareName, SQUARES } from '../../../chess/square';
 import { mateNote } from '../../coach/ideas/mateNote';
+import { marksOfNet } from '../../coach/mateMarks';
 import { pieceWords } from '../../coach/naming';
 import { arrowOf, type Note } from '../../coach/note';
-import { marksOfEnd, marksOfNet } from '../lessonMarks';
+import { marksOfEnd } from '../lessonMarks';
 import { checkIn, claimsFor, type Evidence, type Finding, type Question, rightAnswers } from './judge';
 
 interface Voices {
@@ -34,7 +35,7 @@ function marksOf({ isRight, why, piece, square }: Finding, shown: Position): Mar
   // A move that has been played is on the board already.
   if (!piece || shown.board[piece.square] === 0) return [];
   if (square !== undefined) {
-    const arrow = arrowOf(piece.square | (square << 6), isRight ? 'good' : 'defence');
+    const arrow = arrowOf(plainMove(piece.square, square), isRight ? 'good' : 'defence');
     const isLeftInCheck = square === shown.kingOf(opposite(shown.turn));
     return isLeftInCheck ? [{ kind: 'check', square }, arrow] : [arrow];
   }

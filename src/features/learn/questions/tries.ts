@@ -1,4 +1,4 @@
-import { fromOf, type Move, toOf } from '../../../chess/move';
+import { fromOf, type Move, plainMove, toOf } from '../../../chess/move';
 import { Color, colorOf, Role, roleOf } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import { legalMoves, squaresOf } from '../../../chess/rules';
@@ -29,7 +29,9 @@ export function triesIn(position: Position): Move[] {
   const isLegal = (from: Square, to: Square): boolean =>
     legal.some((move) => fromOf(move) === from && toOf(move) === to);
   const forbidden = squaresOf(position, position.turn).flatMap((from) =>
-    SQUARES.filter((to) => reaches(position, from, to) && !isLegal(from, to)).map((to) => from | (to << 6)),
+    SQUARES.filter((to) => reaches(position, from, to) && !isLegal(from, to)).map((to) =>
+      plainMove(from, to),
+    ),
   );
   return [...legal, ...forbidden];
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPuzzle, type Problem } from '../../../catalogue/puzzle';
 import { stopwatchText, useFormats } from '../../../i18n/formats';
-import { useApp } from '../../../state/useApp';
+import { useToday } from '../../../navigation/useToday';
 import type { Attempt } from '../../../training/attempt';
 import { replay } from '../../../training/solving/play';
 import { beginStudy } from '../../../training/solving/study';
@@ -26,7 +26,7 @@ interface Props {
 export function SecondLook({ attempts, problemOf, index: firstIndex, context, exit }: Props): ReactNode {
   const { t } = useTranslation(['solve', 'common']);
   const formats = useFormats();
-  const clock = useApp((state) => state.clock);
+  const today = useToday();
   const openLesson = useOpenLesson();
   const [index, setIndex] = useState(firstIndex);
   const attempt = attempts[index];
@@ -36,7 +36,7 @@ export function SecondLook({ attempts, problemOf, index: firstIndex, context, ex
     useMemo(() => beginStudy(problem, replay(problem, attempt.wrongMove)), [problem, attempt]),
   );
   const isSolved = attempt.result === 'solved';
-  const day = formats.day(attempt.endedAt, clock.now());
+  const day = formats.day(attempt.endedAt, today);
   const recap = {
     isSolved,
     headline: t(isSolved ? 'common:status.solved' : 'result.solution'),
