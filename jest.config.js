@@ -1,3 +1,6 @@
+// A zone whose clocks change, so that the tests of days meet a short one on any machine.
+process.env.TZ = 'Europe/Madrid';
+
 const screensOn = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

@@ -1,39 +1,65 @@
 import { solverOf } from '../src/catalogue/puzzle';
 import { parseLine } from '../src/chess/line';
-import { findPuzzle, wrongMoveIn } from '../tools/browser/puzzles';
+import { catalogue, findPuzzle, wrongMoveIn } from '../tools/browser/puzzles';
 import { expect, test } from './fixtures';
 
 const squaresOf = (uci: string) => [uci.slice(0, 2), uci.slice(2, 4)];
 
-for (const gesture of ['tap', 'mouse drag', 'touch drag'] as const) {
-  test(`solves by ${gesture} with both colours, fails one, and finds it all after a reload`, async ({
-    ana: app,
-    page,
-  }) => {
-    const solved = ['white', 'black'].map((side) =>
-      findPuzzle((puzzle) => puzzle.level === 'INT' && puzzle.theme === 'M2' && solverOf(puzzle) === side),
-    );
-    await app.openMap(solved[0]);
-    for (const puzzle of solved) {
+test('solves by each gesture with both colours, fails one, and finds it all after a reload', async ({
+  ana: app,
+  page,
+}) => {
+  const solved = [];
+  await app.openMap({ level: 'INT', theme: 'M2' });
+  for (const gesture of ['tap', 'mouse drag', 'touch drag'] as const) {
+    for (const side of ['white', 'black']) {
+      const puzzle = catalogue
+        .group('INT', 'M2')
+        .find((each) => solverOf(each) === side && !solved.includes(each));
       await app.tap('range-0', `cell-${puzzle.indexInGroup}`);
       expect(await app.solve(gesture)).toBe(puzzle);
       await app.tap('solve-back');
+      solved.push(puzzle);
     }
-    await app.tap('range-0', 'cell-30');
-    await app.fail();
-    await app.tap('back', 'back', 'back');
-    const rating = await app.get('home-rating').innerText();
-    expect(rating).not.toBe('1500.0');
+  }
+  await app.tap('range-0', 'cell-30');
+  await app.fail();
+  await app.tap('back', 'back', 'back');
+  const rating = await app.get('home-rating').innerText();
+  expect(rating).not.toBe('1500.0');
 
-    await page.reload();
-    await expect(app.get('home-rating')).toHaveText(rating);
-    await app.openMap(solved[0]);
-    await app.tap('range-0');
-    for (const puzzle of solved)
-      await expect(app.get(`cell-${puzzle.indexInGroup}`)).toHaveAccessibleName(/Solved$/);
-    await expect(app.get('cell-30')).toHaveAccessibleName(/Failed$/);
+  await page.reload();
+  await expect(app.get('home-rating')).toHaveText(rating);
+  await app.openMap(solved[0]);
+  await app.tap('range-0');
+  for (const puzzle of solved)
+    await expect(app.get(`cell-${puzzle.indexInGroup}`)).toHaveAccessibleName(/Solved$/);
+  await expect(app.get('cell-30')).toHaveAccessibleName(/Failed$/);
+});
+
+test('a tapped piece sets off before its move is judged, and never falls back', async ({ ana: app }) => {
+  const puzzle = findPuzzle(({ mateIn, moves }) => mateIn === 2 && moves[1].length === 4);
+  const [from, to] = squaresOf(puzzle.moves[1]);
+  await app.openPuzzle(puzzle);
+  await app.touchOn(`square-${from}`);
+  const watch = await app.get('held-piece').evaluateHandle((piece: HTMLElement) => {
+    const start = piece.getBoundingClientRect();
+    const steps = [];
+    new MutationObserver(() => {
+      const { x, y } = piece.getBoundingClientRect();
+      if (piece.isConnected)
+        steps.push({ as: piece.dataset.testid, gone: Math.hypot(x - start.x, y - start.y) });
+    }).observe(piece, { attributes: true });
+    return steps;
   });
-}
+  await app.touchOn(`square-${to}`);
+  await app.expectBoard(parseLine(puzzle.fen, puzzle.moves)[2].after);
+
+  const steps = await watch.jsonValue();
+  const distances = steps.map(({ gone }) => gone);
+  expect([steps.find(({ gone }) => gone > 0).as, steps.at(-1).as]).toEqual(['held-piece', 'sliding-piece']);
+  expect(distances).toEqual([...distances].sort((first, second) => first - second));
+});
 
 test('a drop off the board, an interrupted drag and a second finger are not moves', async ({ ana: app }) => {
   await app.tap('home-continue');

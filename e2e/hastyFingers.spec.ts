@@ -125,3 +125,20 @@ test('the menu that a long press opens stays when the finger lifts', async ({ an
   await app.get('profile-edit').tap();
   await expect(app.get('profile-name')).toHaveValue('Ana');
 });
+
+test('a finger that slides off Next presses nothing, and two taps on it go on once', async ({ ana: app }) => {
+  await app.openPuzzle(numbered('M1', 1));
+  await app.solve();
+  const next = await app.middleOf('solve-next');
+  await app.touch('touchStart', next);
+  await app.touch('touchMove', { x: next.x, y: next.y - 60 });
+  // At rest, or the browser would take the next tap as meant to stop a fling.
+  await app.page.waitForTimeout(100);
+  await app.touch('touchEnd');
+  await app.settle();
+  await expect(app.get('why-mate')).toBeVisible();
+
+  await tapTwice(app, next, 120);
+  expect(await app.puzzleOnBoard()).toBe(numbered('M1', 2));
+  await expect(app.get('dialog-cancel')).toHaveCount(0);
+});

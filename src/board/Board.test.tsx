@@ -86,6 +86,13 @@ test('taking up and moving a piece paints nothing larger than a square', () => {
   expect(widthsPaintedBy(settle)).toEqual([]);
 });
 
+test('of two targets tapped within one frame only the first is played', () => {
+  const { played } = boardOf(PITFALLS.castlingMate, 1);
+  tap('h1');
+  act(() => tap('h2', 'h3'));
+  expect(played).toEqual(['h1h2']);
+});
+
 test('a tap on the rook chooses it in place of the king, and a drag onto it castles', () => {
   const { played } = boardOf(PITFALLS.castlingMate, 1);
   tap('e1', 'h1', 'h2');

@@ -2,7 +2,7 @@ import type { Attempt } from './attempt';
 import { activityOf, daysInARow, mostDaysInARow, weekOf } from './days';
 import type { Runs } from './runs';
 
-// The clocks change on 8 March 2026 in America, and on 29 March in Europe.
+// The clocks change on 29 March 2026.
 const march = (day: number, hour = 0) => new Date(2026, 2, day, hour).getTime();
 const results = (count: number, endedAt: number) => new Array(count).fill({ endedAt }) as Attempt[];
 const fullDays = (...days: number[]) => days.flatMap((day) => results(5, march(day, 23)));

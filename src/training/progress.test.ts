@@ -59,7 +59,7 @@ test('Mistakes lists the newest failure first, even if the clock was set back', 
 });
 
 describe('Review', () => {
-  // March 2026, in which the clocks change in Europe and America.
+  // March 2026, in which the clocks change.
   const at = (day: number, hour = 0) => new Date(2026, 2, 2 + day, hour).getTime();
   const solved = (player: typeof fresh, startedAt: number, hinted = false) =>
     afterPlaying(player, 'solved', [first], { startedAt, hinted });

@@ -1,14 +1,16 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EndingId } from '../../../chess/endings/material';
 import { toOf } from '../../../chess/move';
 import { Color } from '../../../chess/piece';
 import { GlyphButton } from '../../../components/Button';
 import { useSkin } from '../../../theme/skin';
+import { BoardFirst, BoardPlace } from '../../solve/frame/BoardFirst';
 import { BoardScreen } from '../../solve/frame/BoardScreen';
 import { type Action, ButtonRow } from '../../solve/frame/ButtonRow';
 import { NoteCard } from '../../solve/frame/NoteCard';
 import { PositionBoard } from '../../solve/frame/PositionBoard';
+import { useLaggingNote } from '../../solve/frame/useLaggingNote';
 import { marksOfBox } from '../boxMarks';
 import { canTakeBack, isPlayersTurn, shownFinish, shownPly, shownPosition } from '../chase';
 import { chaseNote } from '../chaseNote';
@@ -40,10 +42,10 @@ export function ChaseView({
   const lastPly = shownPly(chase);
   const finish = shownFinish(chase);
   const result = finish && (finish === 'mate' ? 'solved' : 'failed');
-  // The board paints a move at once, and the words follow.
-  const told = useDeferredValue(chase);
-  const note = useMemo(() => chaseNote({ t, coach }, told, id), [t, coach, told, id]);
-  const noteMarks = told === chase ? note.marks : undefined;
+  const { note, marks: noteMarks } = useLaggingNote(
+    position,
+    useCallback(() => chaseNote({ t, coach }, chase, id), [t, coach, chase, id]),
+  );
   const marks = useMemo(() => {
     const box = finish
       ? []
@@ -84,9 +86,7 @@ export function ChaseView({
     </>
   );
   return (
-    <BoardScreen
-      light={result && status[result].ink}
-      header={<ChaseHeader id={id} chase={told} barEnd={barEnd} />}
+    <BoardFirst
       board={
         <PositionBoard
           position={position}
@@ -100,8 +100,14 @@ export function ChaseView({
         />
       }
     >
-      <NoteCard note={note} testID="ending-note" />
-      <ButtonRow {...buttons()} />
-    </BoardScreen>
+      <BoardScreen
+        light={result && status[result].ink}
+        header={<ChaseHeader id={id} chase={chase} barEnd={barEnd} />}
+        board={<BoardPlace />}
+      >
+        <NoteCard note={note} testID="ending-note" />
+        <ButtonRow {...buttons()} />
+      </BoardScreen>
+    </BoardFirst>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { NO_SQUARE } from '../../../chess/square';
 import { usePlayer } from '../../../state/useApp';
@@ -9,6 +9,7 @@ import { boardOfAttempt } from '../attempt/boardOfAttempt';
 import { solvingNote } from '../attempt/solvingNote';
 import { BoardFirst } from '../frame/BoardFirst';
 import { PositionBoard } from '../frame/PositionBoard';
+import { useLaggingNote } from '../frame/useLaggingNote';
 import { boardOfStudy } from '../study/boardOfStudy';
 import { studyNote } from '../study/studyNote';
 import { useStudy } from '../study/useStudy';
@@ -38,14 +39,12 @@ export function AttemptView({ briefing, onGoOn, ...inWay }: Props): ReactNode {
   // A player who starts to study the mate wants to stay.
   useAutoNext(autoNext && !isLesson && play.stage === 'solved' && study === first, onGoOn);
 
-  // The note is worked out once the board is painted, and its marks are kept off any other position meanwhile.
-  const { position } = board;
-  const noted = useDeferredValue(
-    useMemo(() => ({ study, play, briefing, position }), [study, play, briefing, position]),
-  );
-  const note = useMemo(
-    () => (noted.study ? studyNote(voices, noted.study) : solvingNote(voices, noted.play, noted.briefing())),
-    [voices, noted],
+  const { note, marks } = useLaggingNote(
+    board.position,
+    useCallback(
+      () => (study ? studyNote(voices, study) : solvingNote(voices, play, briefing())),
+      [voices, study, play, briefing],
+    ),
   );
 
   return (
@@ -53,7 +52,7 @@ export function AttemptView({ briefing, onGoOn, ...inWay }: Props): ReactNode {
       board={
         <PositionBoard
           {...board}
-          marks={noted.position === position ? note?.marks : undefined}
+          marks={marks}
           result={resultOf(play)}
           isFlipped={isFlipped}
           onPromoting={setPromotingOn}

@@ -34,6 +34,7 @@ export function StepRow({ study, onStep, turn, children }: Props): ReactNode {
         label={t('moves.previous')}
         testID="step-back"
         disabled={study.shown === 0}
+        isDocked
         style={arrow}
         onPress={() => onStep(-1)}
       />
@@ -50,6 +51,7 @@ export function StepRow({ study, onStep, turn, children }: Props): ReactNode {
         label={t('moves.next')}
         testID="step-on"
         disabled={study.shown === lineOf(study).length}
+        isDocked
         style={arrow}
         onPress={() => onStep(1)}
       />

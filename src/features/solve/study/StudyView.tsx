@@ -1,10 +1,12 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import type { Tag } from '../../../chess/patterns/tags';
 import { useSkin } from '../../../theme/skin';
 import type { Study } from '../../../training/solving/study';
 import type { Note } from '../../coach/note';
+import { BoardFirst, BoardPlace } from '../frame/BoardFirst';
 import { BoardScreen } from '../frame/BoardScreen';
 import { PositionBoard } from '../frame/PositionBoard';
+import { useLaggingNote } from '../frame/useLaggingNote';
 import { useFlip } from '../useFlip';
 import { useVoices } from '../voices';
 import type { Heading } from '../way';
@@ -39,16 +41,22 @@ export function StudyView({
   const skin = useSkin();
   const voices = useVoices();
   const [isFlipped, flip] = useFlip(study.problem);
-  const note = useMemo(() => given ?? studyNote(voices, study), [given, voices, study]);
+  const board = boardOfStudy(study, actions);
+  const { note, marks } = useLaggingNote(
+    board.position,
+    useCallback(() => given ?? studyNote(voices, study), [given, voices, study]),
+  );
   const status = statusShown(study, recap.isSolved);
   return (
-    <BoardScreen
-      light={status && skin.status[status].ink}
-      header={<StudyHeader heading={heading} study={study} recap={recap} onFlip={flip} />}
-      board={<PositionBoard {...boardOfStudy(study, actions)} marks={note.marks} isFlipped={isFlipped} />}
-    >
-      <StudyPanel study={study} note={note} actions={actions} onPattern={onPattern} />
-      {children}
-    </BoardScreen>
+    <BoardFirst board={<PositionBoard {...board} marks={marks} isFlipped={isFlipped} />}>
+      <BoardScreen
+        light={status && skin.status[status].ink}
+        header={<StudyHeader heading={heading} study={study} recap={recap} onFlip={flip} />}
+        board={<BoardPlace />}
+      >
+        <StudyPanel study={study} note={note} actions={actions} onPattern={onPattern} />
+        {children}
+      </BoardScreen>
+    </BoardFirst>
   );
 }
