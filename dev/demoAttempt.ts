@@ -4,7 +4,7 @@ import { parseLine } from '../src/chess/line';
 import { type Move, toOf } from '../src/chess/move';
 import { attackersOf, checkingMoves, isCheckmate, legalMoves } from '../src/chess/rules';
 import { formatUci } from '../src/chess/uci';
-import type { Attempt, AttemptResult, WrongMove } from '../src/training/attempt';
+import type { Attempt, ResultKind, WrongMove } from '../src/training/attempt';
 import { randomId } from '../test/fakes/seeded';
 
 /** What draws a player's eye to a move. */
@@ -44,7 +44,7 @@ export function demoAttempt(
     result,
     startedAt,
     slowness = 1,
-  }: { problem: Problem; result: AttemptResult; startedAt: number; slowness?: number },
+  }: { problem: Problem; result: ResultKind; startedAt: number; slowness?: number },
   random: () => number,
 ): Attempt {
   const activeMs = Math.round(slowness * Math.max(1, mateLength(problem)) * (4_000 + 30_000 * random() ** 2));

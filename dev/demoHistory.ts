@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Catalogue } from '../src/catalogue/catalogue';
 import { type Level, LEVELS, type Puzzle, type Theme, themesAt } from '../src/catalogue/puzzle';
 import type { Tag } from '../src/chess/patterns/tags';
-import type { Attempt, AttemptResult } from '../src/training/attempt';
+import type { Attempt, ResultKind } from '../src/training/attempt';
 import { type SavedPlayer, withoutHistory } from '../src/training/player';
 import { newProfile, type Profile } from '../src/training/profile';
 import { stakeFor } from '../src/training/rating';
@@ -43,7 +43,7 @@ export interface HistoryOptions extends Habits {
 
 interface PlannedTry {
   readonly puzzle: Puzzle;
-  readonly result: AttemptResult;
+  readonly result: ResultKind;
   /** First tries stand at whole numbers, and repeats between them. */
   readonly position: number;
 }

@@ -14,7 +14,11 @@ interface Props {
   readonly size?: number;
 }
 
-export function Tile({ accent, size = 38, children }: Props & { readonly children: ReactNode }): ReactNode {
+export function AccentTile({
+  accent,
+  size = 38,
+  children,
+}: Props & { readonly children: ReactNode }): ReactNode {
   return (
     <View
       aria-hidden
@@ -32,20 +36,20 @@ export function Tile({ accent, size = 38, children }: Props & { readonly childre
 
 export function IconTile({ icon, accent, size = 38 }: Props & { readonly icon: IconName }): ReactNode {
   return (
-    <Tile accent={accent} size={size}>
+    <AccentTile accent={accent} size={size}>
       <Icon name={icon} size={size / 2} color={accent} />
-    </Tile>
+    </AccentTile>
   );
 }
 
 export function ThemeTile({ theme, size }: { readonly theme: Theme; readonly size?: number }): ReactNode {
   const accent = useSkin().themeAccent[theme];
   return (
-    <Tile accent={accent} size={size}>
+    <AccentTile accent={accent} size={size}>
       <AppText variant={size ? 'title' : 'strong'} color={accent} allowFontScaling={false}>
         {THEME_SIGNS[theme]}
       </AppText>
-    </Tile>
+    </AccentTile>
   );
 }
 

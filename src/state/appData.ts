@@ -6,10 +6,10 @@ import type { Appearance } from '../training/settings';
 import type { StateServices } from './services';
 
 /** `hanging`: an opening or a Repair still waits for the storage. `repairFailed`: Repair could read nothing. */
-export type Phase = 'opening' | 'hanging' | 'repairing' | 'repairFailed' | Opened['status'];
+export type OpeningPhase = 'opening' | 'hanging' | 'repairing' | 'repairFailed' | Opened['status'];
 
 export interface AppData {
-  readonly phase: Phase;
+  readonly phase: OpeningPhase;
   /** Empty until the phase is `ready`. */
   readonly catalogue: Catalogue;
   /** Every profile, oldest first. All are held in memory, so choosing one reads nothing. */

@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { SavedData } from '../storage/inspect';
 import type { Consent } from '../storage/opening';
 import { restorePlayer } from '../training/player';
-import { type ActionContext, type AppData, findPlayer, type Phase } from './appData';
+import { type ActionContext, type AppData, findPlayer, type OpeningPhase } from './appData';
 
 const HANGING_MS = 4_000;
 
@@ -41,7 +41,7 @@ export function storageActions({ get, set, store, loadCatalogue }: ActionContext
     set({ ...restored, player, phase: 'ready', repairReport: opened.report });
   }
 
-  async function repairFrom(phases: readonly Phase[], consent: Consent): Promise<void> {
+  async function repairFrom(phases: readonly OpeningPhase[], consent: Consent): Promise<void> {
     if (!phases.includes(get().phase)) return;
     set({ phase: 'repairing' });
     await enter(consent);

@@ -1,6 +1,6 @@
 import type { Tenths } from './rating';
 
-export type AttemptResult = 'solved' | 'failed' | 'abandoned';
+export type ResultKind = 'solved' | 'failed' | 'abandoned';
 
 export interface WrongMove {
   /** The index, in the problem's `moves`, of the move that was missed. */
@@ -17,7 +17,7 @@ export interface Attempt {
   /** A result belongs to this moment. */
   readonly endedAt: number;
   readonly activeMs: number;
-  readonly result: AttemptResult;
+  readonly result: ResultKind;
   /** True only for a solve that took a hint. */
   readonly hinted: boolean;
   readonly rated: boolean;

@@ -2,7 +2,7 @@ import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
 import { loadBundledCatalogue } from '../catalogue/bundled';
 import { mateLength, menIn, type Puzzle, THEMES } from '../catalogue/puzzle';
-import type { AttemptResult } from './attempt';
+import type { ResultKind } from './attempt';
 import { nextPuzzle } from './next';
 import type { PracticeSource } from './practiceSource';
 import type { Player } from './player';
@@ -12,13 +12,7 @@ const [first, second, third, fourth] = catalogue.group('INT', 'M1');
 const fresh = fakePlayer(catalogue);
 
 /** The puzzles served to a player who ends each one alike and taps Next. */
-function walk(
-  start: Player,
-  source: PracticeSource,
-  result: AttemptResult,
-  limit: number,
-  now = 0,
-): Puzzle[] {
+function walk(start: Player, source: PracticeSource, result: ResultKind, limit: number, now = 0): Puzzle[] {
   const served: Puzzle[] = [];
   for (let player = start; served.length < limit;) {
     const puzzle = nextPuzzle(player, source, now, served.at(-1));

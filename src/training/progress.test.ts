@@ -1,6 +1,6 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
-import type { AttemptResult } from './attempt';
+import type { ResultKind } from './attempt';
 import { countsOf, dueReviews, progressOn, statusOf } from './progress';
 
 const DAY = 86_400_000;
@@ -8,7 +8,7 @@ const catalogue = fakeCatalogue(4);
 const [first, second, third, even] = catalogue.group('INT', 'M1');
 const fresh = fakePlayer(catalogue);
 
-test.each<[AttemptResult[], string, number]>([
+test.each<[ResultKind[], string, number]>([
   [['abandoned'], 'unseen', 15_000],
   [['abandoned', 'solved'], 'solved', 15_100],
   [['solved', 'solved'], 'solved', 15_100],

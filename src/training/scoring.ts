@@ -1,6 +1,6 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { isPuzzle, type Problem } from '../catalogue/puzzle';
-import type { Attempt, AttemptResult, WrongMove } from './attempt';
+import type { Attempt, ResultKind, WrongMove } from './attempt';
 import { type Player, withAttempt } from './player';
 import { type Progress, progressOn } from './progress';
 import { type Stake, stakeFor, type Tenths } from './rating';
@@ -33,7 +33,7 @@ export interface OpenAttempt extends Standing {
 }
 
 export interface Ending {
-  readonly result: AttemptResult;
+  readonly result: ResultKind;
   readonly activeMs: number;
   readonly hinted?: boolean;
   readonly wrongMove?: WrongMove;
@@ -69,7 +69,7 @@ export function openAttempt(
 /** The change applied is exactly the stake. */
 export function ratingChange(
   stake: Stake | undefined,
-  result: AttemptResult,
+  result: ResultKind,
 ): Pick<Attempt, 'rated' | 'ratingDelta'> {
   if (!stake || result === 'abandoned') return { rated: false, ratingDelta: 0 };
   // Subtracting keeps a loss of nothing from becoming negative zero.

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../../src/catalogue/catalogue';
 import type { Puzzle } from '../../src/catalogue/puzzle';
-import type { AttemptResult } from '../../src/training/attempt';
+import type { ResultKind } from '../../src/training/attempt';
 import { type Player, restorePlayer, withoutHistory } from '../../src/training/player';
 import { newProfile } from '../../src/training/profile';
 import { openAttempt, scoreAttempt } from '../../src/training/scoring';
@@ -17,7 +17,7 @@ export function fakePlayer(catalogue: Catalogue, referenceElo = 1500): Player {
 /** The player after one attempt at each of the puzzles. */
 export function afterPlaying(
   player: Player,
-  result: AttemptResult,
+  result: ResultKind,
   puzzles: readonly Puzzle[],
   { startedAt = 0, activeMs = 10_000, hinted = false } = {},
 ): Player {

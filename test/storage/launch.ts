@@ -1,7 +1,7 @@
 import type { Catalogue } from '../../src/catalogue/catalogue';
 import type { Puzzle } from '../../src/catalogue/puzzle';
 import { createLiveState } from '../../src/state/liveState';
-import type { AttemptResult } from '../../src/training/attempt';
+import type { ResultKind } from '../../src/training/attempt';
 import { awaitedIn } from '../../src/training/runs';
 import { openTest } from '../../src/training/tests';
 import { PRACTICE } from '../fakes/fakePlayer';
@@ -18,7 +18,7 @@ export async function launch(catalogue: Catalogue, storage = new MemoryStorage()
   await actions.open();
 
   const player = () => state().player!;
-  const play = (puzzle: Puzzle, result: AttemptResult, activeMs = 12_345, runId?: string) =>
+  const play = (puzzle: Puzzle, result: ResultKind, activeMs = 12_345, runId?: string) =>
     actions.recordAttempt(actions.beginAttempt(puzzle, { ...PRACTICE, runId }), { result, activeMs });
 
   return {
@@ -27,7 +27,7 @@ export async function launch(catalogue: Catalogue, storage = new MemoryStorage()
     actions,
     player,
     play,
-    answer(result: AttemptResult) {
+    answer(result: ResultKind) {
       const test = openTest(player().runs)!;
       return play(catalogue.find(awaitedIn(test)!)!, result, undefined, test.plan.id);
     },

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { STATUS_ICONS } from '../../../components/statusIcons';
-import { Tile } from '../../../components/Tile';
+import { AccentTile } from '../../../components/Tile';
 import { useSkin } from '../../../theme/skin';
 
 export const MapLegend = memo(function MapLegend(): ReactNode {
@@ -15,11 +15,11 @@ export const MapLegend = memo(function MapLegend(): ReactNode {
     <View style={layout.spread} aria-hidden>
       {(['solved', 'failed', 'failedThenSolved', 'unseen'] as const).map((status) => (
         <View key={status} style={layout.tightRow}>
-          <Tile accent={skin.status[status].ink} size={18}>
+          <AccentTile accent={skin.status[status].ink} size={18}>
             {status !== 'unseen' && (
               <Icon name={STATUS_ICONS[status]} size={12} color={skin.status[status].ink} />
             )}
-          </Tile>
+          </AccentTile>
           <AppText variant="micro" tone="inkSoft" maxFontSizeMultiplier={1.5}>
             {t(`status.${status}`)}
           </AppText>

@@ -8,7 +8,7 @@ import { layout } from '../../../components/layout';
 import { LevelBars } from '../../../components/LevelBars';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
-import { Tile } from '../../../components/Tile';
+import { AccentTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import { useFormats } from '../../../i18n/formats';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -46,9 +46,9 @@ export function LevelScreen({ navigation }: ScreenProps<'Level'>): ReactNode {
               aria-checked={level === profile.level}
               testID={`level-${level}`}
               leading={
-                <Tile accent={skin.actionInk} size={48}>
+                <AccentTile accent={skin.actionInk} size={48}>
                   <LevelBars level={level} />
-                </Tile>
+                </AccentTile>
               }
               title={`${t(`common:levels.${level}`)} · ${bandOf(level)}`}
               caption={t('solvedOf', { ...countsOf(progress, level) })}

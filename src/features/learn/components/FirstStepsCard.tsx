@@ -9,7 +9,7 @@ import { TouchableCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
-import { Tile } from '../../../components/Tile';
+import { AccentTile } from '../../../components/Tile';
 import { skinnedSheet, useSkin } from '../../../theme/skin';
 import { radius, tinted } from '../../../theme/tokens';
 import type { Player } from '../../../training/player';
@@ -28,9 +28,9 @@ export function FirstStepsCard({ player }: { readonly player: Player }): ReactNo
       onPress={() => navigation.navigate('FirstSteps')}
     >
       <View style={layout.roomyRow}>
-        <Tile accent={accent} size={48}>
+        <AccentTile accent={accent} size={48}>
           <PieceIcon role={Role.Pawn} paint="white" size={34} />
-        </Tile>
+        </AccentTile>
         <View style={layout.fill}>
           <AppText variant="title">{t('firstSteps')}</AppText>
           <AppText variant="caption" tone="inkSoft">

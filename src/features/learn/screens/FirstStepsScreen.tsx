@@ -7,7 +7,7 @@ import { layout } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Stars } from '../../../components/Stars';
-import { Tile } from '../../../components/Tile';
+import { AccentTile } from '../../../components/Tile';
 import { TitleBar } from '../../../components/TitleBar';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useShownPlayer } from '../../../navigation/useShownPlayer';
@@ -58,11 +58,11 @@ export function FirstStepsScreen({ navigation }: ScreenProps<'FirstSteps'>): Rea
               ]}
               onPress={() => navigation.navigate('Lesson', { id, isInCourse: true })}
             >
-              <Tile accent={accent}>
+              <AccentTile accent={accent}>
                 <AppText variant="figure" color={accent} allowFontScaling={false}>
                   {FIRST_STEPS.indexOf(id) + 1}
                 </AppText>
-              </Tile>
+              </AccentTile>
               <AppText variant="strong" style={layout.fill}>
                 {t(`lessons.${id}`)}
               </AppText>

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { ask } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import type { Phase } from '../../../state/appData';
+import type { OpeningPhase } from '../../../state/appData';
 import { useActions, useApp } from '../../../state/useApp';
 import { useSkin } from '../../../theme/skin';
 
@@ -17,9 +17,9 @@ const ICONS = {
   newerFormat: 'arrow-up-circle-outline',
 } as const;
 
-const hasOwnWords = (phase: Phase): phase is keyof typeof ICONS => phase in ICONS;
+const hasOwnWords = (phase: OpeningPhase): phase is keyof typeof ICONS => phase in ICONS;
 
-function RepairButtons({ phase }: { readonly phase: Phase }): ReactNode {
+function RepairButtons({ phase }: { readonly phase: OpeningPhase }): ReactNode {
   const { t } = useTranslation('recovery');
   const { repair, goOnWithoutUnread } = useActions();
   const askToGoOn = (): void =>
