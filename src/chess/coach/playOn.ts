@@ -1,10 +1,10 @@
-import type { Ply } from '../line';
+import { movesIn, type Ply } from '../line';
 import { toOf } from '../move';
 import { hasMove } from '../moveGeneration';
 import { capturedBy } from '../rules';
-import { lengthOf, makeProvers } from './prover';
-import { findReply } from './reply';
-import { MOST_NODES, type Sliced } from './slices';
+import { Prover } from './prover';
+import { findReply, replyWork } from './reply';
+import { Budget, type Sliced } from './slices';
 import { afterRecaptures, type Trade, tradeBetween } from './trade';
 
 interface OwnLine {
@@ -33,16 +33,20 @@ export interface PlayedOn {
 
 type Outlook = Pick<PlayedOn, 'sequel' | 'isWithheld' | 'appMatesIn' | 'playerMatesIn'>;
 
-/** The shortest mate against the longest resistance, where the solution proves that there is one. */
-function* provedMate({ after }: Ply, movesLeft: number): Sliced<Outlook | undefined> {
-  const { budget, exact } = makeProvers(movesLeft);
-  const sequel = yield* budget.within(MOST_NODES, exact.matingLine(after, movesLeft));
-  return sequel?.length ? { sequel, appMatesIn: lengthOf(sequel) } : undefined;
+/** The shortest mate against the longest resistance, if `work` is enough to find one. */
+function* provedMate(
+  { after }: Ply,
+  movesLeft: number,
+  budget: Budget,
+  work: number,
+): Sliced<Outlook | undefined> {
+  const sequel = yield* budget.within(work, new Prover(budget, movesLeft).matingLine(after, movesLeft));
+  return sequel?.length ? { sequel, appMatesIn: movesIn(sequel) } : undefined;
 }
 
-function* searchedReply({ after }: Ply): Sliced<Outlook> {
+function* searchedReply({ after }: Ply, budget: Budget): Sliced<Outlook> {
   if (!hasMove(after)) return { sequel: [] };
-  const { ply, matesIn, matedIn } = yield* findReply(after);
+  const { ply, matesIn, matedIn } = yield* findReply(after, 0, budget);
   return { sequel: [ply], appMatesIn: matesIn || undefined, playerMatesIn: matedIn || undefined };
 }
 
@@ -67,8 +71,11 @@ export function* playOn({ line, solution, isSolutionKnown }: OwnLine): Sliced<Pl
   const movesLeft = (solution.length - line.length + 1) / 2;
   const triesDefences =
     fork > 0 && movesLeft > 0 && [line[fork], played].every(({ before }) => before.turn !== solver);
-  const found =
-    (triesDefences ? yield* provedMate(played, movesLeft) : undefined) ?? (yield* searchedReply(played));
+  // Further on, the player may have moved for both sides and spoilt the mate, so a search must still fit.
+  const mateWork = line[fork] === played ? Infinity : replyWork(played.after) / 2;
+  const budget = new Budget();
+  const mate = triesDefences ? yield* provedMate(played, movesLeft, budget, mateWork) : undefined;
+  const found = mate ?? (yield* searchedReply(played, budget));
 
   const secrets = isSolutionKnown ? [] : solution.slice(fork).filter(({ before }) => before.turn === solver);
   const isSecret = (ply: Ply): boolean => secrets.some((secret) => isSameMove(secret, ply));

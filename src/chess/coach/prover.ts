@@ -5,37 +5,35 @@ import { givesCheck } from '../moveGeneration';
 import type { Position } from '../position';
 import { checkingMoves, legalMoves } from '../rules';
 import { pointsTaken } from './material';
-import { Budget, type Sliced } from './slices';
+import { type Budget, SLICE_WORK, type Sliced } from './slices';
 
 /** What makes a defence quick to prove. */
 const FORCE = { check: 30, answer: -1, answerEndingChecks: -4, checkInHand: 6, point: 0.5 };
 
-/** The number of moves in which a line mates. */
-export function lengthOf(line: readonly Ply[]): number {
-  return (line.length + 1) / 2;
-}
-
-/** The mate search in slices. A question too big for one step is split into one for each move. */
-class Prover {
+/** The mate search in slices. A question too big for one slice is split into one for each move. */
+export class Prover {
   private readonly search: MateSearch;
+  private readonly checksOnly: boolean;
 
+  /** Its tables are sized for a mate in `moves`. With `checksOnly` it sees further, but only mates by checks. */
   constructor(
     private readonly budget: Budget,
-    private readonly checksOnly: boolean,
-    tableBits: number,
+    moves: number,
+    { checksOnly = false } = {},
   ) {
-    this.search = new MateSearch({ checksOnly, tableBits });
+    this.checksOnly = checksOnly;
+    this.search = new MateSearch({ checksOnly, tableBits: Math.min(6 + 2 * moves, 16) });
   }
 
   /** Whether the side to move forces mate in `moves` or fewer. */
   *canMate(position: Position, moves: number): Sliced<boolean> {
-    const answer = yield* this.budget.step(this.search, position, () => this.search.canMate(position, moves));
+    const answer = yield* this.ask(position, () => this.search.canMate(position, moves));
     return answer ?? (yield* this.matingMove(position, moves)) !== undefined;
   }
 
   /** Whether the side to move is mated within `moves`, whatever it plays. */
   *isLost(position: Position, moves: number): Sliced<boolean> {
-    const answer = yield* this.budget.step(this.search, position, () => this.search.isLost(position, moves));
+    const answer = yield* this.ask(position, () => this.search.isLost(position, moves));
     return answer ?? (yield* this.holdingMove(position, moves)) === undefined;
   }
 
@@ -67,16 +65,35 @@ class Prover {
     return undefined;
   }
 
-  private *holdingMove(position: Position, moves: number): Sliced<Ply | undefined> {
-    const ranked = legalMoves(position)
-      .map((move) => ({ move, force: forceOf(position, move, moves) }))
-      .sort((first, second) => second.force - first.force);
-    for (const { move } of ranked) {
+  /** The first of the defences that stops mate in `moves`. */
+  *holdingMove(
+    position: Position,
+    moves: number,
+    defences = byForce(position, moves),
+  ): Sliced<Ply | undefined> {
+    for (const move of defences) {
       const ply = makePly(position, move);
       if (!(yield* this.canMate(ply.after, moves))) return ply;
     }
     return undefined;
   }
+
+  /** The answer to a question, or undefined if it is too big for one slice. */
+  private *ask(position: Position, question: () => boolean): Sliced<boolean | undefined> {
+    const { budget, search } = this;
+    if (budget.endsSlice()) yield;
+    const nodesBefore = search.nodes;
+    const answer = search.within(SLICE_WORK, position, question);
+    budget.spent += search.nodes - nodesBefore + 1;
+    return answer;
+  }
+}
+
+function byForce(position: Position, moves: number): Move[] {
+  return legalMoves(position)
+    .map((move) => ({ move, force: forceOf(position, move, moves) }))
+    .sort((first, second) => second.force - first.force)
+    .map(({ move }) => move);
 }
 
 /** Each check by the defender leaves the attacker a tenth of the moves, so checks in hand shorten a proof too. */
@@ -91,22 +108,4 @@ function forceOf(position: Position, move: Move, moves: number): number {
     (rest, answer) => rest + (endsChecks(answer) ? FORCE.answerEndingChecks : FORCE.answer),
     force,
   );
-}
-
-export interface Provers {
-  readonly budget: Budget;
-  readonly exact: Prover;
-  /** Sees further for the same work, but only mates in which every move checks. */
-  readonly byChecks: Prover;
-}
-
-/** Fresh tables for each explanation, sized for a mate in so many moves. */
-export function makeProvers(moves: number): Provers {
-  const budget = new Budget();
-  const tableBits = Math.min(6 + 2 * moves, 16);
-  return {
-    budget,
-    exact: new Prover(budget, false, tableBits),
-    byChecks: new Prover(budget, true, tableBits),
-  };
 }

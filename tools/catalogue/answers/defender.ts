@@ -1,7 +1,6 @@
 import { pointsTaken } from '../../../src/chess/coach/material';
-import { lengthOf } from '../../../src/chess/coach/prover';
 import { formatFen } from '../../../src/chess/fen';
-import type { Ply } from '../../../src/chess/line';
+import { movesIn, type Ply } from '../../../src/chess/line';
 import { MateSearch } from '../../../src/chess/mateSearch';
 import type { Move } from '../../../src/chess/move';
 import type { Position } from '../../../src/chess/position';
@@ -57,7 +56,7 @@ export class Defender {
     if (mate) return { reply: mate, score: MATE - 1 };
 
     const holds = ({ reply }: Defence): boolean =>
-      !this.exact.canMate(after.after(reply), lengthOf(solution) - 1);
+      !this.exact.canMate(after.after(reply), movesIn(solution) - 1);
     let replies = legalMoves(after);
     while (replies.length > 0) {
       const choices = await this.choices(played, solution, replies);
@@ -120,7 +119,7 @@ export class Defender {
   /** The length of a mate that a short look finds, by checks or after the solution's move; 0 proves nothing. */
   private mateSeen(position: Position, solution: readonly Ply[]): number {
     const [{ move, after }] = solution;
-    const movesLeft = lengthOf(solution) - 1;
+    const movesLeft = movesIn(solution) - 1;
     const { byChecks } = this;
     const look = (): number => {
       const isStillThere =
