@@ -1,10 +1,11 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import type { AnswerRecords } from '../../../src/catalogue/bundledAnswers';
 import { packTurn } from '../../../src/chess/coach/packedAnswers';
 import { parseLine, solverTurns } from '../../../src/chess/line';
 import { formatUci, parseUci } from '../../../src/chess/uci';
 import { contentId } from '../identity';
 import type { PuzzleLine } from '../puzzleLine';
+import { replaceFile } from '../replaceFile';
 import { verdictOf } from './score';
 import type { Findings } from './workFile';
 
@@ -32,9 +33,7 @@ export function readAnswers(path: string): AnswerRecords {
   return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {};
 }
 
-/** One record a line. The rename means that an interrupted run leaves the old file whole. */
+/** One record a line. */
 export function writeAnswers(path: string, records: AnswerRecords): void {
-  const draft = `${path}.draft`;
-  writeFileSync(draft, `${JSON.stringify(records, null, 2)}\n`);
-  renameSync(draft, path);
+  replaceFile(path, `${JSON.stringify(records, null, 2)}\n`);
 }

@@ -14,8 +14,6 @@ const WON_FROM = 200;
 const NOISE = 100;
 
 export interface Ruling {
-  /** Whatever it plays, the defender is lost or mated. */
-  readonly isHopeless: boolean;
   isTrue(verdict: Verdict): boolean;
   changesOutcome(reply: Move): Promise<boolean>;
 }
@@ -35,12 +33,13 @@ export async function rule(
   const limit = `nodes ${nodes} depth 30`;
   const [best] = await engine.analyse(fen, limit);
   const outcome = outcomeOf(scoreIn(best));
+  const known = new Map([[best.move, best]]);
   return {
-    isHopeless: scoreIn(best) <= -WON_FROM,
     isTrue: (verdict) => OUTCOMES[outcome] === (verdict === 'mated' ? 'loses' : verdict),
     async changesOutcome(reply) {
-      if (formatUci(reply) === best.move) return false;
-      const [tried] = await engine.analyse(fen, `${limit} searchmoves ${formatUci(reply)}`);
+      const uci = formatUci(reply);
+      const tried = known.get(uci) ?? (await engine.analyse(fen, `${limit} searchmoves ${uci}`))[0];
+      known.set(uci, tried);
       return outcomeOf(scoreIn(tried)) < outcome && scoreIn(best) - scoreIn(tried) >= NOISE;
     },
   };
