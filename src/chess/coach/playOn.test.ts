@@ -6,6 +6,8 @@ import { parseLine, solverTurns } from '../line';
 import { MateSearch } from '../mateSearch';
 import { formatUci } from '../uci';
 import { playOn } from './playOn';
+import { replyWork } from './reply';
+import { SLICE_WORK } from './slices';
 
 function otherDefences(theme) {
   const pick = seededPick(1);
@@ -36,6 +38,13 @@ test.each(THEMES.slice(1))('in %s any other defence meets the shortest mate, res
       attacks.map((_, index) => appMatesIn - index),
     );
   }
+});
+
+test('looking for a mate that the player has spoilt comes out of the work of the reply', () => {
+  const [{ fen, moves }] = puzzlesWhere(({ id }) => id === '0vqdzvrs');
+  const line = parseLine(fen, ['h5g4', 'b4b1', 'e3d1', 'f8g6', 'e2c1']);
+  const pauses = [...playOn({ line, solution: parseLine(fen, moves), isSolutionKnown: true })];
+  expect(pauses.length).toBeLessThan(replyWork(line[4].after) / SLICE_WORK);
 });
 
 test('no move of a solution that is still hidden is ever played', () => {

@@ -1,14 +1,10 @@
 import { makePly, type Ply } from '../line';
 import { MateSearch } from '../mateSearch';
-import type { Move } from '../move';
 import { givesCheck } from '../moveGeneration';
 import type { Position } from '../position';
 import { checkingMoves, legalMoves } from '../rules';
-import { pointsTaken } from './material';
+import { forcingFirst } from './forcingFirst';
 import { type Budget, SLICE_WORK, type Sliced } from './slices';
-
-/** What makes a defence quick to prove. */
-const FORCE = { check: 30, answer: -1, answerEndingChecks: -4, checkInHand: 6, point: 0.5 };
 
 /** The mate search in slices. A question too big for one slice is split into one for each move. */
 export class Prover {
@@ -26,13 +22,13 @@ export class Prover {
   }
 
   /** Whether the side to move forces mate in `moves` or fewer. */
-  *canMate(position: Position, moves: number): Sliced<boolean> {
+  private *canMate(position: Position, moves: number): Sliced<boolean> {
     const answer = yield* this.ask(position, () => this.search.canMate(position, moves));
     return answer ?? (yield* this.matingMove(position, moves)) !== undefined;
   }
 
   /** Whether the side to move is mated within `moves`, whatever it plays. */
-  *isLost(position: Position, moves: number): Sliced<boolean> {
+  private *isLost(position: Position, moves: number): Sliced<boolean> {
     const answer = yield* this.ask(position, () => this.search.isLost(position, moves));
     return answer ?? (yield* this.holdingMove(position, moves)) === undefined;
   }
@@ -69,7 +65,7 @@ export class Prover {
   *holdingMove(
     position: Position,
     moves: number,
-    defences = byForce(position, moves),
+    defences = forcingFirst(position, moves),
   ): Sliced<Ply | undefined> {
     for (const move of defences) {
       const ply = makePly(position, move);
@@ -87,25 +83,4 @@ export class Prover {
     budget.spent += search.nodes - nodesBefore + 1;
     return answer;
   }
-}
-
-function byForce(position: Position, moves: number): Move[] {
-  return legalMoves(position)
-    .map((move) => ({ move, force: forceOf(position, move, moves) }))
-    .sort((first, second) => second.force - first.force)
-    .map(({ move }) => move);
-}
-
-/** Each check by the defender leaves the attacker a tenth of the moves, so checks in hand shorten a proof too. */
-function forceOf(position: Position, move: Move, moves: number): number {
-  const checks = givesCheck(position, move);
-  const force = pointsTaken(position, move) * FORCE.point + (checks ? FORCE.check : 0);
-  if (moves < 3) return force;
-  const after = position.after(move);
-  if (!checks) return force + FORCE.checkInHand * Math.sqrt(checkingMoves(after.afterPass()).length);
-  const endsChecks = (answer: Move): boolean => checkingMoves(after.after(answer)).length === 0;
-  return legalMoves(after).reduce(
-    (rest, answer) => rest + (endsChecks(answer) ? FORCE.answerEndingChecks : FORCE.answer),
-    force,
-  );
 }

@@ -4,7 +4,7 @@ import * as moveGeneration from '../moveGeneration';
 import { type Color, Role } from '../piece';
 import type { Position } from '../position';
 import { ARMIES, AttackMap } from './attackMap';
-import * as evaluation from './evaluation';
+import * as evaluation from './standingScore';
 import { MoveKind, MoveOrder } from './moveOrder';
 import * as pruning from './pruning';
 import { Quiescence } from './quiescence';
@@ -12,7 +12,7 @@ import * as scores from './scores';
 import { ScoreTable } from './scoreTable';
 
 const { generateMoves, givesCheck } = moveGeneration;
-const { evaluate } = evaluation;
+const { standingScore } = evaluation;
 const { areRestFutile, isSafelyAhead, pliesAdded, pliesSpared } = pruning;
 const { DEEPEST_PLY, MATE_SCORE, MATED_BELOW } = scores;
 const { Knight, Bishop, Rook, Queen } = Role;
@@ -68,7 +68,7 @@ export class AlphaBeta {
     const { map } = this.orders[ply];
     budget.spent += 2;
     map.draw();
-    const standing = isCheck ? undefined : evaluate(map);
+    const standing = isCheck ? undefined : standingScore(map);
     if (standing !== undefined && standing >= beta && beta === alpha + 1) {
       if (isSafelyAhead(depth, standing - beta)) return beta;
       if (depth > 1 && hasPiece(map) && (yield* this.searchPass(ply, depth, beta)) >= beta) return beta;

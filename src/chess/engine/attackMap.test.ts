@@ -8,7 +8,7 @@ import { legalMoves } from '../rules';
 import { SQUARES } from '../square';
 import { ARMIES, AttackMap } from './attackMap';
 import { generateCaptures } from './captures';
-import { evaluate } from './evaluation';
+import { standingScore } from './standingScore';
 
 const pick = seededPick(1);
 const positions = PERFT_POSITIONS.flatMap(({ fen }) => {
@@ -57,6 +57,6 @@ test('the score read from it is the same with the colours swapped', () => {
     const swapped = new Position();
     swapped.turn = opposite(position.turn);
     position.board.forEach((piece, square) => piece && swapped.place(piece ^ 8, square ^ 56));
-    return evaluate(mapOf(swapped)) === evaluate(map);
+    return standingScore(mapOf(swapped)) === standingScore(map);
   });
 });

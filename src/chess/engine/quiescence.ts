@@ -2,14 +2,14 @@ import type { Budget } from '../coach/slices';
 import * as mateInOne from '../mateInOne';
 import * as moveGeneration from '../moveGeneration';
 import * as captures from './captures';
-import * as evaluation from './evaluation';
+import * as evaluation from './standingScore';
 import type { MoveOrder } from './moveOrder';
 import * as scores from './scores';
 
 const { matesInOne, mayMateAtOnce } = mateInOne;
 const { generateMoves, givesCheck } = moveGeneration;
 const { generateCaptures } = captures;
-const { evaluate } = evaluation;
+const { standingScore } = evaluation;
 const { DEEPEST_PLY, MATE_SCORE, MATED_BELOW } = scores;
 
 /** In centipawns: the most that a capture gains besides the piece. */
@@ -45,7 +45,7 @@ export class Quiescence {
       order.size = generateMoves(position, moves, 0);
     } else {
       map.draw();
-      best = evaluate(map);
+      best = standingScore(map);
       if (best >= beta || ply === DEEPEST_PLY) return best;
       if (mayMateAtOnce(position)) {
         budget.spent += 2;

@@ -64,7 +64,7 @@ function sideScore(map: AttackMap, color: number): number {
 }
 
 /** A position's score as it stands, in centipawns for the side to move. Its map must be drawn. */
-export function evaluate(map: AttackMap): number {
+export function standingScore(map: AttackMap): number {
   const { turn } = map.position;
   return sideScore(map, turn) - sideScore(map, turn ^ 1);
 }
