@@ -1,4 +1,5 @@
 import { BackHandler, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import { skipActedMouse } from '../device/browserTouch';
 import { noteTap, spotOf } from '../device/strayTaps';
 import type { BoardGesture } from './gesture';
 import type { Point } from './layout';
@@ -55,8 +56,7 @@ export function touchHandlers(gesture: BoardGesture, place: number): ViewProps {
       android: { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: activate },
       web: {
         onClick: (event: GestureResponderEvent) => spotOf(event) ?? activate(),
-        // A browser would first act a tap out as a mouse click, and only then paint the move.
-        onTouchEnd: (event: GestureResponderEvent) => event.cancelable && event.preventDefault(),
+        onTouchEnd: skipActedMouse,
       },
     }),
   };

@@ -8,7 +8,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { pressedBySpace, usePressOnLift } from '../device/input';
+import { usePressOnLift } from '../device/browserTouch';
+import { pressedBySpace } from '../device/input';
 import { admitTapsFor, isShielded, noteTap, shieldLastTap, type Spot, spotOf } from '../device/strayTaps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
