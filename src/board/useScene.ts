@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { type Color, colorOf } from '../chess/piece';
 import { NO_SQUARE, type Square } from '../chess/square';
@@ -8,6 +8,7 @@ import { centreOf } from './layout';
 import type { Slider } from './MovingPieces';
 import { samePieces, type Scene, sceneAfter, stillScene, withSelection } from './scene';
 import type { OfferedMove } from './types';
+import { useArrival } from './useArrival';
 import { useHandOver } from './useHandOver';
 
 interface Given
@@ -48,15 +49,11 @@ export function useScene(given: Given): LiveScene {
     setScene(withSelection(scene, NO_SQUARE));
   }
 
-  // By the clock and not by the animation, so that a slide ends whatever becomes of it.
-  useEffect(() => {
-    if (slides.length === 0) return;
-    const arrival = setTimeout(
-      () => setScene((now) => (now.slides === slides ? { ...now, slides: [] } : now)),
-      MOTION_MS,
-    );
-    return () => clearTimeout(arrival);
-  }, [slides]);
+  useArrival(
+    slides,
+    useCallback((ended) => setScene((now) => (now.slides === ended ? { ...now, slides: [] } : now)), []),
+  );
+
   // Only once the new position is drawn, or a dropped piece would flash back to its old square.
   useEffect(() => {
     if (selected === NO_SQUARE) finger.set(null);
