@@ -5,8 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { formatFen, INITIAL_FEN } from '../../src/chess/fen';
 import { parseLine } from '../../src/chess/line';
 import { SHORT_GAME } from '../../test/catalogue/shortGame';
-import { scratchFiles } from '../../test/difficulty/scratchFiles';
-import { findStockfish } from './mining/stockfish';
+import { scratchFiles } from '../../test/scratchFiles';
+import { findStockfish } from './stockfish';
 import { readPool } from './pool';
 import { flawOf } from './proof/prove';
 

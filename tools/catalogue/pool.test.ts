@@ -1,4 +1,4 @@
-import { scratchFiles } from '../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../test/scratchFiles';
 import { appendToPool, readPool } from './pool';
 
 const FEN = '6k1/5ppp/8/8/8/8/7P/3R2K1 b - - 0 1';

@@ -1,5 +1,5 @@
 import { appendFileSync, chmodSync, readFileSync } from 'node:fs';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { answerAll } from './answerAll';
 import { isRecordOf, readAnswers } from './answersFile';
 

@@ -1,6 +1,6 @@
 import type { PuzzleRecord } from '../bundle/file';
 import { contentId } from '../identity';
-import { findStockfish } from '../mining/stockfish';
+import { findStockfish } from '../stockfish';
 import { onEveryCore } from '../workers';
 import { isRecordOf, packRecord, readAnswers, writeAnswers } from './answersFile';
 import type { AnswerOrder } from './worker';

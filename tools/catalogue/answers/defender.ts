@@ -6,7 +6,7 @@ import type { Move } from '../../../src/chess/move';
 import type { Position } from '../../../src/chess/position';
 import { legalMoves } from '../../../src/chess/rules';
 import { formatUci, parseUci } from '../../../src/chess/uci';
-import type { Stockfish } from '../mining/stockfish';
+import type { Stockfish } from '../stockfish';
 import { isAsGood, plainReplies } from './plainReplies';
 import { isMate, isMated, MATE, type Score, scoreIn } from './score';
 

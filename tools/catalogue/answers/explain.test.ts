@@ -1,4 +1,4 @@
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { explainFile } from './explain';
 
 const save = scratchFiles();

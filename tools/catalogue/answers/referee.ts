@@ -3,7 +3,7 @@ import { formatFen } from '../../../src/chess/fen';
 import type { Move } from '../../../src/chess/move';
 import type { Position } from '../../../src/chess/position';
 import { formatUci } from '../../../src/chess/uci';
-import type { Stockfish } from '../mining/stockfish';
+import type { Stockfish } from '../stockfish';
 import { isMated, type Score, scoreIn } from './score';
 
 /** From the solver's side, so the defender likes each better than the one before. */

@@ -1,5 +1,5 @@
 import type { Verdict } from '../../../src/chess/coach/answer';
-import type { Variation } from '../mining/stockfish';
+import type { Variation } from '../stockfish';
 
 /** For the defender: centipawns, or `MATE` less the moves to mate, negative when it is being mated. */
 export type Score = number;

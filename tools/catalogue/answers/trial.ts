@@ -7,7 +7,7 @@ import { capturedBy } from '../../../src/chess/rules';
 import { formatUci } from '../../../src/chess/uci';
 import { finish } from '../../../test/coach/deviations';
 import { seededRandom } from '../../seededRandom';
-import { findStockfish, Stockfish } from '../mining/stockfish';
+import { findStockfish, Stockfish } from '../stockfish';
 import { rule } from './referee';
 import { type Slip, slipsByTurn } from './slips';
 

@@ -1,5 +1,5 @@
 import { formatUci } from '../../../src/chess/uci';
-import { Stockfish } from '../mining/stockfish';
+import { Stockfish } from '../stockfish';
 import type { PuzzleLine } from '../puzzleLine';
 import { Defender } from './defender';
 import { slipsByTurn } from './slips';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { numbered, rebuildBundle } from './build';
 
 const fen = '6k1/5ppp/8/8/8/8/7P/3R2K1 b - - 0 1';

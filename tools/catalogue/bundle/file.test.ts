@@ -1,4 +1,4 @@
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { readRecords } from './file';
 
 const PUZZLE = { id: 'a', fen: '6k1/5ppp/8/8/8/8/7P/3R2K1 b - - 0 1', moves: ['g8h8', 'd1d8'] };

@@ -3,7 +3,7 @@ import { sample } from 'simple-statistics';
 import { loadBundledCatalogue } from '../../../src/catalogue/bundled';
 import { seededRandom } from '../../seededRandom';
 import { GROUPS } from '../groups';
-import { findStockfish, Stockfish } from '../mining/stockfish';
+import { findStockfish, Stockfish } from '../stockfish';
 import { type Opinion, secondOpinion } from '../proof/secondOpinion';
 import { stockfishOption } from './options';
 

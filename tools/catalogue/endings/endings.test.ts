@@ -1,6 +1,6 @@
 import { loadEndingTable } from '../../../src/catalogue/endingTables';
 import { ENDING_ROLES } from '../../../src/chess/endings/material';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { distancesIn } from './distances';
 import { analyseEnding } from './retrograde';
 

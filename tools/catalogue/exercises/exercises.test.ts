@@ -5,7 +5,7 @@ import { loadExercises } from '../../../src/catalogue/exercises';
 import { menIn } from '../../../src/catalogue/puzzle';
 import { couldArise } from '../../../test/catalogue/couldArise';
 import { endsInMate } from '../../../test/catalogue/endsInMate';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { seededRandom } from '../../seededRandom';
 import { loadRater } from '../difficulty/rater';
 import { contentId, SeenPositions } from '../identity';

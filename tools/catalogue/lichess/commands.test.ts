@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { MATES } from '../../../test/difficulty/mates';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { rebuildBundle } from '../bundle/build';
 import { importCommand } from '../commands/import';
 import { namesCommand } from '../commands/names';

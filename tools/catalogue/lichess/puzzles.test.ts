@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { MATES } from '../../../test/difficulty/mates';
-import { scratchFiles } from '../../../test/difficulty/scratchFiles';
+import { scratchFiles } from '../../../test/scratchFiles';
 import { readRatedMates } from './puzzles';
 
 const save = scratchFiles();

@@ -7,7 +7,7 @@ import { SeenPositions } from '../identity';
 import { appendToPool, readPool } from '../pool';
 import { onEveryCore } from '../workers';
 import { progressTable } from './progress';
-import { findStockfish } from './stockfish';
+import { findStockfish } from '../stockfish';
 import type { GameOrder } from './worker';
 
 const REPORT_EVERY_MS = 30_000;

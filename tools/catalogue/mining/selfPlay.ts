@@ -5,7 +5,7 @@ import type { Position } from '../../../src/chess/position';
 import { parseUci } from '../../../src/chess/uci';
 import { drawIndex, type Random } from './random';
 import { isStroll } from './sensibleMoves';
-import { Stockfish, type Variation } from './stockfish';
+import { Stockfish, type Variation } from '../stockfish';
 
 const LONGEST_GAME = 100;
 const DECIDED_CENTIPAWNS = 650;

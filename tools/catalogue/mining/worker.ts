@@ -6,7 +6,7 @@ import { flawOf } from '../proof/prove';
 import { Demand } from './demand';
 import { explore } from './explore';
 import { playGame, startPlayer } from './selfPlay';
-import type { Stockfish } from './stockfish';
+import type { Stockfish } from '../stockfish';
 
 export interface GameOrder {
   readonly stockfish: string;

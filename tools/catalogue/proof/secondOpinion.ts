@@ -1,7 +1,7 @@
 import { formatFen } from '../../../src/chess/fen';
 import { parseLine, solverTurns } from '../../../src/chess/line';
 import { formatUci } from '../../../src/chess/uci';
-import type { Stockfish } from '../mining/stockfish';
+import type { Stockfish } from '../stockfish';
 import type { PuzzleLine } from '../puzzleLine';
 
 /** An engine prunes, so a mate that it has not seen may still be there; one that it has seen is. */
