@@ -2,7 +2,6 @@ import { type RefObject, useCallback, useEffect, useLayoutEffect, useRef, useSta
 import { type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { type Color, colorOf } from '../chess/piece';
 import { NO_SQUARE, type Square } from '../chess/square';
-import { MOTION_MS } from '../theme/tokens';
 import { BoardGesture, type Drag, type GestureTarget } from './gesture';
 import { centreOf } from './layout';
 import type { Slider } from './MovingPieces';
