@@ -85,9 +85,9 @@ function LabelledSquares({ pieces, selected, movable, targets, bottom, gesture }
 /** The 64 labelled squares that take every touch. Tab stops only on those where something can be done. */
 export function SquareButtons(props: Props): ReactNode {
   const current: ReactElement<Props> = <LabelledSquares {...props} />;
-  const lagging = useDeferredValue(current);
-  // The labels wait until the board is painted, unless a square that can be played would bear another's name.
-  return props.movable.size > 0 && props.bottom !== lagging.props.bottom ? current : lagging;
+  const lagging = useDeferredValue<typeof current | null>(current, null);
+  // The labels wait until the board is painted, unless a square that can be played would lack its name.
+  return props.movable.size > 0 && props.bottom !== lagging?.props.bottom ? current : lagging;
 }
 
 const styles = StyleSheet.create({

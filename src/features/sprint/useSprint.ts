@@ -15,7 +15,7 @@ import { useCountdown } from './useCountdown';
 const BRISK_PAUSES = { setup: 200, replying: 200 };
 const MISS_SHOWN_MS = 1400;
 
-interface SprintInHand {
+export interface SprintInHand {
   readonly attempt: LiveAttempt;
   readonly play: Play;
   readonly made: readonly Attempt[];

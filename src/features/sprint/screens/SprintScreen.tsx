@@ -1,29 +1,16 @@
-import { type ReactNode, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { GlyphButton } from '../../../components/Button';
+import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { usePlayer } from '../../../state/useApp';
-import { useSkin } from '../../../theme/skin';
-import { TaskHeader } from '../../solve/attempt/TaskHeader';
-import { Timer } from '../../solve/attempt/Timer';
-import { BoardFirst, BoardPlace } from '../../solve/frame/BoardFirst';
-import { BoardScreen } from '../../solve/frame/BoardScreen';
+import { BoardFirst } from '../../solve/frame/BoardFirst';
 import { useOwnBack } from '../../solve/useOwnBack';
-import { ScorePanel } from '../components/ScorePanel';
 import { SprintBoard } from '../components/SprintBoard';
-import { bestBeside } from '../sprints';
+import { SprintFrame } from '../components/SprintFrame';
 import { useSprint } from '../useSprint';
 
 export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Sprint'>): ReactNode {
-  const { t } = useTranslation('sprint');
-  const skin = useSkin();
   const { runId, pace } = params;
   const showSummary = (): void => navigation.replace('SprintSummary', params);
   const { attempt, play, made, isInSight, msLeft } = useSprint(runId, pace, showSummary);
-  const best = usePlayer(({ runs }) => bestBeside(runs, pace, runId));
   useOwnBack(made.length > 0 ? showSummary : undefined);
-
-  const wholeSecondsLeft = useCallback(() => Math.ceil(msLeft() / 1000) * 1000, [msLeft]);
 
   return (
     <BoardFirst
@@ -36,26 +23,7 @@ export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Spr
         />
       }
     >
-      <BoardScreen
-        light={skin.cardAccent.sprint}
-        header={
-          <TaskHeader
-            heading={{ context: t(`${pace}.title`), title: t('title') }}
-            leading={
-              <GlyphButton icon="close" label={t('stop')} testID="back" onPress={() => navigation.goBack()} />
-            }
-            barEnd={pace === 'timed' && <Timer readMs={wholeSecondsLeft} />}
-            play={play}
-          />
-        }
-        board={<BoardPlace />}
-      >
-        <ScorePanel
-          made={made}
-          best={best}
-          missed={play.stage === 'wrongMove' ? play.solution[play.played.length - 1] : undefined}
-        />
-      </BoardScreen>
+      <SprintFrame {...params} play={play} made={made} msLeft={msLeft} />
     </BoardFirst>
   );
 }
