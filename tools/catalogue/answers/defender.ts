@@ -26,7 +26,7 @@ const EFFORT = {
     first: 1200,
     further: [
       { below: 450, nodes: 4000 },
-      { below: -650, nodes: 12_000 },
+      { below: -550, nodes: 60_000 },
     ],
   },
 };
