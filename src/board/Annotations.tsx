@@ -1,4 +1,5 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { Color, Role } from '../chess/piece';
 import { boardColors } from '../theme/tokens';
@@ -117,13 +118,9 @@ function Annotation({
   );
 }
 
-/** The marks that lie over the pieces, in a drawing no larger than they need. */
-export const Annotations = memo(function Annotations({ pieces, marks, layout }: Props): ReactNode {
-  const shown = marks.filter(({ kind }) => OVER_PIECES.includes(kind));
-  const wanted = shown.length > 0 ? pieces : undefined;
-  // A move is painted first, and its annotations follow.
-  if (useDeferredValue(wanted) !== wanted || !wanted) return null;
-  const squares = shown.flatMap((mark) => (mark.kind === 'arrow' ? [mark.from, mark.to] : mark.square));
+/** No larger than its marks need. */
+function Drawing({ pieces, marks, layout }: Props): ReactNode {
+  const squares = marks.flatMap((mark) => (mark.kind === 'arrow' ? [mark.from, mark.to] : mark.square));
   const { x, y, width, height } = boxAround(squares, layout);
   return (
     <Svg
@@ -134,9 +131,28 @@ export const Annotations = memo(function Annotations({ pieces, marks, layout }: 
       testID="annotations"
       aria-hidden
     >
-      {shown.map((mark, index) => (
+      {marks.map((mark, index) => (
         <Annotation key={index} mark={mark} pieces={pieces} bottom={layout.bottom} />
       ))}
     </Svg>
   );
+}
+
+/** The marks that lie over the pieces. */
+export const Annotations = memo(function Annotations({ marks, ...board }: Props): ReactNode {
+  const shown = marks.filter(({ kind }) => OVER_PIECES.includes(kind));
+  const wanted: ReactElement<Props> | false = shown.length > 0 && <Drawing {...board} marks={shown} />;
+  // A position is painted first. Until its marks follow, hiding the old ones is quicker than removing them.
+  const drawn = useDeferredValue(wanted);
+  const isOutdated = drawn && (drawn.props.pieces !== board.pieces || drawn.props.layout !== board.layout);
+  return (
+    <View style={[styles.layer, isOutdated && styles.outdated]} collapsable={false}>
+      {drawn}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  outdated: { opacity: 0 },
 });

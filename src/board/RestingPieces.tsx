@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Color, COLOR_NAMES, colorOf, makePiece, type Piece, Role, roleOf } from '../chess/piece';
-import { type Square, SQUARES } from '../chess/square';
-import { frameOf } from './frames';
+import { SQUARES } from '../chess/square';
+import { frameOf, PLACE_FRAMES } from './frames';
 import type { BoardLayout } from './layout';
 import { PieceIcon } from './PieceIcon';
 import type { Scene } from './scene';
@@ -46,27 +46,27 @@ interface Props {
 export const RestingPieces = memo(function RestingPieces({ scene, layout }: Props): ReactNode {
   const { pieces, slides, selected } = scene;
   const hasSpares = useDeferredValue(true, false);
-  const drawings: { key: number; piece: Piece; square: Square; isAway: boolean }[] = [];
+  const drawings: { key: number; piece: Piece; frame: ViewStyle; isAway: boolean }[] = [];
   const counts: number[] = [];
-  const draw = (piece: Piece, square: Square, isAway: boolean): void => {
+  const draw = (piece: Piece, frame: ViewStyle, isAway: boolean): void => {
     counts[piece] = (counts[piece] ?? 0) + 1;
-    drawings.push({ key: piece * 64 + counts[piece], piece, square, isAway });
+    drawings.push({ key: piece * 64 + counts[piece], piece, frame, isAway });
   };
   for (const square of SQUARES) {
     if (pieces[square] === 0) continue;
     const slide = slides.find(({ to }) => to === square);
-    if (slide?.captured) draw(slide.captured, square, false);
-    draw(pieces[square], square, slide !== undefined || square === selected);
+    const frame = frameOf(square, layout.bottom);
+    if (slide?.captured) draw(slide.captured, frame, false);
+    draw(pieces[square], frame, slide !== undefined || square === selected);
   }
   if (hasSpares) {
-    for (const [piece, count] of FULL_SET) while ((counts[piece] ?? 0) < count) draw(piece, 0, true);
+    for (const [piece, count] of FULL_SET)
+      while ((counts[piece] ?? 0) < count) draw(piece, PLACE_FRAMES[0], true);
   }
   // A view that changes its turn among the others is detached, and Android then paints it again.
   return drawings
     .sort((first, second) => first.key - second.key)
-    .map(({ key, square, ...drawing }) => (
-      <RestingPiece key={key} {...drawing} frame={frameOf(square, layout.bottom)} size={layout.squareSize} />
-    ));
+    .map(({ key, ...drawing }) => <RestingPiece key={key} {...drawing} size={layout.squareSize} />);
 });
 
 const styles = StyleSheet.create({
