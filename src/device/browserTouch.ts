@@ -35,5 +35,6 @@ export function usePressOnLift(onPress: (spot: Spot) => void): object | undefine
     skipActedMouse(event);
     onPress({ x, y });
   };
-  return Platform.OS === 'web' ? { onTouchStart, onTouchEnd } : undefined;
+  // What the press does is painted before the control is drawn at rest again.
+  return Platform.OS === 'web' ? { onTouchStart, onTouchEnd, delayPressOut: 1 } : undefined;
 }
