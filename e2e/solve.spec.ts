@@ -133,3 +133,45 @@ test('on Next nothing blinks or shifts, the words follow the board, and a second
     expect([stored.length, await attempts()]).toEqual([1, stored]);
   }
 });
+
+test('the board that Next or a mate in a sprint unveils is the one that follows', async ({ ana, page }) => {
+  // Each side's first path has one outline for each of its men, which begins at the corner of its square.
+  const expectUnveiledBy = async (action: () => Promise<unknown>) => {
+    const corners = await ana.get('upcoming-pieces').evaluateHandle((cover: HTMLElement) => {
+      const seen = { unveiled: [], following: [] };
+      new MutationObserver((_, observer) => {
+        if (cover.isConnected && cover.style.opacity === '1') {
+          const outlines = [...cover.querySelectorAll('g > path:first-child')].map((path) =>
+            path.getAttribute('d'),
+          );
+          seen.unveiled = outlines
+            .join('')
+            .match(/M\d+ \d+/g)
+            .sort();
+        }
+        if (cover.isConnected) return;
+        observer.disconnect();
+        seen.following = [...document.querySelectorAll<HTMLElement>('[data-testid=pieces] > div')]
+          .filter((man) => man.checkVisibility({ opacityProperty: true }))
+          .map(
+            (man) =>
+              `M${(100 * man.offsetLeft) / man.offsetWidth} ${(100 * man.offsetTop) / man.offsetWidth}`,
+          )
+          .sort();
+      }).observe(document, { subtree: true, attributes: true, childList: true });
+      return seen;
+    });
+    await action();
+    await ana.myTurn();
+    const { unveiled, following } = await corners.jsonValue();
+    expect(unveiled.length).toBeGreaterThan(2);
+    expect(unveiled).toEqual(following);
+  };
+  await ana.tap('home-continue');
+  await ana.solve();
+  await expectUnveiledBy(() => ana.tap('solve-next'));
+  await ana.tap('back', 'home-sprint', 'sprint-start');
+  const { moves } = await ana.exerciseOnBoard();
+  await expectUnveiledBy(() => ana.move(moves[1]));
+  await expect(ana.get('upcoming-pieces')).toHaveCSS('opacity', '0');
+});

@@ -23,13 +23,13 @@ interface Props {
   readonly offers: readonly OfferedMove[];
   /** The side whose turn is about to come. Its pieces can be taken up already, to be played when it does. */
   readonly waitingSide?: Color;
-  /** Another position will follow the move at once, so no piece sets off. */
-  readonly skipsMove?: boolean;
   readonly marks: readonly Mark[];
   readonly bottom: Color;
   readonly squareSize: number;
   readonly coordinates: boolean;
   readonly input: InputMode;
+  /** Told within the touch, a frame before `onMove`. It should cause no render. */
+  readonly onChoose?: (id: number) => void;
   readonly onMove: (id: number) => void;
   /** Told the square while the promotion picker is open, and `NO_SQUARE` otherwise. */
   readonly onPromoting?: (square: Square) => void;

@@ -13,7 +13,7 @@ import { useHandOver } from './useHandOver';
 interface Given
   extends Pick<Scene, 'pieces' | 'lastMove'>, Pick<GestureTarget, 'offers' | 'layout' | 'input'> {
   readonly waitingSide?: Color;
-  readonly skipsMove?: boolean;
+  readonly onChoose?: (id: number) => void;
   readonly onMove: (id: number) => void;
 }
 
@@ -31,7 +31,7 @@ interface Choice {
 
 /** Follows the positions that the board is given, and the player's touches. */
 export function useScene(given: Given): LiveScene {
-  const { pieces, lastMove, offers, waitingSide, skipsMove, layout, input, onMove } = given;
+  const { pieces, lastMove, offers, waitingSide, layout, input, onChoose, onMove } = given;
   const heldPiece = useRef<Slider>(null);
   const finger = useSharedValue<Drag | null>(null);
   const isMotionReduced = useReducedMotion();
@@ -58,11 +58,10 @@ export function useScene(given: Given): LiveScene {
     if (selected === NO_SQUARE) finger.set(null);
   }, [finger, selected]);
 
-  const report = ({ move, isDropped }: Choice): void => {
+  const reportSoon = useHandOver(({ move, isDropped }: Choice) => {
     setScene((now) => ({ ...withSelection(now, NO_SQUARE), dropped: isDropped ? move : undefined }));
     onMove(move.id);
-  };
-  const reportSoon = useHandOver(report);
+  });
 
   const target: GestureTarget = {
     offers,
@@ -77,12 +76,11 @@ export function useScene(given: Given): LiveScene {
       if (moves.length > 1) {
         finger.set(null);
         setScene((now) => ({ ...withSelection(now, move.from), promotions: moves }));
-      } else if (skipsMove) {
-        report({ move, isDropped });
       } else if (reportSoon({ move, isDropped })) {
         // The piece moves with no render, and the move is judged meanwhile.
         if (isDropped) finger.set({ ...centreOf(move.to, layout), lifted: false });
         else heldPiece.current?.slideTo(move.to);
+        onChoose?.(move.id);
       }
     },
   };

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { loadExercises } from '../../catalogue/exercises';
+import type { Problem } from '../../catalogue/puzzle';
 import { useInSight } from '../../device/sight';
 import { useLiveState } from '../../state/useApp';
 import type { Attempt } from '../../training/attempt';
@@ -19,6 +20,7 @@ export interface SprintInHand {
   readonly attempt: LiveAttempt;
   readonly play: Play;
   readonly made: readonly Attempt[];
+  readonly next: Problem | undefined;
   readonly isInSight: boolean;
   msLeft(): number;
 }
@@ -39,12 +41,12 @@ export function useSprint(runId: string, pace: SprintPace, onEnd: () => void): S
   const isInSight = useInSight();
   const msLeft = useCountdown(SPRINT_MS, pace === 'timed' && isInSight, onEnd);
 
+  const next = ladder.at(ladder.indexOf(problem) + 1);
   const goOn = useEffectEvent(() => {
-    const next = ladder.at(ladder.indexOf(problem) + 1);
     if (next && missesIn(made) < MISSES_TO_END) begin(next);
     else onEnd();
   });
-  // Straight from the attempt, so that the frame after the mating move already holds the next board.
+  // Straight from the attempt, so that no frame shows the mate between one board and the next.
   useEffect(() => attempt.state.subscribe((state) => state.play.stage === 'solved' && goOn()), [attempt]);
   const showsMiss = play.stage === 'wrongMove' && isInSight;
   useEffect(() => {
@@ -52,5 +54,5 @@ export function useSprint(runId: string, pace: SprintPace, onEnd: () => void): S
     return () => clearTimeout(timer);
   }, [showsMiss]);
 
-  return { attempt, play, made, isInSight, msLeft };
+  return { attempt, play, made, next, isInSight, msLeft };
 }

@@ -20,11 +20,13 @@ import { AttemptFrame, type AttemptInWay } from './AttemptFrame';
 
 interface Props extends AttemptInWay {
   readonly briefing: () => Note | undefined;
+  /** An `UpcomingBoard`. */
+  readonly upcoming: ReactNode;
   readonly onGoOn: () => void;
 }
 
 /** An attempt and then its study, over one board that stays as it is. */
-export function AttemptView({ briefing, onGoOn, ...inWay }: Props): ReactNode {
+export function AttemptView({ briefing, upcoming, onGoOn, ...inWay }: Props): ReactNode {
   const { attempt, isLesson } = inWay;
   const { problem } = attempt.open;
   const voices = useVoices();
@@ -55,6 +57,7 @@ export function AttemptView({ briefing, onGoOn, ...inWay }: Props): ReactNode {
           marks={marks}
           result={resultOf(play)}
           isFlipped={isFlipped}
+          upcoming={upcoming}
           onPromoting={setPromotingOn}
         />
       }

@@ -1,9 +1,11 @@
-import { type ReactNode, useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHandOver } from '../../../board/useHandOver';
 import type { Problem } from '../../../catalogue/puzzle';
 import { useLiveState } from '../../../state/useApp';
 import { useAttempt } from '../attempt/useAttempt';
 import { type Action, ButtonRow } from '../frame/ButtonRow';
+import { type Unveiler, UpcomingBoard } from '../frame/UpcomingBoard';
 import { useOwnBack } from '../useOwnBack';
 import type { Way } from '../way';
 import { AttemptView } from './AttemptView';
@@ -32,14 +34,25 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
     if (made.length > 0) tellResult();
   }, [made]);
 
-  const onward = (): Action => {
+  const findNext = (): Served | undefined => {
     const { player } = app.getState();
-    const next = player && way.next(player, problem, made);
+    return player && way.next(player, problem, made);
+  };
+  const isResultPainted = useDeferredValue(made).at(-1)?.id === attempt.open.id;
+  const upcoming = isResultPainted ? findNext() : undefined;
+  const upcomingBoard = useRef<Unveiler>(null);
+  const soon = useHandOver(({ work }: { work(): void }) => work());
+  const goOnTo = (next: Served): void => {
+    if (soon({ work: () => begin(next) }) && next === upcoming) upcomingBoard.current?.unveil();
+  };
+
+  const onward = (): Action => {
+    const next = findNext();
     return {
       label: next ? t('next') : ending.label,
       icon: 'arrow-forward',
       testID: 'solve-next',
-      onPress: () => (next ? begin(next) : leave(() => ending.onPress(made))),
+      onPress: () => (next ? goOnTo(next) : leave(() => ending.onPress(made))),
     };
   };
   const buttons = (knowsSolution: boolean): ReactNode => {
@@ -63,6 +76,7 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
       briefing={() => way.briefing?.(problem)}
       isLesson={isLesson}
       buttons={buttons}
+      upcoming={upcoming && <UpcomingBoard problem={upcoming} ref={upcomingBoard} />}
       onGoOn={() => onward().onPress()}
     />
   );

@@ -25,15 +25,17 @@ export interface PositionBoardProps {
   readonly isFlipped?: boolean;
   /** Given while the side to move may move. */
   readonly onMove?: (move: Move) => void;
+  /** Told a frame before `onMove`. */
+  readonly onChoose?: (move: Move) => void;
   /** Offered in place of the legal moves. */
   readonly moves?: readonly Move[];
   /** The other side is about to move. The player may already take up a piece. */
   readonly isWaiting?: boolean;
-  /** Another position will follow the move at once, so it is not drawn. */
-  readonly skipsMove?: boolean;
   /** Is heard and felt when it arrives. */
   readonly result?: BoardResult;
   readonly onPromoting?: (square: Square) => void;
+  /** An `UpcomingBoard`. */
+  readonly upcoming?: ReactNode;
 }
 
 /** Any position, with the rules of chess and the player's settings, at the size that the window gives. */
@@ -65,15 +67,16 @@ export function PositionBoard(props: PositionBoardProps): ReactNode {
         lastMove={lastMove}
         offers={offers}
         waitingSide={isWaiting ? opposite(position.turn) : undefined}
-        skipsMove={props.skipsMove}
         marks={allMarks}
         bottom={isFlipped ? opposite(bottom) : bottom}
         squareSize={squareSize}
         coordinates={coordinates}
         input={input}
+        onChoose={props.onChoose}
         onMove={play}
         onPromoting={onPromoting}
       />
+      {props.upcoming}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useSprint } from '../useSprint';
 export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Sprint'>): ReactNode {
   const { runId, pace } = params;
   const showSummary = (): void => navigation.replace('SprintSummary', params);
-  const { attempt, play, made, isInSight, msLeft } = useSprint(runId, pace, showSummary);
+  const { attempt, play, made, next, isInSight, msLeft } = useSprint(runId, pace, showSummary);
   useOwnBack(made.length > 0 ? showSummary : undefined);
 
   return (
@@ -18,6 +18,7 @@ export function SprintScreen({ navigation, route: { params } }: ScreenProps<'Spr
         <SprintBoard
           attempt={attempt}
           play={play}
+          next={next}
           followsSolve={made.at(-1)?.result === 'solved'}
           isHidden={!isInSight}
         />
