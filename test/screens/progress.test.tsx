@@ -28,7 +28,7 @@ test("the dates of the rating's chart follow the day", async () => {
   const { clock } = await openPuzzle();
   await tapSquares('e2 e8 e1 e8');
   await press('back', 'home-progress');
-await wait();
+  await wait();
   expect(screen.getByText('Today')).toBeOnTheScreen();
   clock.advance(millisecondsInDay);
   await wait(millisecondsInMinute);
