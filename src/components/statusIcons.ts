@@ -1,4 +1,4 @@
-import type { Status } from '../training/puzzleProgress';
+import type { Status } from '../training/status';
 import type { IconName } from './Icon';
 
 /** Each status has a mark as well as a colour, for players who cannot tell red from green. */

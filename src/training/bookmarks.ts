@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { LEVELS, type Puzzle } from '../catalogue/puzzle';
 import type { Player } from './player';
 import { isDetour, PracticeSource } from './practiceSource';
-import { type Progress, progressOn } from './progress';
+import { resultsOn } from './progress';
 
 /** The puzzle last opened from a source. */
 const Bookmark = v.object({
@@ -18,9 +18,6 @@ export type Bookmark = v.InferOutput<typeof Bookmark>;
 /** Newest first: one for each map, one for each level's last drill, and ahead of them at most one detour. */
 export const Bookmarks = v.pipe(v.array(Bookmark), v.readonly());
 export type Bookmarks = v.InferOutput<typeof Bookmarks>;
-
-export const resultsOn = (progress: Progress, puzzle: Puzzle): number =>
-  progressOn(progress, puzzle)?.results ?? 0;
 
 const slotOf = ({ source, level }: Bookmark): string =>
   source.kind === 'map' ? `${level} ${source.theme}` : level;

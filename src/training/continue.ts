@@ -1,9 +1,10 @@
 import { type Puzzle, themesAt } from '../catalogue/puzzle';
-import { type Bookmark, resultsOn, withoutDetour } from './bookmarks';
+import { type Bookmark, withoutDetour } from './bookmarks';
 import { type Group, isBeginner, nearestUnsolved } from './nearest';
 import { nextAtRating, nextPuzzle, nextUnsolved } from './next';
 import type { Player } from './player';
 import { mapOf, type PracticeSource } from './practiceSource';
+import { resultsOn } from './progress';
 
 export interface Continuation {
   readonly puzzle: Puzzle;

@@ -1,7 +1,7 @@
 import { LEVEL_BANDS, mateLength, menIn, type Puzzle, solverOf } from '../catalogue/puzzle';
 import { type Progress, statusOf } from './progress';
-import { isUnsolved, type Status } from './puzzleProgress';
 import { toPoints } from './rating';
+import { isUnsolved, type Status } from './status';
 
 export type Group = Pick<Puzzle, 'level' | 'theme'>;
 

@@ -1,11 +1,12 @@
 import { LEVEL_BANDS, type Puzzle, type Theme, themesAt } from '../catalogue/puzzle';
 import type { Tag } from '../chess/patterns/tags';
+import type { Mistake } from './mistake';
 import { distanceFromRating, type Group, nearest, withStatus } from './nearest';
 import type { Player } from './player';
 import type { PracticeSource } from './practiceSource';
-import { dueReviews, type Progress, progressOn, statusOf } from './progress';
-import { isUnseen, isUnsolved, type PuzzleProgress } from './puzzleProgress';
+import { dueReviews, mistakeOn, type Progress, statusOf } from './progress';
 import { toPoints } from './rating';
+import { isUnseen, isUnsolved } from './status';
 
 /** A theme is in the draw while its best puzzle is at most this much further off than the best of all. */
 const THEME_MIX_POINTS = 100;
@@ -32,17 +33,12 @@ export function nextUnsolved(
  * Goes by when each puzzle entered Mistakes. The list's own order won't do: failing again moves a puzzle to
  * its top, and Next would bounce between two hard ones.
  */
-function nextMistake(
-  progress: Progress,
-  mistakes: readonly PuzzleProgress[],
-  after?: Puzzle,
-): Puzzle | undefined {
-  const turn = (after && progressOn(progress, after)?.mistakeTurn) ?? 0;
-  const older = mistakes.filter((mistake) => mistake.mistakeTurn < turn);
+function nextMistake(progress: Progress, mistakes: readonly Mistake[], after?: Puzzle): Puzzle | undefined {
+  const turn = (after && mistakeOn(progress, after)?.turn) ?? 0;
+  const older = mistakes.filter((mistake) => mistake.turn < turn);
   const ahead = older.length > 0 ? older : mistakes;
   if (ahead.length === 0) return undefined;
-  return ahead.reduce((newest, mistake) => (mistake.mistakeTurn > newest.mistakeTurn ? mistake : newest))
-    .puzzle;
+  return ahead.reduce((newest, mistake) => (mistake.turn > newest.turn ? mistake : newest)).puzzle;
 }
 
 /** Not while even the hardest pace asks for less than the easiest puzzle. */
@@ -73,7 +69,9 @@ export function nextAtRating(
 /** New puzzles of the player's level, then the pattern's mistakes, then new ones of any level. */
 function nextWithPattern({ profile, progress }: Player, tag: Tag, after?: Puzzle): Puzzle | undefined {
   const fits = (puzzle: Puzzle): boolean => puzzle.tags?.includes(tag) === true && puzzle.id !== after?.id;
-  const unseen = progress.catalogue.puzzles.filter((puzzle) => fits(puzzle) && !progressOn(progress, puzzle));
+  const unseen = progress.catalogue.puzzles.filter(
+    (puzzle) => fits(puzzle) && isUnseen(statusOf(progress, puzzle)),
+  );
   const atLevel = unseen.filter((puzzle) => puzzle.level === profile.level);
   const mistakes = progress.mistakes.filter((mistake) => fits(mistake.puzzle));
   return nearest(progress, atLevel) ?? nextMistake(progress, mistakes, after) ?? nearest(progress, unseen);
@@ -87,7 +85,7 @@ export function nextPuzzle(
   after?: Puzzle,
 ): Puzzle | undefined {
   const { progress } = player;
-  const isOther = (entry: PuzzleProgress): boolean => entry.puzzle.id !== after?.id;
+  const isOther = (entry: Mistake): boolean => entry.puzzle.id !== after?.id;
   switch (source.kind) {
     case 'map': {
       const next = nextUnsolved(progress, source, after);

@@ -1,8 +1,9 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { type Attempt, hasResult } from './attempt';
+import { foldResults } from './foldResults';
 import { gatherParts, PARTS, type Parts } from './parts';
 import type { Profile } from './profile';
-import { emptyProgress, foldResults, type Progress } from './progress';
+import { emptyProgress, type Progress } from './progress';
 import { foldRuns, type Runs, withAnswer } from './runs';
 
 /** All that is stored of a profile. */

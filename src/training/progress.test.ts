@@ -1,7 +1,7 @@
 import { fakeCatalogue } from '../../test/fakes/fakeCatalogue';
 import { afterPlaying, fakePlayer } from '../../test/fakes/fakePlayer';
 import type { ResultKind } from './attempt';
-import { countsOf, dueReviews, progressOn, statusOf } from './progress';
+import { bestMsOn, countsOf, dueReviews, statusOf } from './progress';
 
 const DAY = 86_400_000;
 const catalogue = fakeCatalogue(4);
@@ -44,12 +44,12 @@ test('counts add up by level and over the catalogue', () => {
 test('only a solve without a hint sets a best time', () => {
   let player = afterPlaying(fresh, 'failed', [first], { activeMs: 1_000 });
   player = afterPlaying(player, 'solved', [first], { activeMs: 2_000, hinted: true });
-  expect(progressOn(player.progress, first)?.bestMs).toBeUndefined();
+  expect(bestMsOn(player.progress, first)).toBeUndefined();
 
   for (const activeMs of [40_000, 25_000, 30_000])
     player = afterPlaying(player, 'solved', [first], { activeMs });
   player = afterPlaying(player, 'failed', [first], { activeMs: 1_000 });
-  expect(progressOn(player.progress, first)?.bestMs).toBe(25_000);
+  expect(bestMsOn(player.progress, first)).toBe(25_000);
 });
 
 test('Mistakes lists the newest failure first, even if the clock was set back', () => {

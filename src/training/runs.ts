@@ -71,9 +71,9 @@ export function foldRuns(
     const run = 'id' in event ? beginRun(event, catalogue) : byId.get(event.closed);
     if (run) byId.set(run.plan.id, { ...run, isClosed: 'closed' in event });
   }
-  for (const result of results) {
+  results.forEach((result) => {
     const run = result.runId && byId.get(result.runId);
     if (run && takesAnswerTo(run, result.puzzleId)) run.answers.push(result);
-  }
+  });
   return Array.from(byId.values()).reverse();
 }

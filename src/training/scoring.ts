@@ -2,7 +2,7 @@ import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { isPuzzle, type Problem } from '../catalogue/puzzle';
 import type { Attempt, ResultKind, WrongMove } from './attempt';
 import { type Player, withAttempt } from './player';
-import { type Progress, progressOn } from './progress';
+import { bestMsOn, type Progress, resultsOn } from './progress';
 import { type Stake, stakeFor, type Tenths } from './rating';
 import { findRun, takesAnswerTo } from './runs';
 
@@ -52,8 +52,8 @@ export interface Outcome {
 function standingOn(progress: Progress, problem: Problem): Standing {
   const { rating } = progress;
   if (!isPuzzle(problem)) return { rating, stake: undefined, bestMs: undefined };
-  const played = progressOn(progress, problem);
-  return { rating, stake: played ? undefined : stakeFor(rating, problem.difficulty), bestMs: played?.bestMs };
+  const stake = resultsOn(progress, problem) === 0 ? stakeFor(rating, problem.difficulty) : undefined;
+  return { rating, stake, bestMs: bestMsOn(progress, problem) };
 }
 
 export function openAttempt(

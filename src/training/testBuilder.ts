@@ -3,8 +3,8 @@ import { deal } from './deal';
 import { isBeginner, nearestFew, withStatus } from './nearest';
 import type { Player } from './player';
 import { countsOf, type Progress } from './progress';
-import { isUnseen } from './puzzleProgress';
 import type { RunRequest, TestSource } from './runPlan';
+import { isUnseen } from './status';
 
 export const TEST_SIZES = [5, 10, 20] as const;
 export type TestSize = (typeof TEST_SIZES)[number];

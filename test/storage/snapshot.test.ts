@@ -2,7 +2,7 @@ import { nameIn, ownerOf } from '../../src/storage/keys';
 import { tallyOf } from '../../src/training/attempt';
 import { continuation } from '../../src/training/continue';
 import { PART_NAMES, partNamed } from '../../src/training/parts';
-import { countsOf, dueReviews, progressOn } from '../../src/training/progress';
+import { bestMsOn, countsOf, dueReviews, statusOf } from '../../src/training/progress';
 import { DEFAULT_SETTINGS } from '../../src/training/settings';
 import { finishedTests, openTest } from '../../src/training/tests';
 import { fakeCatalogue } from '../fakes/fakeCatalogue';
@@ -33,7 +33,7 @@ test.each([
   expect(lucia.results[0]).toMatchObject({ startedAt: 1_768_478_461_000, endedAt: 1_768_478_501_000 });
   expect(lucia.progress.rating).toBe(15_085);
   expect(countsOf(lucia.progress)).toMatchObject({ solved: 7, failed: 1 });
-  expect(progressOn(lucia.progress, even)).toMatchObject({ status: 'solved', bestMs: 25_000 });
+  expect([statusOf(lucia.progress, even), bestMsOn(lucia.progress, even)]).toEqual(['solved', 25_000]);
   expect(dueReviews(lucia.progress, Date.UTC(2026, 0, 17))).toHaveLength(1);
   expect(continuation(lucia)?.puzzle).toBe(unfinished);
   expect(finishedTests(lucia.runs)).toMatchObject([{ plan: { source: 'new', themes: ['M2', 'M3'] } }]);

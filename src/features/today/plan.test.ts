@@ -5,7 +5,7 @@ import { findProblem } from '../../catalogue/findProblem';
 import { isPuzzle, LEVELS, mateLength, menIn, type Puzzle, solverOf } from '../../catalogue/puzzle';
 import type { Attempt } from '../../training/attempt';
 import { dayOf } from '../../training/days';
-import type { Player } from '../../training/player';
+import { type Player, restorePlayer, withoutHistory } from '../../training/player';
 import { statusOf } from '../../training/progress';
 import { withAnswer, withRunEvent } from '../../training/runs';
 import { FIRST_STEPS } from '../learn/firstSteps';
@@ -87,17 +87,11 @@ test('one of the new puzzles has the weak pattern', () => {
 });
 
 test('with the level solved, repeats fill the day', () => {
-  const entries = (puzzles: readonly Puzzle[]) => puzzles.map((puzzle) => ({ puzzle, status: 'solved' }));
-  const INT = Object.fromEntries(
-    Object.keys(fresh.progress.groups.INT).map((theme) => {
-      const puzzles = catalogue.group('INT', theme as never);
-      return [theme, { entries: entries(puzzles), solved: puzzles.length, failed: 0 }];
-    }),
-  );
-  const player = {
-    ...fresh,
-    progress: { ...fresh.progress, groups: { ...fresh.progress.groups, INT } },
-  } as Player;
+  const [solve] = afterPlaying(fresh, 'solved', catalogue.puzzles.slice(0, 1)).results;
+  const attempts = catalogue.puzzles
+    .filter(({ level }) => level === 'INT')
+    .map(({ id }) => ({ ...solve, puzzleId: id, ratingDelta: 0 }));
+  const player = restorePlayer({ ...withoutHistory(fresh.profile), attempts }, catalogue);
   expect([new Set(planned(player)).size, outlineOf(player, MONDAY).fresh]).toEqual([10, 0]);
 });
 

@@ -1,11 +1,12 @@
 import { type Puzzle, themesAt } from '../../catalogue/puzzle';
 import type { Day } from '../../training/days';
 import { deal, inNewOrder } from '../../training/deal';
+import type { Mistake } from '../../training/mistake';
 import { nearest, nearestFew, withStatus } from '../../training/nearest';
 import type { Player } from '../../training/player';
 import { countsOf, dueReviews, statusOf } from '../../training/progress';
-import { isUnseen, type PuzzleProgress } from '../../training/puzzleProgress';
 import { statisticsOf } from '../../training/statistics';
+import { isUnseen } from '../../training/status';
 import { puzzleOfTheDay } from './puzzleOfTheDay';
 
 /** New puzzles are drawn from this many times as many near the rating. */
@@ -23,7 +24,7 @@ interface Outline {
 
 export function outlineOf({ profile, progress, settings: { todaySize } }: Player, day: Day): Outline {
   const last = puzzleOfTheDay(progress.catalogue, profile.level, day);
-  const firstOf = (entries: readonly PuzzleProgress[], count: number): Puzzle[] =>
+  const firstOf = (entries: readonly Mistake[], count: number): Puzzle[] =>
     entries
       .slice(0, count + 1)
       .map(({ puzzle }) => puzzle)

@@ -3,11 +3,12 @@ import * as v from 'valibot';
 import type { Catalogue } from '../../catalogue/catalogue';
 import type { Puzzle } from '../../catalogue/puzzle';
 import { type Attempt, hasResult } from '../../training/attempt';
-import { type Bookmark, type Bookmarks, resultsOn } from '../../training/bookmarks';
+import type { Bookmark, Bookmarks } from '../../training/bookmarks';
 import { continuation } from '../../training/continue';
 import { type Player, restorePlayer, withoutHistory } from '../../training/player';
 import { mapOf } from '../../training/practiceSource';
 import type { Profile } from '../../training/profile';
+import { resultsOn } from '../../training/progress';
 import { integerWithin } from '../parseStored';
 
 const LastOpened = v.object({ puzzleId: v.string(), results: integerWithin(0, Number.MAX_SAFE_INTEGER) });

@@ -4,7 +4,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useSkin } from '../../../theme/skin';
 import { radius } from '../../../theme/tokens';
 import { TEXT_STYLES } from '../../../theme/typography';
-import type { Status } from '../../../training/puzzleProgress';
+import type { Status } from '../../../training/status';
 import { roundedBox } from '../roundedBox';
 
 /** A cell includes half of the gap on each side, which is also where the ring of the current one goes. */

@@ -59,7 +59,7 @@ export function MistakesScreen({ navigation }: ScreenProps<'Mistakes'>): ReactNo
           data={mistakes}
           keyExtractor={({ puzzle }) => puzzle.id}
           renderItem={({ item }) => (
-            <MistakeRow puzzle={item.puzzle} day={formats.day(item.lastAttemptAt, today)} />
+            <MistakeRow puzzle={item.puzzle} day={formats.day(item.lastFailedAt, today)} />
           )}
           ListHeaderComponent={<Section label={t('newestFirst')} note={t('clearHint')} />}
           ListHeaderComponentStyle={styles.header}
