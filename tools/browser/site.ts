@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import sirv from 'sirv';
 
 export interface Site {
@@ -11,7 +12,8 @@ export interface Site {
 
 /** Makes the production web build of the Expo project in a folder, and returns the build's folder. */
 export function buildSite(project: string): string {
-  execSync(`npx expo export --platform web ${project}`, {
+  // Left to itself, Metro uses one of two cores.
+  execSync(`npx expo export --platform web --max-workers ${availableParallelism()} ${project}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
