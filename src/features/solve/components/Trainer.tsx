@@ -41,9 +41,9 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
   const isResultPainted = useDeferredValue(made).at(-1)?.id === attempt.open.id;
   const upcoming = isResultPainted ? findNext() : undefined;
   const upcomingBoard = useRef<Unveiler>(null);
-  const soon = useHandOver(({ work }: { work(): void }) => work());
+  const soon = useHandOver((work: () => void) => work());
   const goOnTo = (next: Served): void => {
-    if (soon({ work: () => begin(next) }) && next === upcoming) upcomingBoard.current?.unveil();
+    if (soon(() => begin(next)) && next === upcoming) upcomingBoard.current?.unveil();
   };
 
   const onward = (): Action => {
