@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Diagram } from './Diagram';
 import { frameOf } from './frames';
-import type { BoardLayout } from './layout';
+import { BOARD_RADIUS, type BoardLayout } from './layout';
 import type { Mark } from './types';
 import { RING_WIDTH, washesOf } from './washes';
 
@@ -32,5 +32,5 @@ export const Squares = memo(function Squares({ marks, layout: { squareSize, bott
 });
 
 const styles = StyleSheet.create({
-  squares: { borderRadius: 4, overflow: 'hidden' },
+  squares: { borderRadius: BOARD_RADIUS, overflow: 'hidden' },
 });

@@ -4,12 +4,16 @@ import { size } from '../theme/tokens';
 
 /** The side of a square in every SVG of the board, which is also the size that the pieces are drawn at. */
 export const UNIT = 100;
+export const BOARD_RADIUS = 4;
 
 /** Everything on the board is placed through this, so that nothing can land mirrored when it is flipped. */
 export interface BoardLayout {
   readonly squareSize: number;
   readonly bottom: Color;
 }
+
+/** The side at the foot of a board that the player has not flipped. */
+export const bottomFor = (solver: Color, autoFlip: boolean): Color => (autoFlip ? solver : Color.White);
 
 export interface Point {
   readonly x: number;

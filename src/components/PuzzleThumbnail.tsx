@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Diagram } from '../board/Diagram';
+import { bottomFor } from '../board/layout';
 import type { Problem } from '../catalogue/puzzle';
 import { parseLine } from '../chess/line';
-import { Color } from '../chess/piece';
 import { usePlayer } from '../state/useApp';
 import { radius } from '../theme/tokens';
 import { marksOfPly } from './plyMarks';
@@ -23,7 +23,7 @@ export const PuzzleThumbnail = memo(function PuzzleThumbnail({
       <Diagram
         pieces={setup.after.board}
         marks={marksOfPly(setup)}
-        bottom={autoFlip ? setup.after.turn : Color.White}
+        bottom={bottomFor(setup.after.turn, autoFlip)}
         size={size}
       />
     </View>

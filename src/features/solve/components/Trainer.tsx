@@ -47,7 +47,7 @@ export function Trainer<Served extends Problem>({ way, first }: Props<Served>): 
   };
 
   const onward = (): Action => {
-    const next = findNext();
+    const next = upcoming ?? findNext();
     return {
       label: next ? t('next') : ending.label,
       icon: 'arrow-forward',

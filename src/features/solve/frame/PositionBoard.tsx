@@ -1,10 +1,11 @@
 import { type ReactNode, useCallback, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Board } from '../../../board/Board';
+import { bottomFor } from '../../../board/layout';
 import type { Mark } from '../../../board/types';
 import type { Ply } from '../../../chess/line';
 import type { Move } from '../../../chess/move';
-import { Color, opposite } from '../../../chess/piece';
+import { type Color, opposite } from '../../../chess/piece';
 import type { Position } from '../../../chess/position';
 import type { Square } from '../../../chess/square';
 import { boardMoveOf, offersIn } from '../../../components/boardMoves';
@@ -58,7 +59,7 @@ export function PositionBoard(props: PositionBoardProps): ReactNode {
     },
     [expectOwnMove, onMove],
   );
-  const bottom = autoFlip ? side : Color.White;
+  const bottom = bottomFor(side, autoFlip);
   return (
     <View>
       <PositionInWords position={useDeferredValue(position)} />

@@ -2,10 +2,10 @@ import { type ReactNode, type Ref, useDeferredValue, useImperativeHandle, useMem
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Diagram } from '../../../board/Diagram';
-import { marginsOf } from '../../../board/layout';
+import { BOARD_RADIUS, bottomFor, marginsOf } from '../../../board/layout';
 import type { Problem } from '../../../catalogue/puzzle';
 import { parseFen } from '../../../chess/fen';
-import { Color, opposite } from '../../../chess/piece';
+import { opposite } from '../../../chess/piece';
 import { usePlayer } from '../../../state/useApp';
 import { useArrangement } from './useArrangement';
 
@@ -36,7 +36,7 @@ export function UpcomingBoard({ problem, ref }: Props): ReactNode {
       {start && (
         <Diagram
           pieces={start.board}
-          bottom={autoFlip ? opposite(start.turn) : Color.White}
+          bottom={bottomFor(opposite(start.turn), autoFlip)}
           size={squareSize * 8}
         />
       )}
@@ -45,5 +45,5 @@ export function UpcomingBoard({ problem, ref }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', borderRadius: 4, overflow: 'hidden', pointerEvents: 'none' },
+  cover: { position: 'absolute', borderRadius: BOARD_RADIUS, overflow: 'hidden', pointerEvents: 'none' },
 });
