@@ -31,9 +31,10 @@ export async function expectNothingSmallOrCut(page: Page, screen: string) {
   const controls = page.locator(
     ':is(button, input, [role=radio], [role=switch], [role=checkbox]):not([data-testid^=square-]):visible',
   );
+  // A list can drop its far rows between their being found and measured, and they then have no size.
   const small = await controls.evaluateAll((all) =>
     all
-      .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+      .filter((control) => control.isConnected && Math.min(control.offsetWidth, control.offsetHeight) < 44)
       .map((control) => control.outerHTML),
   );
   const texts = page.locator('[dir=auto]:not([aria-live]):visible');
